@@ -1,0 +1,55 @@
+"""The FastAPI application factory."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
+
+from pinard.accounts.router import router as accounts_router
+from pinard.context import create_context
+from pinard.errors import ErrorResponse, install_error_handlers
+from pinard.health.router import router as health_router
+from pinard.live.hub import CommitHub
+from pinard.live.router import router as live_router
+from pinard.settings import Settings
+from pinard.sync.router import router as sync_router
+from pinard.sync.schemas import MAX_PUSH_BYTES
+
+ROUTERS = (health_router, accounts_router, sync_router, live_router)
+
+
+def create_app(settings: Settings) -> FastAPI:
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        app.state.context = create_context(settings)
+        app.state.commit_hub = CommitHub(settings.redis_url)
+        forwarding = asyncio.create_task(app.state.commit_hub.forward_events())
+        yield
+        forwarding.cancel()
+        with suppress(asyncio.CancelledError):
+            await forwarding
+        app.state.context.close()
+
+    app = FastAPI(
+        title="Pinard",
+        version=version("pinard"),
+        lifespan=manage_resources,
+        max_body_size=MAX_PUSH_BYTES,
+        docs=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+    )
+    app.add_middleware(
+        GZipMiddleware,
+        compresslevel=1,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+    )
+    install_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

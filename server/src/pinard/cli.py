@@ -1,0 +1,77 @@
+"""The `pinard` console script."""
+
+import sys
+from typing import Annotated
+
+import typer
+import uvicorn
+from pydantic import EmailStr, TypeAdapter, ValidationError
+
+from pinard.accounts.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPassword
+from pinard.accounts.service import create_account, find_account
+from pinard.app import create_app
+from pinard.cli_support import exit_with_error, load_settings, open_command_context, report_errors
+from pinard.migrations.runner import upgrade_database
+from pinard.practices.service import create_practice
+from pinard.settings import DatabaseSettings, Settings
+
+MAX_WEBSOCKET_FRAME_BYTES = 4096
+
+app = typer.Typer(help="Pinard practice server.", pretty_exceptions_enable=False)
+
+
+@app.command("migrate")
+def run_migrations() -> None:
+    """Apply the database migrations."""
+    with report_errors():
+        upgrade_database(load_settings(DatabaseSettings).database_url)
+
+
+@app.command("create-practice")
+def run_create_practice(
+    name: Annotated[str, typer.Option()],
+    timezone: Annotated[str, typer.Option(help="IANA name, such as America/Chicago.")],
+    owner_name: Annotated[str, typer.Option()],
+    owner_email: Annotated[str, typer.Option()],
+    password_stdin: Annotated[bool, typer.Option("--password-stdin")] = False,
+) -> None:
+    """Create a practice and its first user, and print the practice id."""
+    try:
+        TypeAdapter(EmailStr).validate_python(owner_email)
+    except ValidationError:
+        exit_with_error("--owner-email is not a valid email address")
+    with open_command_context() as context, context.sessions.begin() as session:
+        owner = find_account(session, owner_email)
+        if owner is None:
+            password = read_new_password(from_stdin=password_stdin)
+            owner = create_account(session, name=owner_name, email=owner_email, password=password)
+        else:
+            typer.echo("The owner's account exists; its password is unchanged.", err=True)
+        practice_id = create_practice(session, name=name, timezone=timezone, owner=owner)
+    typer.echo(practice_id)
+
+
+def read_new_password(*, from_stdin: bool) -> str:
+    password: str = (
+        sys.stdin.readline().rstrip("\r\n")
+        if from_stdin
+        else typer.prompt("Password", hide_input=True, confirmation_prompt=True)
+    )
+    try:
+        TypeAdapter(NewPassword).validate_python(password)
+    except ValidationError:
+        exit_with_error(
+            f"the password needs {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters"
+        )
+    return password
+
+
+@app.command("serve")
+def run_server(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the API."""
+    uvicorn.run(
+        create_app(load_settings(Settings)),
+        host=host,
+        port=port,
+        ws_max_size=MAX_WEBSOCKET_FRAME_BYTES,
+    )

@@ -1,0 +1,392 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
+    )
+    op.create_table(
+        "failed_attempts",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_failed_attempts")),
+    )
+    op.create_index(op.f("ix_failed_attempts_at"), "failed_attempts", ["at"], unique=False)
+    op.create_index(
+        op.f("ix_failed_attempts_subject_hash_at"),
+        "failed_attempts",
+        ["subject_hash", "at"],
+        unique=False,
+    )
+    op.create_table(
+        "practice_counters",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("practice_id", name=op.f("pk_practice_counters")),
+    )
+    op.create_table(
+        "addenda",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("record_type", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column(
+            "changes", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_addenda_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_addenda")),
+    )
+    op.create_index(
+        op.f("ix_addenda_practice_id_version"), "addenda", ["practice_id", "version"], unique=False
+    )
+    op.create_table(
+        "audit_events",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("record_type", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("submitted_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("device_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column(
+            "changes", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_audit_events_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_audit_events")),
+        sa.UniqueConstraint(
+            "practice_id", "version", name=op.f("uq_audit_events_practice_id_version")
+        ),
+    )
+    op.create_index(
+        op.f("ix_audit_events_practice_id_record_id"),
+        "audit_events",
+        ["practice_id", "record_id"],
+        unique=False,
+    )
+    op.create_table(
+        "clients",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("first_name", sa.Text(), nullable=True),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("preferred_name", sa.Text(), nullable=True),
+        sa.Column("pronouns", sa.Text(), nullable=True),
+        sa.Column("sex", sa.Text(), nullable=True),
+        sa.Column("dob", sa.Date(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("emergency_contact_name", sa.Text(), nullable=True),
+        sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
+        sa.Column("mother_client_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("blood_type", sa.Text(), nullable=True),
+        sa.Column("has_no_known_allergies", sa.Boolean(), nullable=True),
+        sa.Column("is_inactive", sa.Boolean(), nullable=True),
+        sa.Column("payer", sa.Text(), nullable=True),
+        sa.Column("insurer_name", sa.Text(), nullable=True),
+        sa.Column("member_id", sa.Text(), nullable=True),
+        sa.Column("portal_status", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "mother_client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_clients_practice_id_mother_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_clients_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_clients")),
+    )
+    op.create_index(
+        op.f("ix_clients_practice_id_mother_client_id"),
+        "clients",
+        ["practice_id", "mother_client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_clients_practice_id_version"), "clients", ["practice_id", "version"], unique=False
+    )
+    op.create_table(
+        "devices",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_devices_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_devices")),
+    )
+    op.create_index(
+        op.f("ix_devices_practice_id_version"), "devices", ["practice_id", "version"], unique=False
+    )
+    op.create_table(
+        "practices",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("on_call_phone", sa.Text(), nullable=True),
+        sa.Column("quiet_start", sa.Text(), nullable=True),
+        sa.Column("quiet_end", sa.Text(), nullable=True),
+        sa.Column("units", sa.Text(), nullable=True),
+        sa.Column("lock_timeout_minutes", sa.Integer(), nullable=True),
+        sa.Column("active_heart_tones_minutes", sa.Integer(), nullable=True),
+        sa.Column("pushing_heart_tones_minutes", sa.Integer(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_practices_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_practices")),
+    )
+    op.create_index(
+        op.f("ix_practices_practice_id_version"),
+        "practices",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "roles", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("deactivated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_users_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_users")),
+    )
+    op.create_index(op.f("ix_users_id"), "users", ["id"], unique=False)
+    op.create_index(
+        op.f("ix_users_practice_id_version"), "users", ["practice_id", "version"], unique=False
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("account_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("device_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("device_key_hash", sa.Text(), nullable=False),
+        sa.Column("device_label", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_auth_sessions_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "device_id"],
+            ["devices.practice_id", "devices.id"],
+            name=op.f("fk_auth_sessions_practice_id_device_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_account_id"), "auth_sessions", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_practice_id_device_id"),
+        "auth_sessions",
+        ["practice_id", "device_id"],
+        unique=False,
+    )
+    op.create_table(
+        "episodes",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("lmp", sa.Date(), nullable=True),
+        sa.Column("edd", sa.Date(), nullable=True),
+        sa.Column("dating_method", sa.Text(), nullable=True),
+        sa.Column("dating_date", sa.Date(), nullable=True),
+        sa.Column("ultrasound_weeks", sa.Integer(), nullable=True),
+        sa.Column("ultrasound_days", sa.Integer(), nullable=True),
+        sa.Column("dating_reason", sa.Text(), nullable=True),
+        sa.Column("fetus_count", sa.Integer(), nullable=True),
+        sa.Column("planned_birthplace", sa.Text(), nullable=True),
+        sa.Column("prepregnancy_weight_kg", sa.Double(), nullable=True),
+        sa.Column("height_cm", sa.Double(), nullable=True),
+        sa.Column("gbs_status", sa.Text(), nullable=True),
+        sa.Column("gbs_collected_on", sa.Date(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_episodes_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_episodes_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_episodes")),
+    )
+    op.create_index(
+        op.f("ix_episodes_practice_id_client_id"),
+        "episodes",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_episodes_practice_id_version"),
+        "episodes",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "visits",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("date", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("gestational_age_days", sa.Integer(), nullable=True),
+        sa.Column(
+            "vitals", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "fields", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("signed_off", sa.Boolean(), nullable=True),
+        sa.Column("signed_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_visits_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_visits_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_visits_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_visits")),
+    )
+    op.create_index(
+        op.f("ix_visits_practice_id_client_id"),
+        "visits",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_practice_id_episode_id"),
+        "visits",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_practice_id_version"), "visits", ["practice_id", "version"], unique=False
+    )

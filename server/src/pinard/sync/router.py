@@ -1,0 +1,74 @@
+from typing import Annotated, Any
+
+import orjson
+from fastapi import APIRouter, Query, Response
+
+from pinard.accounts.dependencies import StaffPrincipal
+from pinard.context import Context
+from pinard.errors import ApiError, ErrorCode
+from pinard.schemas import MAX_SAFE_INTEGER
+from pinard.sync.batch import open_write_batch
+from pinard.sync.checkpoint import CHECKPOINT_PATTERN, get_checkpoint, verify_checkpoint
+from pinard.sync.pull import read_audit_events, read_changes
+from pinard.sync.push import apply_push_items
+from pinard.sync.schemas import (
+    MAX_PAGE_SIZE,
+    MAX_PUSH_ITEMS,
+    AuditResponse,
+    PullResponse,
+    PushRequest,
+    PushResponse,
+    PushResult,
+)
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+Since = Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)]
+PageSize = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
+
+
+def build_json_response(content: dict[str, Any]) -> Response:
+    return Response(orjson.dumps(content), media_type="application/json")
+
+
+@router.post("/push", response_model_exclude_none=True)
+def push_changes(request: PushRequest, principal: StaffPrincipal, context: Context) -> PushResponse:
+    if len(request.items) > MAX_PUSH_ITEMS:
+        raise ApiError(
+            ErrorCode.LIMIT_EXCEEDED,
+            f"item_count={len(request.items)} exceeds MAX_PUSH_ITEMS={MAX_PUSH_ITEMS}",
+        )
+    with open_write_batch(context, principal.practice_id) as batch:
+        verify_checkpoint(batch.session, principal.practice_id, request.checkpoint)
+        results = apply_push_items(batch, principal, request.items)
+        batch.flush()
+        checkpoint = get_checkpoint(batch.session, principal.practice_id)
+    return PushResponse(
+        checkpoint=checkpoint, results=[PushResult(**result._asdict()) for result in results]
+    )
+
+
+@router.get("/pull", response_model=PullResponse)
+def pull_changes(
+    principal: StaffPrincipal,
+    context: Context,
+    since: Since = 0,
+    limit: PageSize = MAX_PAGE_SIZE,
+    checkpoint: Annotated[str, Query(pattern=CHECKPOINT_PATTERN)] = "",
+) -> Response:
+    with context.sessions.begin() as session:
+        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        verify_checkpoint(session, principal.practice_id, checkpoint)
+        page = read_changes(session, practice_id=principal.practice_id, since=since, limit=limit)
+    return build_json_response(page)
+
+
+@router.get("/audit", response_model=AuditResponse)
+def pull_audit_events(
+    principal: StaffPrincipal, context: Context, since: Since = 0, limit: PageSize = MAX_PAGE_SIZE
+) -> Response:
+    with context.sessions.begin() as session:
+        page = read_audit_events(
+            session, practice_id=principal.practice_id, since=since, limit=limit
+        )
+    return build_json_response(page)
