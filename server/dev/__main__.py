@@ -15,12 +15,14 @@ from alembic import command
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, create_temporary_database
 from dev.seed.practices import PASSWORD, seed_dev_practices
-from dev.settings import DevSettings
+from dev.settings import SERVER_DIRECTORY, DevSettings
 from pinard.app import create_app
 from pinard.cli_support import exit_with_error
 from pinard.context import create_context
 from pinard.health.router import check_redis
 from pinard.migrations.runner import build_alembic_config, upgrade_database
+
+OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
 cli = typer.Typer(pretty_exceptions_enable=False)
 
@@ -75,9 +77,19 @@ def check_migrations() -> None:
         command.check(build_alembic_config(database_url))
 
 
+def render_openapi() -> str:
+    return json.dumps(create_app(DevSettings()).openapi(), indent=1) + "\n"
+
+
 @cli.command("write-openapi")
-def write_openapi(output_path: Path) -> None:
-    output_path.write_text(json.dumps(create_app(DevSettings()).openapi(), indent=1) + "\n")
+def write_openapi() -> None:
+    OPENAPI_PATH.write_text(render_openapi())
+
+
+@cli.command("check-openapi")
+def check_openapi() -> None:
+    if OPENAPI_PATH.read_text() != render_openapi():
+        exit_with_error("server/openapi.json is outdated; run `npm run generate:api`")
 
 
 if __name__ == "__main__":

@@ -1,0 +1,37 @@
+import type { Field } from '../fields/definition';
+import type { CollectionName } from '../records';
+import { ADDENDA } from './addenda';
+import { CLIENTS } from './clients';
+import type { CollectionDefinition } from './definition';
+import { EPISODES } from './episodes';
+import { PRACTICE_COLLECTIONS } from './practices';
+import { VISITS } from './visits';
+
+export const COLLECTIONS: readonly CollectionDefinition[] = [
+  ...PRACTICE_COLLECTIONS,
+  CLIENTS,
+  EPISODES,
+  VISITS,
+  ADDENDA,
+];
+
+const COLLECTIONS_BY_NAME = new Map<string, CollectionDefinition>(
+  COLLECTIONS.map(definition => [definition.name, definition]),
+);
+
+/** Undefined for a collection that only a newer server knows. */
+export function findCollection(name: string): CollectionDefinition | undefined {
+  return COLLECTIONS_BY_NAME.get(name);
+}
+
+export function getCollection(name: CollectionName): CollectionDefinition {
+  const definition = findCollection(name);
+  if (!definition) {
+    throw new Error(`collection=${name} is not registered`);
+  }
+  return definition;
+}
+
+export function findField(collection: string, path: string): Field | undefined {
+  return findCollection(collection)?.fields.find(field => field.path === path);
+}

@@ -1,0 +1,24 @@
+import type { SqlDriver } from '../platform/types';
+import { Database } from './Database';
+import { migrateDatabase } from './migrations';
+import { rebuildOutdatedIndexes } from './recordRows';
+
+export async function openDatabase(
+  driver: SqlDriver,
+  name: string,
+  encryptionKey: string,
+): Promise<Database> {
+  const database = new Database(await driver.open(name, encryptionKey));
+  try {
+    await database.query('PRAGMA journal_mode = WAL');
+    // FULL makes a commit survive power loss; the WAL default of some builds does not.
+    await database.query('PRAGMA synchronous = FULL');
+    await database.query('PRAGMA fullfsync = ON');
+    await migrateDatabase(database);
+    await database.transact(rebuildOutdatedIndexes);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}

@@ -1,0 +1,32 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import Config from 'react-native-config';
+import { getDeviceName } from 'react-native-device-info';
+import type { AppServices } from '../AppServices';
+import { networkTransport } from '../networkTransport';
+import { createCrashReporter } from './crashReporter';
+import { nativeHashing } from './hashing';
+import { NativeDatePicker } from './NativeDatePicker';
+import { nativeSecureStorage } from './secureStorage';
+import { nativeSql } from './sql';
+
+export function createNativeServices(): AppServices {
+  // The default reachability check calls a third-party host; a sync request is the real test.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    sql: nativeSql,
+    secureStorage: nativeSecureStorage,
+    preferenceStorage: createAsyncStorage('preferences'),
+    hashing: nativeHashing,
+    connectivity: {
+      subscribe: listener =>
+        NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    },
+    deviceIdentity: { getLabel: getDeviceName },
+    crashReporter: createCrashReporter(Config.BUGSNAG_API_KEY),
+    clock: { now: Date.now },
+    transport: networkTransport,
+    DatePicker: NativeDatePicker,
+    defaultServerUrl: Config.SERVER_URL ?? '',
+  };
+}

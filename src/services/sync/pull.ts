@@ -1,0 +1,69 @@
+import { toInstant } from '../../domain/dates';
+import type { StoredDocument } from '../../domain/records';
+import { fetchAuditEvents, fetchChanges } from '../api/sync';
+import { storeAuditEvents } from '../database/audit';
+import { readLocalState, writeLocalState } from '../database/localState';
+import { projectRecords } from '../database/projection';
+import { SYNC_KEYS, type SyncContext } from './context';
+
+/** A long audit history loads over several syncs, so that new writes are not held behind it. */
+const MAX_AUDIT_PAGES_PER_SYNC = 5;
+
+export interface PullResult {
+  /** The device's clock minus the server's. */
+  clockSkewMs: number;
+}
+
+export async function pullRecords(
+  { database, api, clock }: SyncContext,
+  onProgress: (recordCount: number) => void = () => undefined,
+): Promise<PullResult> {
+  let since = (await readLocalState<number>(database, SYNC_KEYS.recordCursor)) ?? 0;
+  let checkpoint = await readLocalState<string>(database, SYNC_KEYS.checkpoint);
+  let recordCount = 0;
+  for (;;) {
+    const page = await fetchChanges(api, { since, checkpoint });
+    const receivedAtMs = clock.now();
+    // Commit the page and the cursor in one transaction so an interrupted pull resumes.
+    await database.transact(async transaction => {
+      await projectRecords(
+        transaction,
+        page.changes.map(({ collection, record }) => ({
+          collection,
+          recordId: record.id,
+          serverDocument: record as StoredDocument,
+        })),
+      );
+      await writeLocalState(transaction, SYNC_KEYS.recordCursor, page.cursor);
+      await writeLocalState(transaction, SYNC_KEYS.checkpoint, page.checkpoint);
+      if (!page.hasMore) {
+        await writeLocalState(transaction, SYNC_KEYS.lastSyncAt, toInstant(receivedAtMs));
+      }
+    });
+    recordCount += page.changes.length;
+    onProgress(recordCount);
+    if (!page.hasMore) {
+      return { clockSkewMs: receivedAtMs - Date.parse(page.serverTime) };
+    }
+    ({ cursor: since, checkpoint } = page);
+  }
+}
+
+/** Returns whether more events remain. */
+export async function pullAuditEvents({ database, api }: SyncContext): Promise<boolean> {
+  let since = (await readLocalState<number>(database, SYNC_KEYS.auditCursor)) ?? 0;
+  for (let pageIndex = 0; pageIndex < MAX_AUDIT_PAGES_PER_SYNC; pageIndex++) {
+    const page = await fetchAuditEvents(api, since);
+    if (page.events.length > 0) {
+      await database.transact(async transaction => {
+        await storeAuditEvents(transaction, page.events);
+        await writeLocalState(transaction, SYNC_KEYS.auditCursor, page.cursor);
+      });
+    }
+    if (!page.hasMore) {
+      return false;
+    }
+    since = page.cursor;
+  }
+  return true;
+}
