@@ -1,0 +1,95 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACING } from '../../styles/theme';
+import { useLayoutClass } from '../../styles/useLayoutClass';
+import { IconButton } from './Button';
+import { Column, Divider, Row } from './Layout';
+import { Text } from './Text';
+
+const BAND_OVERLAP = 36;
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The white header of a detail screen. `children` go below the title. */
+export function DetailHeader({
+  title,
+  subtitle,
+  actions,
+  children,
+  onBack,
+}: HeaderProps & { onBack?(): void }): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isCompact = useLayoutClass() === 'compact';
+  return (
+    <Column background="surface" style={{ paddingTop: insets.top + SPACING.xs }}>
+      <Row gap="xs" paddingY="sm" wrap style={[styles.detailRow, onBack && styles.rowWithBack]}>
+        {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
+        <Column basis={150}>
+          <Text variant={isCompact ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="label" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {actions}
+      </Row>
+      {children}
+      <Divider />
+    </Column>
+  );
+}
+
+/** The teal header of a top-level screen. `children` is a card that overlaps its lower edge. */
+export function BandHeader({ title, subtitle, actions, children }: HeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Column>
+      <Column
+        background="band"
+        paddingX="lg"
+        style={{
+          paddingTop: insets.top + SPACING.lg,
+          paddingBottom: SPACING.md + (children ? BAND_OVERLAP : 0),
+        }}
+      >
+        <Row gap="sm" justify="space-between" wrap style={styles.bandRow}>
+          <Column basis={100}>
+            <Text variant="title" color="onBand" role="heading">
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="label" color="onBand">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {actions}
+        </Row>
+      </Column>
+      {children ? (
+        <Column paddingX="md" style={styles.overlap}>
+          {children}
+        </Column>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  detailRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  rowWithBack: { paddingLeft: SPACING.xs },
+  bandRow: { minHeight: SIZE.control },
+  overlap: { marginTop: -BAND_OVERLAP },
+});

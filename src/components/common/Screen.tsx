@@ -1,0 +1,85 @@
+import {
+  createContext,
+  useContext,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACING } from '../../styles/theme';
+import { useLayoutClass } from '../../styles/useLayoutClass';
+import { BoundedColumn, Column, Divider, Row } from './Layout';
+
+/** True above a bar that already keeps content clear of the home indicator. */
+export const HasBottomBarContext = createContext(false);
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Buttons. They stay above the keyboard and inside the safe area. */
+  footer?: ReactNode;
+  footerWidth?: number;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  footerWidth = SIZE.formWidth,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(HasBottomBarContext) ? 0 : insets.bottom;
+  return (
+    <Column grow background="background">
+      {/* Android draws edge to edge, so its window does not resize for the keyboard either. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        {header}
+        <Column grow style={!footer && { paddingBottom: bottomInset }}>
+          {children}
+        </Column>
+        {footer ? (
+          <Column background="surface" style={{ paddingBottom: bottomInset }}>
+            <Divider />
+            <BoundedColumn $maxWidth={footerWidth}>
+              <Row padding="md" gap="sm" wrap>
+                {footer}
+              </Row>
+            </BoundedColumn>
+          </Column>
+        ) : null}
+      </KeyboardAvoidingView>
+    </Column>
+  );
+}
+
+interface ScrollContentProps {
+  maxWidth?: number;
+  children: ReactNode;
+  ref?: Ref<ComponentRef<typeof ScrollView>>;
+}
+
+/** A scrolling column of cards. */
+export function ScrollContent({
+  maxWidth = SIZE.contentWidth,
+  children,
+  ref,
+}: ScrollContentProps): ReactElement {
+  const padding = useLayoutClass() === 'compact' ? SPACING.md : SPACING.lg;
+  return (
+    <ScrollView
+      ref={ref}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { padding, maxWidth }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { flexGrow: 1, width: '100%', alignSelf: 'center', gap: SPACING.md },
+});

@@ -1,0 +1,105 @@
+import X from 'lucide-react-native/icons/x';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertHost } from '../../contexts/AlertContext';
+import { CoveredContext } from '../../contexts/CoveredContext';
+import { RADIUS, SPACING } from '../../styles/theme';
+import { useLayoutClass } from '../../styles/useLayoutClass';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a dialog on a tablet. It is open while it is mounted. */
+export function Sheet({ title, subtitle, onClose, footer, children }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isCompact = useLayoutClass() === 'compact';
+  if (useContext(CoveredContext)) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <Column grow background="scrim">
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.frame,
+            isCompact && styles.compactFrame,
+            { marginTop: insets.top + SPACING.lg },
+          ]}
+        >
+          <Column
+            background="surface"
+            style={isCompact ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog}
+          >
+            <Row style={styles.header}>
+              <Column grow>
+                <Text variant="heading" role="heading">
+                  {title}
+                </Text>
+                {subtitle !== undefined && (
+                  <Text variant="label" color="textSecondary">
+                    {subtitle}
+                  </Text>
+                )}
+              </Column>
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                color="textSecondary"
+                onPress={onClose}
+              />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer ? (
+              <Column padding="lg" gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            ) : null}
+          </Column>
+        </KeyboardAvoidingView>
+        <AlertHost />
+      </Column>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  compactFrame: { justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  dialog: { width: 560, flexShrink: 1, marginBottom: SPACING.lg, borderRadius: RADIUS.sheet },
+  header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { paddingTop: SPACING.xs },
+});

@@ -1,0 +1,97 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { ColorName } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Step {
+  label: string;
+  caption?: string;
+  /** An earlier step that never happened. */
+  isSkipped?: boolean;
+}
+
+interface Props {
+  steps: readonly Step[];
+  currentIndex: number;
+  onSelect?(index: number): void;
+}
+
+export function Stepper({ steps, currentIndex, onSelect }: Props): ReactElement {
+  function getLineColor(index: number): ColorName {
+    if (index === 0 || index === steps.length) {
+      return 'transparent';
+    }
+    return index <= currentIndex ? 'primary' : 'divider';
+  }
+
+  return (
+    <Row align="flex-start">
+      {steps.map((step, index) => {
+        const isCurrent = index === currentIndex;
+        const isDone = index < currentIndex && !step.isSkipped;
+        const color = isCurrent || isDone ? 'primary' : 'textSecondary';
+        const content = (
+          <>
+            <Row>
+              <Line $color={getLineColor(index)} />
+              <Marker $color={color} $isFilled={isDone}>
+                {isDone ? (
+                  <Icon icon={Check} color="onPrimary" size={16} />
+                ) : (
+                  <Text variant="labelStrong" color={color} maxFontSizeMultiplier={1.2}>
+                    {index + 1}
+                  </Text>
+                )}
+              </Marker>
+              <Line $color={getLineColor(index + 1)} />
+            </Row>
+            <Text
+              variant={isCurrent ? 'labelStrong' : 'label'}
+              color={isCurrent ? 'primary' : 'text'}
+              align="center"
+            >
+              {step.label}
+            </Text>
+            {step.caption !== undefined && (
+              <Text variant="caption" color="textSecondary" align="center">
+                {step.caption}
+              </Text>
+            )}
+          </>
+        );
+        return (
+          <Column key={index} grow>
+            {onSelect ? (
+              <Touchable aria-label={step.label} onPress={() => onSelect(index)}>
+                {content}
+              </Touchable>
+            ) : (
+              content
+            )}
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+const Line = styled.View<{ $color: ColorName }>`
+  flex: 1;
+  height: 2px;
+  background-color: ${({ theme, $color }) => theme.colors[$color]};
+`;
+
+const Marker = styled.View<{ $color: ColorName; $isFilled: boolean }>`
+  width: 34px;
+  height: 34px;
+  border-radius: 17px;
+  border-width: 2px;
+  align-items: center;
+  justify-content: center;
+  border-color: ${({ theme, $color }) => theme.colors[$color]};
+  background-color: ${({ theme, $isFilled }) => theme.colors[$isFilled ? 'primary' : 'surface']};
+`;

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { QueryState } from '../components/common/States';
+import { AlertProvider } from '../contexts/AlertContext';
+import { CoveredContext } from '../contexts/CoveredContext';
+import { useServices } from '../contexts/ServicesContext';
+import { SignInFlow } from '../screens/SignIn/SignInFlow';
+import { UnlockScreen } from '../screens/SignIn/UnlockScreen';
+import { loadProfiles } from '../services/session/profiles';
+import { selectIsLocked, setProfiles } from '../shared/redux/sessionSlice';
+import { useAppDispatch, useAppSelector } from '../shared/redux/store';
+import { WorkspaceRoot } from './WorkspaceRoot';
+
+/** Chooses between sign-in, the lock screen and the workspace. */
+export function SessionGate(): ReactElement {
+  const { secureStorage } = useServices();
+  const dispatch = useAppDispatch();
+  const { profiles, activeProfile, signInRequest } = useAppSelector(state => state.session);
+  const isCovered = useAppSelector(selectIsLocked) || signInRequest !== null;
+  const loading = useQuery({
+    queryKey: ['profiles'],
+    queryFn: async () => dispatch(setProfiles(await loadProfiles(secureStorage))),
+    staleTime: Infinity,
+  });
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, [isCovered]);
+
+  if (!profiles) {
+    return <QueryState query={loading}>{() => null}</QueryState>;
+  }
+  return (
+    <>
+      {/* The workspace stays mounted while covered, so unlocking returns to the same screen. */}
+      {activeProfile && (
+        <View style={isCovered ? styles.hidden : styles.visible}>
+          <CoveredContext value={isCovered}>
+            <WorkspaceRoot
+              key={`${activeProfile.id}:${activeProfile.signedInAt}`}
+              profile={activeProfile}
+            />
+          </CoveredContext>
+        </View>
+      )}
+      {isCovered && (
+        <AlertProvider>
+          {signInRequest || profiles.length === 0 ? (
+            <SignInFlow />
+          ) : (
+            <UnlockScreen profiles={profiles} />
+          )}
+        </AlertProvider>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

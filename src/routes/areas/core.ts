@@ -1,0 +1,67 @@
+import Baby from 'lucide-react-native/icons/baby';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import type { Area } from '../../contexts/AreasContext';
+import { listRecords } from '../../domain/chart';
+import { AuditTab } from '../../screens/ClientRecord/AuditTab';
+import { ClientRecordScreen } from '../../screens/ClientRecord/ClientRecordScreen';
+import { DemographicsTab } from '../../screens/ClientRecord/DemographicsTab';
+import { ClientFormScreen } from '../../screens/Clients/ClientFormScreen';
+import { ClientsScreen } from '../../screens/Clients/ClientsScreen';
+import { EpisodeFormScreen } from '../../screens/Episodes/EpisodeFormScreen';
+import { EpisodesTab } from '../../screens/Episodes/EpisodesTab';
+import { VisitScreen } from '../../screens/Visits/VisitScreen';
+import { ROUTES } from '../types';
+
+export const CORE_AREA: Area = {
+  screens: {
+    [ROUTES.clientRecord]: ClientRecordScreen,
+    [ROUTES.clientForm]: ClientFormScreen,
+    [ROUTES.episodeForm]: EpisodeFormScreen,
+    [ROUTES.visit]: VisitScreen,
+  },
+  navigationItems: [
+    {
+      route: ROUTES.clients,
+      labelKey: 'clients.title',
+      icon: Users,
+      component: ClientsScreen,
+      isPrimary: true,
+    },
+  ],
+  recordTabs: [
+    {
+      key: 'demographics',
+      labelKey: 'client.tabs.demographics',
+      icon: User,
+      order: 10,
+      component: DemographicsTab,
+    },
+    {
+      key: 'episodes',
+      labelKey: 'client.tabs.episodes',
+      icon: Baby,
+      order: 50,
+      component: EpisodesTab,
+      isVisible: chart =>
+        listRecords(chart, 'episodes').length > 0 ||
+        chart.client.type === 'prenatal' ||
+        (chart.client.type === 'primary' && chart.client.sex !== 'male'),
+    },
+    {
+      key: 'audit',
+      labelKey: 'client.tabs.audit',
+      icon: ScrollText,
+      order: 100,
+      component: AuditTab,
+    },
+  ],
+  recordOpeners: {
+    clients: (navigation, { clientId }) => navigation.navigate(ROUTES.clientForm, { clientId }),
+    episodes: (navigation, { clientId, recordId }) =>
+      navigation.navigate(ROUTES.episodeForm, { clientId, episodeId: recordId }),
+    visits: (navigation, { clientId, recordId }) =>
+      navigation.navigate(ROUTES.visit, { clientId, visitId: recordId }),
+  },
+};

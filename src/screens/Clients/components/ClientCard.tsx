@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { Avatar } from '../../../components/common/Avatar';
+import { Card } from '../../../components/common/Card';
+import { Chip } from '../../../components/common/Chip';
+import { Column, Row } from '../../../components/common/Layout';
+import { Text } from '../../../components/common/Text';
+import { Touchable } from '../../../components/common/Touchable';
+import { SyncStateChip } from '../../../components/Record/RecordStatus';
+import { Slot } from '../../../contexts/AreasContext';
+import { useFormatter } from '../../../contexts/RegionalContext';
+import { calculateGestationalAge } from '../../../domain/dating';
+import { getFullName } from '../../../domain/names';
+import type { ClientListEntry } from '../../../services/database/clientQueries';
+import { joinParts } from '../../../services/formatting/formatter';
+
+interface Props extends ClientListEntry {
+  today: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function ClientCard({
+  client,
+  activeEpisode,
+  today,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const name = getFullName(client);
+  const edd = activeEpisode?.edd;
+  const gestationDays = calculateGestationalAge(edd, today);
+  const age = client.dob && formatter.formatAge(client.dob, today);
+  return (
+    <Touchable onPress={onPress}>
+      <Card padding="md" style={[styles.card, isSelected && { borderColor: colors.primary }]}>
+        <Row gap="sm">
+          <Avatar name={name} />
+          <Column grow>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="label" color="textSecondary">
+              {joinParts(
+                t(`client.fields.typeOptions.${client.type}`),
+                edd && t('clients.due', { date: formatter.formatShortDate(edd) }),
+                client.type === 'newborn' &&
+                  client.dob &&
+                  t('client.born', { date: formatter.formatShortDate(client.dob) }),
+              )}
+            </Text>
+          </Column>
+          <Column align="flex-end" gap="xs">
+            <Text variant="labelStrong">
+              {gestationDays === null ? age : formatter.formatGestation(gestationDays)}
+            </Text>
+            {client.isInactive ? <Chip label={t('clients.filters.inactive')} /> : null}
+            <SyncStateChip syncState={client.syncState} />
+            <Slot name="clientBadges" props={{ client }} />
+          </Column>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 2, borderColor: 'transparent', paddingVertical: 10, paddingHorizontal: 10 },
+});

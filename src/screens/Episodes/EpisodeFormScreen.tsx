@@ -1,0 +1,85 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChartLoader } from '../../components/Chart/ChartLoader';
+import { SafetyBanner } from '../../components/Chart/SafetyBanner';
+import { Notice } from '../../components/common/Notice';
+import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
+import { useFormatter } from '../../contexts/RegionalContext';
+import {
+  DATING_SECTION,
+  EPISODE_SECTIONS,
+  createDatingReasonRule,
+  deriveDatingValues,
+} from '../../domain/collections/episodes';
+import {
+  calculateEdd,
+  calculateGestationalAge,
+  compareUltrasoundWithLmp,
+  type Dating,
+} from '../../domain/dating';
+import { getFullName } from '../../domain/names';
+import { useToday } from '../../hooks/useNow';
+import type { ScreenProps } from '../../routes/types';
+import { joinParts } from '../../services/formatting/formatter';
+
+export function EpisodeFormScreen({ route }: ScreenProps<'EpisodeForm'>): ReactElement {
+  const { clientId, episodeId } = route.params;
+  const { t } = useTranslation();
+  return (
+    <ChartLoader clientId={clientId} outlivesDeletion>
+      {chart => (
+        <RecordFormScreen
+          collection="episodes"
+          recordId={episodeId}
+          defaults={episodeId ? undefined : { clientId, status: 'active', datingMethod: 'lmp' }}
+          title={t(episodeId ? 'episode.editTitle' : 'episode.newTitle')}
+          subtitle={getFullName(chart.client)}
+          banner={<SafetyBanner chart={chart} />}
+          sections={EPISODE_SECTIONS}
+          getRules={baseValues => [createDatingReasonRule(baseValues)]}
+          deriveValues={deriveDatingValues}
+          renderSectionFooter={(section, values) =>
+            section === DATING_SECTION && <DatingResult dating={values} />
+          }
+          saveLabel={t('episode.save')}
+          deleteLabel={t('episode.delete')}
+        />
+      )}
+    </ChartLoader>
+  );
+}
+
+function DatingResult({ dating }: { dating: Dating }): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const edd = calculateEdd(dating);
+  const gestationDays = calculateGestationalAge(edd, useToday());
+  const comparison = dating.datingMethod === 'ultrasound' ? compareUltrasoundWithLmp(dating) : null;
+  if (!edd) {
+    return null;
+  }
+  return (
+    <>
+      <Notice
+        icon={CalendarHeart}
+        message={joinParts(
+          t('episode.due', { date: formatter.formatDate(edd) }),
+          gestationDays !== null &&
+            t('banner.gestationToday', { gestation: formatter.formatGestation(gestationDays) }),
+        )}
+      />
+      {comparison && (
+        <Notice
+          tone={comparison.suggestsRedating ? 'primary' : 'warning'}
+          message={t(
+            comparison.suggestsRedating
+              ? 'episode.redatingSuggested'
+              : 'episode.redatingNotSuggested',
+            { days: t('format.days', { count: comparison.differenceDays }) },
+          )}
+        />
+      )}
+    </>
+  );
+}
