@@ -1,0 +1,48 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { Device, type SeededPractice } from './Device';
+import { API_URL } from './environment';
+
+/** The browser logs every refused request, and tests provoke those on purpose. */
+const EXPECTED_CONSOLE_ERROR = /Failed to load resource|WebSocket/;
+
+interface Fixtures {
+  createPractice(options?: { isPopulated: boolean }): Promise<SeededPractice>;
+  /** A page in a browser context of its own. A console error on it fails the test. */
+  openPage(url: string): Promise<Page>;
+  /** A new device, at the sign-in screen. */
+  openDevice(): Promise<Device>;
+}
+
+export const test = base.extend<Fixtures>({
+  createPractice: ({ request }, provide) =>
+    provide(async ({ isPopulated } = { isPopulated: false }) => {
+      const response = await request.post(`${API_URL}/dev/practices?populated=${isPopulated}`);
+      await expect(response).toBeOK();
+      return response.json();
+    }),
+
+  async openPage({ browser }, provide) {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+    await provide(async url => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error => errors.push(String(error.stack)));
+      page.on('console', message => {
+        if (message.type() === 'error' && !EXPECTED_CONSOLE_ERROR.test(message.text())) {
+          errors.push(message.text());
+        }
+      });
+      await page.goto(url);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(errors).toEqual([]);
+  },
+
+  openDevice: ({ openPage }, provide) =>
+    provide(async () => new Device(await openPage('/app.html'))),
+});
+
+export { expect };

@@ -1,0 +1,54 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { test } from './fixtures';
+
+const HEIGHT_BY_WIDTH: Record<number, number> = {
+  320: 640,
+  390: 844,
+  507: 834,
+  834: 1194,
+  1194: 834,
+};
+const WIDTHS = (process.env.WIDTHS ?? '320,390,507,834,1194').split(',').map(Number);
+const THEMES = (process.env.THEMES ?? 'light,dark').split(',') as ('light' | 'dark')[];
+
+type TestFixtures = Pick<
+  Parameters<Parameters<typeof test>[2]>[0],
+  'createPractice' | 'openDevice' | 'openPage'
+>;
+
+/** Runs `walk` once per width. WIDTHS and THEMES in the environment narrow a run. */
+export function defineScreenshots(title: string, walk: (fixtures: TestFixtures) => Promise<void>) {
+  for (const width of WIDTHS) {
+    test.describe(`${width}`, () => {
+      test.use({ viewport: { width, height: HEIGHT_BY_WIDTH[width] } });
+      test(title, ({ createPractice, openDevice, openPage }) =>
+        walk({ createPractice, openDevice, openPage }),
+      );
+    });
+  }
+}
+
+/** Saves `<name>-<width>-<theme>.png` and checks accessibility. `name` is `<screen>-<state>`. */
+export async function captureScreen({ page }: { page: Page }, name: string) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
+    name.endsWith('loading') ? 1 : 0,
+  );
+  for (const theme of THEMES) {
+    await page.emulateMedia({ colorScheme: theme });
+    await page.evaluate(async () => {
+      await document.fonts.ready;
+      await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    });
+    await page.screenshot({
+      path: `screenshots/${name}-${page.viewportSize()?.width}-${theme}.png`,
+    });
+    if (process.env.AXE !== 'off') {
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const serious = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+      expect.soft(serious, `${name} in ${theme}`).toEqual([]);
+    }
+  }
+}
