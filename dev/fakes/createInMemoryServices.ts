@@ -3,6 +3,10 @@ import type { AppServices } from '../../src/services/platform/AppServices';
 import type { SecureStorage } from '../../src/services/platform/types';
 import type { FakeApi } from './FakeApi';
 import { createNodeSqlDriver } from './nodeSql';
+import { createInMemoryFileServices } from './fileServices';
+import { createInMemoryPdfViewServices } from './pdfViewServices';
+import { createInMemoryNotificationServices } from './notificationServices';
+import { createInMemoryKeepAwakeServices } from './keepAwakeServices';
 
 function createInMemoryStorage(): SecureStorage {
   const values = new Map<string, string>();
@@ -20,6 +24,10 @@ function createInMemoryStorage(): SecureStorage {
 /** One simulated device, for Jest. */
 export function createInMemoryServices(api: FakeApi): AppServices {
   return {
+    ...createInMemoryFileServices(),
+    ...createInMemoryPdfViewServices(),
+    ...createInMemoryNotificationServices(),
+    ...createInMemoryKeepAwakeServices(),
     sql: createNodeSqlDriver(),
     secureStorage: createInMemoryStorage(),
     preferenceStorage: createInMemoryStorage(),

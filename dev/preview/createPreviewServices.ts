@@ -5,6 +5,10 @@ import type { SecureStorage } from '../../src/services/platform/types';
 import { SimulatedNetwork } from '../fakes/SimulatedNetwork';
 import { browserSql } from './browserSql';
 import { readNetworkMode } from './networkMode';
+import { createPreviewFileServices } from './fileServices';
+import { createPreviewPdfViewServices } from './pdfViewServices';
+import { createPreviewNotificationServices } from './notificationServices';
+import { createPreviewKeepAwakeServices } from './keepAwakeServices';
 
 function createBrowserStorage(prefix: string): SecureStorage {
   return {
@@ -24,6 +28,10 @@ export function createPreviewServices(): AppServices {
   network.setMode(readNetworkMode());
   window.addEventListener('storage', () => network.setMode(readNetworkMode()));
   return {
+    ...createPreviewFileServices(),
+    ...createPreviewPdfViewServices(),
+    ...createPreviewNotificationServices(),
+    ...createPreviewKeepAwakeServices(),
     sql: browserSql,
     secureStorage: createBrowserStorage('secure.'),
     preferenceStorage: createBrowserStorage('preferences.'),

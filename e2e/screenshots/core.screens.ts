@@ -101,7 +101,7 @@ defineScreenshots('conflict and audit', async ({ createPractice, openDevice }) =
   await expect(device.getControl('Dismiss')).toBeVisible();
   await captureScreen(device, 'sync-conflict');
   await device.press(
-    device.isCompact() ? /^More/ : 'Account',
+    device.isCompact() ? /^More/ : /Account$/,
     device.isCompact() ? 'tab' : 'button',
   );
   await captureScreen(device, 'more-default');

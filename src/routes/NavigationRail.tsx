@@ -9,7 +9,9 @@ import { Touchable } from '../components/common/Touchable';
 import { NavigationButton } from '../components/Shell/NavigationButton';
 import { useNavigationItems } from '../components/Shell/useNavigationItems';
 import { useSyncSummary } from '../components/Shell/useSyncSummary';
+import { getInitials } from '../domain/names';
 import { useMembership } from '../queries/practice';
+import { joinParts } from '../services/formatting/formatter';
 import { SPACING } from '../styles/theme';
 import { ROUTES, type TabParamList } from './types';
 
@@ -54,7 +56,7 @@ export function NavigationRail({ selectedRoute, onSelect }: Props): ReactElement
           />
         </Column>
         <Touchable
-          aria-label={t('account.title')}
+          aria-label={joinParts(getInitials(user.name), t('account.title'))}
           onPress={() => onSelect(ROUTES.more)}
           style={styles.account}
         >

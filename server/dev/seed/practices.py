@@ -4,7 +4,15 @@ from functools import cache
 
 from sqlalchemy.orm import Session
 
+from dev.seed.billing import seed_billing
 from dev.seed.clients import seed_clients
+from dev.seed.files import seed_files
+from dev.seed.history import seed_history
+from dev.seed.labor import seed_labor
+from dev.seed.labs import seed_labs
+from dev.seed.messaging import seed_messaging
+from dev.seed.paperwork import seed_paperwork
+from dev.seed.reminders import seed_reminders
 from dev.seed.writer import TIMEZONE, SeedWriter
 from pinard.accounts.models import Account
 from pinard.accounts.passwords import hash_password
@@ -24,7 +32,17 @@ STAFF = {
     Role.ASSISTANT: ("ana", "Ana Silva"),
     Role.ADMIN: ("bea", "Bea Novak"),
 }
-SEED_STEPS = (seed_clients,)
+SEED_STEPS = (
+    seed_clients,
+    seed_history,
+    seed_labor,
+    seed_files,
+    seed_paperwork,
+    seed_messaging,
+    seed_reminders,
+    seed_labs,
+    seed_billing,
+)
 
 get_password_hash = cache(lambda: hash_password(PASSWORD))
 
@@ -59,14 +77,20 @@ def seed_practice(context: AppContext, *, email_tag: str, is_populated: bool) ->
             accounts[role] = get_or_create_account(session, login, email_tag)
             add_user(batch, account=accounts[role], roles=[role])
         if is_populated:
-            populate_practice(batch, owner_id=owner.id, colleague_id=accounts[Role.PROVIDER].id)
+            populate_practice(
+                context, batch, owner_id=owner.id, colleague_id=accounts[Role.PROVIDER].id
+            )
         batch.flush()
     emails = {key: account.email for key, account in accounts.items()}
     return SeededPractice(id=practice_id, name=name, password=PASSWORD, emails=emails)
 
 
-def populate_practice(batch: WriteBatch, *, owner_id: str, colleague_id: str) -> None:
-    writer = SeedWriter(batch, Author(owner_id, create_id()), Author(colleague_id, create_id()))
+def populate_practice(
+    context: AppContext, batch: WriteBatch, *, owner_id: str, colleague_id: str
+) -> None:
+    writer = SeedWriter(
+        context, batch, Author(owner_id, create_id()), Author(colleague_id, create_id())
+    )
     writer.save("devices", {"label": "Clinic iPad"}, record_id=writer.owner.device_id)
     writer.save("devices", {"label": "Birth bag tablet"}, record_id=writer.colleague.device_id)
     address = {"street": "410 River Road", "city": "Olympia", "state": "WA", "postalCode": "98501"}

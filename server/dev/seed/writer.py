@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 from random import Random
 from zoneinfo import ZoneInfo
 
+from pinard.context import AppContext
 from pinard.identifiers import create_id
 from pinard.schemas import format_instant
 from pinard.sync.batch import WriteBatch
@@ -17,6 +18,7 @@ TIMEZONE = "America/Los_Angeles"
 
 @dataclass
 class SeedWriter:
+    context: AppContext
     batch: WriteBatch
     owner: Author
     colleague: Author

@@ -10,16 +10,34 @@ from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from pinard.accounts.router import router as accounts_router
+from pinard.billing.router import router as billing_router
 from pinard.context import create_context
 from pinard.errors import ErrorResponse, install_error_handlers
+from pinard.files.router import router as files_router
 from pinard.health.router import router as health_router
+from pinard.labs.router import router as labs_router
 from pinard.live.hub import CommitHub
 from pinard.live.router import router as live_router
+from pinard.messaging.router import router as messaging_router
+from pinard.paperwork.frontend import install_portal
+from pinard.paperwork.router import router as paperwork_router
 from pinard.settings import Settings
+from pinard.staff.router import router as staff_router
 from pinard.sync.router import router as sync_router
 from pinard.sync.schemas import MAX_PUSH_BYTES
 
-ROUTERS = (health_router, accounts_router, sync_router, live_router)
+ROUTERS = (
+    health_router,
+    accounts_router,
+    sync_router,
+    live_router,
+    staff_router,
+    files_router,
+    paperwork_router,
+    messaging_router,
+    labs_router,
+    billing_router,
+)
 
 
 def create_app(settings: Settings) -> FastAPI:
@@ -52,4 +70,5 @@ def create_app(settings: Settings) -> FastAPI:
     install_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    install_portal(app)
     return app

@@ -11,13 +11,17 @@ from pinard.accounts.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, Ne
 from pinard.accounts.service import create_account, find_account
 from pinard.app import create_app
 from pinard.cli_support import exit_with_error, load_settings, open_command_context, report_errors
+from pinard.labs.commands import commands as labs_commands
 from pinard.migrations.runner import upgrade_database
 from pinard.practices.service import create_practice
+from pinard.restore.commands import commands as restore_commands
 from pinard.settings import DatabaseSettings, Settings
 
 MAX_WEBSOCKET_FRAME_BYTES = 4096
 
 app = typer.Typer(help="Pinard practice server.", pretty_exceptions_enable=False)
+app.add_typer(restore_commands)
+app.add_typer(labs_commands)
 
 
 @app.command("migrate")

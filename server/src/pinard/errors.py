@@ -33,6 +33,18 @@ class ErrorCode(StrEnum):
     CHECKPOINT_MISMATCH = "checkpoint_mismatch"
     LIMIT_EXCEEDED = "limit_exceeded"
     RATE_LIMITED = "rate_limited"
+    LINK_INVALID = "link_invalid"
+    LINK_EXPIRED = "link_expired"
+    LAST_ADMIN = "last_admin"
+    ALREADY_EXISTS = "already_exists"
+    NOT_CONFIGURED = "not_configured"
+    GATEWAY_UNAVAILABLE = "gateway_unavailable"
+    FILE_CONFLICT = "file_conflict"
+    FILE_UNREADABLE = "file_unreadable"
+    PASSWORD_REQUIRED = "password_required"
+    STORAGE_FULL = "storage_full"
+    CLAIM_INCOMPLETE = "claim_incomplete"
+    ALREADY_SUBMITTED = "already_submitted"
     DATABASE_UNAVAILABLE = "database_unavailable"
 
 
@@ -45,6 +57,14 @@ STATUS_BY_CODE = {
     ErrorCode.RECORD_LOCKED: 409,
     ErrorCode.RECORD_IN_USE: 409,
     ErrorCode.CHECKPOINT_MISMATCH: 409,
+    ErrorCode.LAST_ADMIN: 409,
+    ErrorCode.ALREADY_EXISTS: 409,
+    ErrorCode.NOT_CONFIGURED: 409,
+    ErrorCode.FILE_CONFLICT: 409,
+    ErrorCode.ALREADY_SUBMITTED: 409,
+    ErrorCode.LINK_EXPIRED: 410,
+    ErrorCode.GATEWAY_UNAVAILABLE: 502,
+    ErrorCode.STORAGE_FULL: 507,
     ErrorCode.LIMIT_EXCEEDED: 413,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.DATABASE_UNAVAILABLE: 503,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import { joinParts } from '../../services/formatting/formatter';
 import { SPACING, type ColorName } from '../../styles/theme';
 import { Icon, type IconComponent } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -35,7 +34,7 @@ export function NavigationButton({
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={joinParts(label, detail, badgeCount > 0 && String(badgeCount))}
+      aria-label={[label, detail, badgeCount].filter(Boolean).join(' ')}
       onPress={onPress}
       style={styles.button}
     >

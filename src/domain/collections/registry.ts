@@ -6,12 +6,28 @@ import type { CollectionDefinition } from './definition';
 import { EPISODES } from './episodes';
 import { PRACTICE_COLLECTIONS } from './practices';
 import { VISITS } from './visits';
+import { BILLING_COLLECTIONS } from './billing';
+import { FILES_COLLECTIONS } from './files';
+import { HISTORY_COLLECTIONS } from './history';
+import { LABOR_COLLECTIONS } from './labor';
+import { LABS_COLLECTIONS } from './labs';
+import { MESSAGING_COLLECTIONS } from './messaging';
+import { PAPERWORK_COLLECTIONS } from './paperwork';
+import { REMINDERS_COLLECTIONS } from './reminders';
 
 export const COLLECTIONS: readonly CollectionDefinition[] = [
   ...PRACTICE_COLLECTIONS,
   CLIENTS,
   EPISODES,
   VISITS,
+  ...HISTORY_COLLECTIONS,
+  ...LABOR_COLLECTIONS,
+  ...FILES_COLLECTIONS,
+  ...PAPERWORK_COLLECTIONS,
+  ...MESSAGING_COLLECTIONS,
+  ...REMINDERS_COLLECTIONS,
+  ...LABS_COLLECTIONS,
+  ...BILLING_COLLECTIONS,
   ADDENDA,
 ];
 

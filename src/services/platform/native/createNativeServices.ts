@@ -9,11 +9,19 @@ import { nativeHashing } from './hashing';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSql } from './sql';
+import { createNativeFileServices } from './fileServices';
+import { createNativePdfViewServices } from './pdfViewServices';
+import { createNativeNotificationServices } from './notificationServices';
+import { createNativeKeepAwakeServices } from './keepAwakeServices';
 
 export function createNativeServices(): AppServices {
   // The default reachability check calls a third-party host; a sync request is the real test.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
+    ...createNativeFileServices(),
+    ...createNativePdfViewServices(),
+    ...createNativeNotificationServices(),
+    ...createNativeKeepAwakeServices(),
     sql: nativeSql,
     secureStorage: nativeSecureStorage,
     preferenceStorage: createAsyncStorage('preferences'),

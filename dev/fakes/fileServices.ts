@@ -1,0 +1,5 @@
+import type { FileServices } from '../../src/services/platform/fileServices';
+
+export function createInMemoryFileServices(): FileServices {
+  return {};
+}

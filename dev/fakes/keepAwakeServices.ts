@@ -1,0 +1,5 @@
+import type { KeepAwakeServices } from '../../src/services/platform/keepAwakeServices';
+
+export function createInMemoryKeepAwakeServices(): KeepAwakeServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileServices } from '../../src/services/platform/fileServices';
+
+export function createPreviewFileServices(): FileServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationServices } from '../../src/services/platform/notificationServices';
+
+export function createPreviewNotificationServices(): NotificationServices {
+  return {};
+}

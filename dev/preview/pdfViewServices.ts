@@ -1,0 +1,5 @@
+import type { PdfViewServices } from '../../src/services/platform/pdfViewServices';
+
+export function createPreviewPdfViewServices(): PdfViewServices {
+  return {};
+}

@@ -1,0 +1,9 @@
+from fastapi import APIRouter
+
+from pinard.jobs.definition import PeriodicJob
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+
+
+def create_dev_messaging_jobs() -> list[PeriodicJob]:
+    return []

@@ -1,0 +1,3 @@
+from pinard.sync.definition import CollectionDefinition
+
+BILLING_COLLECTIONS: tuple[CollectionDefinition, ...] = ()

@@ -1,0 +1,3 @@
+from pinard.sync.definition import CollectionDefinition
+
+FILES_COLLECTIONS: tuple[CollectionDefinition, ...] = ()

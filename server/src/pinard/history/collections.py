@@ -1,0 +1,3 @@
+from pinard.sync.definition import CollectionDefinition
+
+HISTORY_COLLECTIONS: tuple[CollectionDefinition, ...] = ()

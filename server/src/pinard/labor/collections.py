@@ -1,0 +1,3 @@
+from pinard.sync.definition import CollectionDefinition
+
+LABOR_COLLECTIONS: tuple[CollectionDefinition, ...] = ()

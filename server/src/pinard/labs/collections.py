@@ -1,0 +1,3 @@
+from pinard.sync.definition import CollectionDefinition
+
+LABS_COLLECTIONS: tuple[CollectionDefinition, ...] = ()

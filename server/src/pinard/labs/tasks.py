@@ -1,0 +1,5 @@
+from pinard.jobs.definition import PeriodicJob
+
+
+def create_labs_jobs() -> list[PeriodicJob]:
+    return []

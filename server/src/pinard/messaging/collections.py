@@ -1,0 +1,3 @@
+from pinard.sync.definition import CollectionDefinition
+
+MESSAGING_COLLECTIONS: tuple[CollectionDefinition, ...] = ()

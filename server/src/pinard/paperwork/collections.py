@@ -1,0 +1,3 @@
+from pinard.sync.definition import CollectionDefinition
+
+PAPERWORK_COLLECTIONS: tuple[CollectionDefinition, ...] = ()

@@ -1,0 +1,5 @@
+from fastapi import FastAPI
+
+
+def install_portal(app: FastAPI) -> None:
+    pass

@@ -1,0 +1,3 @@
+from pinard.sync.definition import CollectionDefinition
+
+REMINDERS_COLLECTIONS: tuple[CollectionDefinition, ...] = ()

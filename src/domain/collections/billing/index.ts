@@ -1,0 +1,3 @@
+import type { CollectionDefinition } from '../definition';
+
+export const BILLING_COLLECTIONS: readonly CollectionDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { CollectionDefinition } from '../definition';
+
+export const FILES_COLLECTIONS: readonly CollectionDefinition[] = [];

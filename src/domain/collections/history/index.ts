@@ -1,0 +1,3 @@
+import type { CollectionDefinition } from '../definition';
+
+export const HISTORY_COLLECTIONS: readonly CollectionDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { CollectionDefinition } from '../definition';
+
+export const LABOR_COLLECTIONS: readonly CollectionDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { CollectionDefinition } from '../definition';
+
+export const LABS_COLLECTIONS: readonly CollectionDefinition[] = [];

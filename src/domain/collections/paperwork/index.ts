@@ -1,0 +1,3 @@
+import type { CollectionDefinition } from '../definition';
+
+export const PAPERWORK_COLLECTIONS: readonly CollectionDefinition[] = [];

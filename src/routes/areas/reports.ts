@@ -1,0 +1,3 @@
+import type { Area } from '../../contexts/AreasContext';
+
+export const REPORTS_AREA: Area = {};

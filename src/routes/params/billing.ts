@@ -1,0 +1,5 @@
+export const BILLING_ROUTES = {} as const;
+
+export type BillingStackParams = {};
+
+export type BillingTabParams = {};

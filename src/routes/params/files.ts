@@ -1,0 +1,3 @@
+export const FILES_ROUTES = {} as const;
+
+export type FilesStackParams = {};

@@ -1,0 +1,3 @@
+export const HISTORY_ROUTES = {} as const;
+
+export type HistoryStackParams = {};

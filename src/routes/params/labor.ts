@@ -1,0 +1,3 @@
+export const LABOR_ROUTES = {} as const;
+
+export type LaborStackParams = {};

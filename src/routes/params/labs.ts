@@ -1,0 +1,3 @@
+export const LABS_ROUTES = {} as const;
+
+export type LabsStackParams = {};

@@ -1,0 +1,3 @@
+export const PAPERWORK_ROUTES = {} as const;
+
+export type PaperworkStackParams = {};

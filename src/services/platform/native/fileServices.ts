@@ -1,0 +1,5 @@
+import type { FileServices } from '../fileServices';
+
+export function createNativeFileServices(): FileServices {
+  return {};
+}

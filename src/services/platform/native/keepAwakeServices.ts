@@ -1,0 +1,5 @@
+import type { KeepAwakeServices } from '../keepAwakeServices';
+
+export function createNativeKeepAwakeServices(): KeepAwakeServices {
+  return {};
+}

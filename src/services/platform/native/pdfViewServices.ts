@@ -1,0 +1,5 @@
+import type { PdfViewServices } from '../pdfViewServices';
+
+export function createNativePdfViewServices(): PdfViewServices {
+  return {};
+}
