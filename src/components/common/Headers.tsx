@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACING } from '../../styles/theme';
 import { useLayoutClass } from '../../styles/useLayoutClass';
@@ -54,8 +54,10 @@ export function DetailHeader({
 /** The teal header of a top-level screen. `children` is a card that overlaps its lower edge. */
 export function BandHeader({ title, subtitle, actions, children }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const spansWindow = useLayoutClass() === 'compact';
   return (
     <Column>
+      {spansWindow && <StatusBar barStyle="light-content" />}
       <Column
         background="band"
         paddingX="lg"

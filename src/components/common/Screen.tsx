@@ -6,8 +6,9 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
 import { SIZE, SPACING } from '../../styles/theme';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 import { BoundedColumn, Column, Divider, Row } from './Layout';
@@ -29,10 +30,12 @@ export function Screen({
   footerWidth = SIZE.formWidth,
   children,
 }: ScreenProps): ReactElement {
+  const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(HasBottomBarContext) ? 0 : insets.bottom;
   return (
     <Column grow background="background">
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       {/* Android draws edge to edge, so its window does not resize for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         {header}

@@ -5,7 +5,8 @@ import type { ApiTransport } from '../platform/types';
 const REQUEST_TIMEOUT_MS = 60_000;
 
 export type ApiClient = AxiosInstance;
-export type ApiErrorCode = ErrorDetail['code'] | 'unreachable' | 'unexpected_response';
+export type ApiErrorCode =
+  ErrorDetail['code'] | 'insecure_address' | 'unreachable' | 'unexpected_response';
 
 export class ApiError extends Error {
   override name = 'ApiError';

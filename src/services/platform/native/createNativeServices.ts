@@ -7,6 +7,7 @@ import { networkTransport } from '../networkTransport';
 import { createCrashReporter } from './crashReporter';
 import { nativeHashing } from './hashing';
 import { NativeDatePicker } from './NativeDatePicker';
+import { requireHttps } from './requireHttps';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSql } from './sql';
 import { createNativeFileServices } from './fileServices';
@@ -33,7 +34,7 @@ export function createNativeServices(): AppServices {
     deviceIdentity: { getLabel: getDeviceName },
     crashReporter: createCrashReporter(Config.BUGSNAG_API_KEY),
     clock: { now: Date.now },
-    transport: networkTransport,
+    transport: __DEV__ ? networkTransport : requireHttps(networkTransport),
     DatePicker: NativeDatePicker,
     defaultServerUrl: Config.SERVER_URL ?? '',
   };
