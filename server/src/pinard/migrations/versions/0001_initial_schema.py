@@ -220,6 +220,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "review_items",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("cause", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("details", sa.Text(), nullable=True),
+        sa.Column("source_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("original_file_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("original_file_name", sa.Text(), nullable=True),
+        sa.Column(
+            "suggested_client_ids",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_review_items_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_review_items")),
+    )
+    op.create_index(
+        op.f("ix_review_items_practice_id_version"),
+        "review_items",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -328,6 +367,73 @@ def upgrade() -> None:
         "episodes",
         ["practice_id", "version"],
         unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("channel", sa.Text(), nullable=False),
+        sa.Column("direction", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("urgent", sa.Boolean(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("email_address", sa.Text(), nullable=True),
+        sa.Column("email_status", sa.Text(), nullable=True),
+        sa.Column(
+            "attachments", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("is_read", sa.Boolean(), nullable=True),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("responded_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_messages_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_messages_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_practice_id_client_id"),
+        "messages",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_practice_id_version"),
+        "messages",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_messages_queued",
+        "messages",
+        ["at"],
+        unique=False,
+        postgresql_where=sa.text("email_status = 'queued'"),
+    )
+    op.create_index(
+        "ix_messages_unanswered",
+        "messages",
+        ["at"],
+        unique=False,
+        postgresql_where=sa.text("urgent AND responded_at IS NULL"),
     )
     op.create_table(
         "visits",

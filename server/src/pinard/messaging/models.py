@@ -1,0 +1,49 @@
+from datetime import datetime
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped
+
+from pinard.database import JsonArray, UuidColumn
+from pinard.sync.models import SyncedRecord, build_table_args
+
+
+class Message(SyncedRecord):
+    __tablename__ = "messages"
+    __table_args__ = (
+        *build_table_args(client_id="clients"),
+        # Partial indexes keep the periodic jobs independent of the number of stored messages.
+        Index(
+            "ix_messages_unanswered", "at", postgresql_where=text("urgent AND responded_at IS NULL")
+        ),
+        Index("ix_messages_queued", "at", postgresql_where=text("email_status = 'queued'")),
+    )
+
+    client_id: Mapped[UuidColumn | None]
+    channel: Mapped[str]
+    direction: Mapped[str]
+    body: Mapped[str | None]
+    urgent: Mapped[bool | None]
+    at: Mapped[datetime]
+    subject: Mapped[str | None]
+    email_address: Mapped[str | None]
+    email_status: Mapped[str | None]
+    attachments: Mapped[JsonArray | None]
+    is_read: Mapped[bool | None]
+    seen_at: Mapped[datetime | None]
+    responded_at: Mapped[datetime | None]
+    responded_by: Mapped[UuidColumn | None]
+
+
+class ReviewItem(SyncedRecord):
+    __tablename__ = "review_items"
+    __table_args__ = build_table_args()
+
+    kind: Mapped[str]
+    cause: Mapped[str]
+    summary: Mapped[str]
+    details: Mapped[str | None]
+    source_id: Mapped[UuidColumn | None]
+    original_file_id: Mapped[UuidColumn | None]
+    original_file_name: Mapped[str | None]
+    suggested_client_ids: Mapped[JsonArray | None]
+    status: Mapped[str]
