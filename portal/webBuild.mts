@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
 import type { UserConfig } from 'vite';
+import { servePdfjsDecoders } from './pdfjsDecoders.mts';
 
 /** Libraries ship their browser code in `.web.*` files. */
 const EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.jsx'];
@@ -12,7 +13,7 @@ const RESOLVED_EXTENSIONS = [
 /** The Vite settings that run React Native components in a browser. */
 export function createWebConfig(mode: string): UserConfig {
   return {
-    plugins: [react()],
+    plugins: [react(), servePdfjsDecoders()],
     define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -1,5 +1,5 @@
 import type { PdfViewServices } from '../../src/services/platform/pdfViewServices';
 
 export function createInMemoryPdfViewServices(): PdfViewServices {
-  return {};
+  return { PdfView: () => null };
 }

@@ -1,5 +1,6 @@
+import { BrowserPdfView } from '../../portal/services/BrowserPdfView';
 import type { PdfViewServices } from '../../src/services/platform/pdfViewServices';
 
 export function createPreviewPdfViewServices(): PdfViewServices {
-  return {};
+  return { PdfView: BrowserPdfView };
 }

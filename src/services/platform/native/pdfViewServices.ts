@@ -1,5 +1,6 @@
 import type { PdfViewServices } from '../pdfViewServices';
+import { NativePdfView } from './NativePdfView';
 
 export function createNativePdfViewServices(): PdfViewServices {
-  return {};
+  return { PdfView: NativePdfView };
 }

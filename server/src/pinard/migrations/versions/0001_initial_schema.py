@@ -182,6 +182,46 @@ def upgrade() -> None:
         op.f("ix_devices_practice_id_version"), "devices", ["practice_id", "version"], unique=False
     )
     op.create_table(
+        "document_templates",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("file_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "fields", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column(
+            "client_types",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_document_templates_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_document_templates")),
+    )
+    op.create_index(
+        op.f("ix_document_templates_practice_id_version"),
+        "document_templates",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "practices",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -317,6 +357,60 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "document_requests",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("template_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_document_requests_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "template_id"],
+            ["document_templates.practice_id", "document_templates.id"],
+            name=op.f("fk_document_requests_practice_id_template_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_document_requests_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_document_requests")),
+    )
+    op.create_index(
+        op.f("ix_document_requests_practice_id_client_id"),
+        "document_requests",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_document_requests_practice_id_template_id"),
+        "document_requests",
+        ["practice_id", "template_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_document_requests_practice_id_version"),
+        "document_requests",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "episodes",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -434,6 +528,135 @@ def upgrade() -> None:
         ["at"],
         unique=False,
         postgresql_where=sa.text("urgent AND responded_at IS NULL"),
+    )
+    op.create_table(
+        "portal_accounts",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_portal_accounts_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "client_id", name=op.f("pk_portal_accounts")),
+    )
+    op.create_index(op.f("ix_portal_accounts_email"), "portal_accounts", ["email"], unique=False)
+    op.create_table(
+        "portal_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["portal_accounts.practice_id", "portal_accounts.client_id"],
+            name=op.f("fk_portal_sessions_practice_id_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_portal_sessions")),
+    )
+    op.create_index(
+        op.f("ix_portal_sessions_practice_id_client_id"),
+        "portal_sessions",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_table(
+        "signed_documents",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("template_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("request_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("outcome", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("signer_name", sa.Text(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "values", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("file_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_signed_documents_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_signed_documents_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "request_id"],
+            ["document_requests.practice_id", "document_requests.id"],
+            name=op.f("fk_signed_documents_practice_id_request_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "template_id"],
+            ["document_templates.practice_id", "document_templates.id"],
+            name=op.f("fk_signed_documents_practice_id_template_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_signed_documents_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_signed_documents")),
+    )
+    op.create_index(
+        op.f("ix_signed_documents_practice_id_client_id"),
+        "signed_documents",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_signed_documents_practice_id_episode_id"),
+        "signed_documents",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_signed_documents_practice_id_request_id"),
+        "signed_documents",
+        ["practice_id", "request_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_signed_documents_practice_id_template_id"),
+        "signed_documents",
+        ["practice_id", "template_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_signed_documents_practice_id_version"),
+        "signed_documents",
+        ["practice_id", "version"],
+        unique=False,
     )
     op.create_table(
         "visits",
