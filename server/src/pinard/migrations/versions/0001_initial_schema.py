@@ -102,6 +102,69 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "billing_profiles",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("legal_name", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("tax_id", sa.Text(), nullable=True),
+        sa.Column("npi", sa.Text(), nullable=True),
+        sa.Column("taxonomy", sa.Text(), nullable=True),
+        sa.Column("facility_npi", sa.Text(), nullable=True),
+        sa.Column("sender_id", sa.Text(), nullable=True),
+        sa.Column("receiver_id", sa.Text(), nullable=True),
+        sa.Column("receiver_name", sa.Text(), nullable=True),
+        sa.Column("file_name_pattern", sa.Text(), nullable=True),
+        sa.Column("is_test_mode", sa.Boolean(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_billing_profiles_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_billing_profiles")),
+    )
+    op.create_index(
+        op.f("ix_billing_profiles_practice_id_version"),
+        "billing_profiles",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "claim_transmissions",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("control_number", sa.Integer(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_claim_transmissions_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_claim_transmissions")),
+        sa.UniqueConstraint(
+            "practice_id",
+            "control_number",
+            name=op.f("uq_claim_transmissions_practice_id_control_number"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_claim_transmissions_state"), "claim_transmissions", ["state"], unique=False
+    )
+    op.create_table(
         "clients",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -220,6 +283,84 @@ def upgrade() -> None:
         "document_templates",
         ["practice_id", "version"],
         unique=False,
+    )
+    op.create_table(
+        "fees",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=True),
+        sa.Column("modifiers", sa.Text(), nullable=True),
+        sa.Column("revenue_code", sa.Text(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("effective_from", sa.Date(), nullable=True),
+        sa.Column("effective_to", sa.Date(), nullable=True),
+        sa.Column(
+            "default_for", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "covered_services",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_fees_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_fees")),
+    )
+    op.create_index(
+        op.f("ix_fees_practice_id_version"), "fees", ["practice_id", "version"], unique=False
+    )
+    op.create_table(
+        "interchange_counters",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("last_control_number", sa.Integer(), nullable=False),
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_interchange_counters_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", name=op.f("pk_interchange_counters")),
+    )
+    op.create_table(
+        "payers",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("other_names", sa.Text(), nullable=True),
+        sa.Column("payer_code", sa.Text(), nullable=True),
+        sa.Column("plan_type", sa.Text(), nullable=True),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("requires_modifier_th", sa.Boolean(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_payers_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_payers")),
+    )
+    op.create_index(
+        op.f("ix_payers_practice_id_version"), "payers", ["practice_id", "version"], unique=False
     )
     op.create_table(
         "practices",
@@ -354,6 +495,173 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_practice_id_device_id"),
         "auth_sessions",
         ["practice_id", "device_id"],
+        unique=False,
+    )
+    op.create_table(
+        "billing_providers",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("first_name", sa.Text(), nullable=True),
+        sa.Column("last_name", sa.Text(), nullable=True),
+        sa.Column("npi", sa.Text(), nullable=True),
+        sa.Column("taxonomy", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "user_id"],
+            ["users.practice_id", "users.id"],
+            name=op.f("fk_billing_providers_practice_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_billing_providers_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_billing_providers")),
+    )
+    op.create_index(
+        op.f("ix_billing_providers_practice_id_user_id"),
+        "billing_providers",
+        ["practice_id", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_billing_providers_practice_id_version"),
+        "billing_providers",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "claims",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("form", sa.Text(), nullable=False),
+        sa.Column(
+            "charge_ids", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("replaces_claim_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("frequency", sa.Text(), nullable=True),
+        sa.Column("original_claim_number", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("admission_hour", sa.Integer(), nullable=True),
+        sa.Column("discharge_hour", sa.Integer(), nullable=True),
+        sa.Column("discharge_status", sa.Text(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("delivery", sa.Text(), nullable=True),
+        sa.Column(
+            "content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("claim_number", sa.Text(), nullable=True),
+        sa.Column("payer_claim_number", sa.Text(), nullable=True),
+        sa.Column("response_text", sa.Text(), nullable=True),
+        sa.Column("is_denied", sa.Boolean(), nullable=True),
+        sa.Column("is_replaced", sa.Boolean(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_claims_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "replaces_claim_id"],
+            ["claims.practice_id", "claims.id"],
+            name=op.f("fk_claims_practice_id_replaces_claim_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_claims_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_claims")),
+        sa.UniqueConstraint(
+            "practice_id", "claim_number", name=op.f("uq_claims_practice_id_claim_number")
+        ),
+    )
+    op.create_index(
+        op.f("ix_claims_practice_id_client_id"),
+        "claims",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_practice_id_replaces_claim_id"),
+        "claims",
+        ["practice_id", "replaces_claim_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_practice_id_version"), "claims", ["practice_id", "version"], unique=False
+    )
+    op.create_table(
+        "coverages",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("group_number", sa.Text(), nullable=True),
+        sa.Column("authorization_number", sa.Text(), nullable=True),
+        sa.Column("relationship", sa.Text(), nullable=True),
+        sa.Column("subscriber_first_name", sa.Text(), nullable=True),
+        sa.Column("subscriber_last_name", sa.Text(), nullable=True),
+        sa.Column("subscriber_dob", sa.Date(), nullable=True),
+        sa.Column("subscriber_sex", sa.Text(), nullable=True),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_coverages_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_coverages_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_coverages")),
+    )
+    op.create_index(
+        op.f("ix_coverages_practice_id_client_id"),
+        "coverages",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_coverages_practice_id_version"),
+        "coverages",
+        ["practice_id", "version"],
         unique=False,
     )
     op.create_table(
@@ -546,6 +854,67 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_portal_accounts_email"), "portal_accounts", ["email"], unique=False)
     op.create_table(
+        "payments",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("claim_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("party", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("method", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "claim_id"],
+            ["claims.practice_id", "claims.id"],
+            name=op.f("fk_payments_practice_id_claim_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_payments_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_payments_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        op.f("ix_payments_practice_id_claim_id"),
+        "payments",
+        ["practice_id", "claim_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_practice_id_client_id"),
+        "payments",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_practice_id_version"),
+        "payments",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "portal_sessions",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
@@ -718,4 +1087,105 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_visits_practice_id_version"), "visits", ["practice_id", "version"], unique=False
+    )
+    op.create_table(
+        "charges",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("visit_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("labor_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("newborn_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("provider_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("service_kind", sa.Text(), nullable=True),
+        sa.Column(
+            "covered_services",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("service_date", sa.Date(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=True),
+        sa.Column("modifiers", sa.Text(), nullable=True),
+        sa.Column("revenue_code", sa.Text(), nullable=True),
+        sa.Column("place_of_service", sa.Text(), nullable=True),
+        sa.Column("units", sa.Integer(), nullable=True),
+        sa.Column(
+            "diagnosis_codes",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("party", sa.Text(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_charges_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_charges_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "provider_id"],
+            ["users.practice_id", "users.id"],
+            name=op.f("fk_charges_practice_id_provider_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "visit_id"],
+            ["visits.practice_id", "visits.id"],
+            name=op.f("fk_charges_practice_id_visit_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_charges_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_charges")),
+    )
+    op.create_index(
+        op.f("ix_charges_practice_id_client_id"),
+        "charges",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_practice_id_episode_id"),
+        "charges",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_practice_id_provider_id"),
+        "charges",
+        ["practice_id", "provider_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_practice_id_version"), "charges", ["practice_id", "version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_charges_practice_id_visit_id"),
+        "charges",
+        ["practice_id", "visit_id"],
+        unique=False,
     )
