@@ -3,6 +3,8 @@
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev import billing, labs, messaging
+from dev.mail_sink import MailSink, create_mail_router
 from dev.seed.practices import SeededPractice, seed_practice
 from pinard.app import create_app
 from pinard.context import Context
@@ -18,7 +20,7 @@ def create_fixture_practice(context: Context, populated: bool = False) -> Seeded
     return seed_practice(context, email_tag=f"+{create_id()[:8]}", is_populated=populated)
 
 
-def create_dev_app(settings: Settings) -> FastAPI:
+def create_dev_app(settings: Settings, mail_sink: MailSink | None = None) -> FastAPI:
     app = create_app(settings)
     app.add_middleware(
         CORSMiddleware,
@@ -26,5 +28,8 @@ def create_dev_app(settings: Settings) -> FastAPI:
         allow_methods=["*"],
         allow_headers=["*"],
     )
-    app.include_router(fixture_router)
+    for router in (fixture_router, messaging.router, labs.router, billing.router):
+        app.include_router(router)
+    if mail_sink:
+        app.include_router(create_mail_router(mail_sink))
     return app

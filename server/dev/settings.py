@@ -8,6 +8,7 @@ from pydantic_settings import SettingsConfigDict
 from pinard.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+MAIL_SINK_PORT = 8025
 
 
 class DevSettings(Settings):
@@ -18,3 +19,4 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-only-secret-key-not-for-production")
     file_storage_dir: Path = SERVER_DIRECTORY / ".data" / "files"
     public_url: str = "http://localhost:8000"
+    smtp_url: str | None = f"smtp://127.0.0.1:{MAIL_SINK_PORT}"

@@ -7,6 +7,7 @@ from dev.settings import DevSettings
 from pinard.accounts.passwords import PASSWORD_CONTEXT
 from pinard.app import create_app
 from pinard.identifiers import create_id
+from pinard.mail.tasks import send_due_mail
 from pinard.migrations.runner import upgrade_database
 from tests.devices import sign_in_device
 
@@ -64,3 +65,15 @@ def other_device(http, practice):
 @pytest.fixture
 def client_id(device):
     return device.create("clients", {"type": "prenatal", "firstName": "Ada", "lastName": "Lane"})
+
+
+@pytest.fixture
+def read_mail(context):
+    """Sends the queued mail to a list, and returns one recipient's messages, oldest first."""
+    messages = []
+
+    def read(recipient):
+        send_due_mail(context, gateway=lambda _, message: messages.append(message))
+        return [message for message in messages if message["To"] == recipient]
+
+    return read

@@ -5,13 +5,19 @@ from typing import Annotated
 
 import typer
 import uvicorn
+from fastapi import FastAPI
 from pydantic import EmailStr, TypeAdapter, ValidationError
 
 from pinard.accounts.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPassword
 from pinard.accounts.service import create_account, find_account
 from pinard.app import create_app
+from pinard.billing.tasks import create_billing_jobs
 from pinard.cli_support import exit_with_error, load_settings, open_command_context, report_errors
+from pinard.jobs.worker import run_worker
 from pinard.labs.commands import commands as labs_commands
+from pinard.labs.tasks import create_labs_jobs
+from pinard.mail.tasks import create_mail_job
+from pinard.messaging.tasks import create_messaging_jobs
 from pinard.migrations.runner import upgrade_database
 from pinard.practices.service import create_practice
 from pinard.restore.commands import commands as restore_commands
@@ -70,12 +76,37 @@ def read_new_password(*, from_stdin: bool) -> str:
     return password
 
 
+def create_app_from_environment() -> FastAPI:
+    return create_app(load_settings(Settings))
+
+
 @app.command("serve")
-def run_server(host: str = "127.0.0.1", port: int = 8000) -> None:
+def run_server(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,
+) -> None:
     """Serve the API."""
+    # Report invalid settings once, before any process starts.
+    load_settings(Settings)
     uvicorn.run(
-        create_app(load_settings(Settings)),
+        "pinard.cli:create_app_from_environment",
+        factory=True,
         host=host,
         port=port,
+        workers=workers,
         ws_max_size=MAX_WEBSOCKET_FRAME_BYTES,
     )
+
+
+@app.command("worker")
+def run_background_jobs() -> None:
+    """Run the background jobs and their scheduler: mail, messages, labs and claims."""
+    with open_command_context() as context:
+        jobs = [
+            create_mail_job(),
+            *create_messaging_jobs(),
+            *create_labs_jobs(),
+            *create_billing_jobs(),
+        ]
+        run_worker(context, jobs)

@@ -37,6 +37,7 @@ const USERS = defineCollection({
     name: { type: 'name' },
     email: { type: 'email' },
     roles: { type: 'multiChoice', options: ['provider', 'assistant', 'admin', 'client'] },
+    alertEmail: { type: 'email' },
     deactivatedAt: { type: 'dateTime' },
   }),
   getIndexValues: user => ({ sortKey: user.name }),

@@ -5,7 +5,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from pinard.database import Base, UuidColumn
+from pinard.database import Base, JsonObject, UuidColumn
 
 
 class Account(Base):
@@ -46,3 +46,23 @@ class FailedAttempt(Base):
     id: Mapped[UuidColumn] = mapped_column(primary_key=True)
     subject_hash: Mapped[str]
     at: Mapped[datetime] = mapped_column(index=True)
+
+
+class LinkToken(Base):
+    """An emailed link. `subject` names what it acts on: an account, an address or a client."""
+
+    __tablename__ = "link_tokens"
+    __table_args__ = (Index(None, "purpose", "subject"), Index(None, "practice_id", "purpose"))
+
+    id: Mapped[UuidColumn] = mapped_column(primary_key=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    purpose: Mapped[str]
+    subject: Mapped[str]
+    practice_id: Mapped[UuidColumn | None] = mapped_column(
+        ForeignKey("practice_counters.practice_id")
+    )
+    details: Mapped[JsonObject]
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    # When it was used or revoked.
+    ended_at: Mapped[datetime | None]

@@ -10,6 +10,7 @@ MAX_PASSWORD_LENGTH = 256
 
 Password = Annotated[str, Field(max_length=MAX_PASSWORD_LENGTH, pattern=TEXT_PATTERN)]
 NewPassword = Annotated[Password, Field(min_length=MIN_PASSWORD_LENGTH)]
+LinkTokenText = Annotated[str, Field(max_length=200, pattern=TEXT_PATTERN)]
 
 
 class LoginRequest(ApiModel):

@@ -34,6 +34,8 @@ class User(SyncedRecord):
     name: Mapped[str]
     email: Mapped[str]
     roles: Mapped[JsonArray]
+    # Where urgent messages escalate to, such as a pager gateway.
+    alert_email: Mapped[str | None]
     deactivated_at: Mapped[datetime | None]
 
 

@@ -44,6 +44,7 @@ class UserFields(RecordFields):
     name: RequiredText
     email: Text
     roles: list[Role]
+    alert_email: ShortText | None = None
     deactivated_at: Instant | None = None
 
 
