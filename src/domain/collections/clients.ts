@@ -58,6 +58,7 @@ export const CLIENTS = defineCollection({
     ...defineFields(LABELS, {
       motherClientId: { type: 'reference', collection: 'clients' },
       hasNoKnownAllergies: { type: 'boolean' },
+      hasNoPriorPregnancies: { type: 'boolean' },
       payer: { type: 'choice', options: ['self', 'insurance'] },
       insurerName: { type: 'name' },
       memberId: { type: 'text' },

@@ -51,7 +51,31 @@ export const EPISODE_SECTIONS: FormSection[] = [
       gbsCollectedOn: { type: 'date', isVisible: values => values.gbsStatus != null },
     }),
   },
+  {
+    titleKey: 'episode.sections.risks',
+    fields: defineFields(LABELS, {
+      riskFlags: {
+        type: 'multiChoice',
+        options: [
+          'gestationalDiabetes',
+          'hypertension',
+          'anemia',
+          'lowPlacenta',
+          'growthConcern',
+          'antibodies',
+        ],
+        optionsKey: 'riskFlags',
+      },
+      riskNote: { type: 'text', width: 'full', maxLength: 60 },
+    }),
+  },
 ];
+
+export const OUTCOME_FIELDS = defineFields(LABELS, {
+  outcome: { type: 'choice', options: ['delivered', 'transferred', 'loss', 'leftCare'] },
+  outcomeDate: { type: 'date' },
+  outcomeNotes: { type: 'multiline' },
+});
 
 /** Sets the EDD from the dating method and clears the inputs of the other methods. */
 export function deriveDatingValues(values: PathValues): PathValues {
@@ -81,12 +105,16 @@ export const EPISODES = defineCollection({
   name: 'episodes',
   labelKey: 'episode.name',
   writerRoles: CLINICAL_ROLES,
-  atomicGroups: [DATING_SECTION.fields.map(field => field.path)],
+  atomicGroups: [
+    DATING_SECTION.fields.map(field => field.path),
+    ['status', 'outcome', 'outcomeDate'],
+  ],
   fields: [
     ...listFields(EPISODE_SECTIONS),
     ...defineFields(LABELS, {
       status: { type: 'choice', options: ['active', 'delivered', 'transferred', 'closed'] },
     }),
+    ...OUTCOME_FIELDS,
   ],
   getIndexValues: episode => ({
     clientId: episode.clientId,

@@ -1,3 +1,5 @@
+import type { Visit } from '../../domain/records';
+
 export const CORE_ROUTES = {
   tabs: 'Tabs',
   clients: 'Clients',
@@ -19,5 +21,6 @@ export type CoreStackParams = {
   ClientRecord: { clientId: string; tab?: string };
   ClientForm: { clientId?: string };
   EpisodeForm: { clientId: string; episodeId?: string };
-  Visit: { clientId: string; episodeId?: string; visitId?: string };
+  /** `kind` is that of a new visit; the default is `prenatal`. */
+  Visit: { clientId: string; episodeId?: string; visitId?: string; kind?: Visit['kind'] };
 };

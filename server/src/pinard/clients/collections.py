@@ -7,7 +7,9 @@ CLIENTS = CollectionDefinition(
     model=Client,
     schema=ClientFields,
     writer_roles=STAFF_ROLES,
-    field_roles={"bloodType": CLINICAL_ROLES, "hasNoKnownAllergies": CLINICAL_ROLES},
+    field_roles=dict.fromkeys(
+        ("bloodType", "hasNoKnownAllergies", "hasNoPriorPregnancies"), CLINICAL_ROLES
+    ),
     server_fields=frozenset({"name", "portalStatus"}),
     derived_fields=frozenset({"name"}),
 )

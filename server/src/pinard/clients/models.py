@@ -26,6 +26,7 @@ class Client(SyncedRecord):
     mother_client_id: Mapped[UuidColumn | None]
     blood_type: Mapped[str | None]
     has_no_known_allergies: Mapped[bool | None]
+    has_no_prior_pregnancies: Mapped[bool | None]
     is_inactive: Mapped[bool | None]
     payer: Mapped[str | None]
     insurer_name: Mapped[str | None]

@@ -24,6 +24,7 @@ class ClientFields(RecordFields):
     mother_client_id: RecordId | None = None
     blood_type: Literal["O+", "O-", "A+", "A-", "B+", "B-", "AB+", "AB-"] | None = None
     has_no_known_allergies: Boolean | None = None
+    has_no_prior_pregnancies: Boolean | None = None
     is_inactive: Boolean | None = None
     payer: Literal["self", "insurance"] | None = None
     insurer_name: ShortText | None = None

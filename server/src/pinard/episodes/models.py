@@ -2,7 +2,7 @@ from datetime import date
 
 from sqlalchemy.orm import Mapped
 
-from pinard.database import UuidColumn
+from pinard.database import JsonArray, UuidColumn
 from pinard.sync.models import SyncedRecord, build_table_args
 
 
@@ -12,6 +12,9 @@ class Episode(SyncedRecord):
 
     client_id: Mapped[UuidColumn]
     status: Mapped[str]
+    outcome: Mapped[str | None]
+    outcome_date: Mapped[date | None]
+    outcome_notes: Mapped[str | None]
     lmp: Mapped[date | None]
     edd: Mapped[date | None]
     dating_method: Mapped[str | None]
@@ -23,5 +26,7 @@ class Episode(SyncedRecord):
     planned_birthplace: Mapped[str | None]
     prepregnancy_weight_kg: Mapped[float | None]
     height_cm: Mapped[float | None]
+    risk_flags: Mapped[JsonArray | None]
+    risk_note: Mapped[str | None]
     gbs_status: Mapped[str | None]
     gbs_collected_on: Mapped[date | None]

@@ -8,10 +8,10 @@ from pinard.visits.schemas import VisitFields
 from pinard.visits.vitals import BLOOD_PRESSURE_PATHS
 
 
-def check_episode_client(visit: Document, parents: Mapping[str, Document]) -> None:
-    """An episode holds the visits of its client and of her newborns, and nobody else's."""
+def check_episode_client(record: Document, parents: Mapping[str, Document]) -> None:
+    """An episode holds the records of its client and of her newborns, and nobody else's."""
     episode = parents.get("episodes")
-    allowed_client_ids = (visit["clientId"], parents["clients"].get("motherClientId"))
+    allowed_client_ids = (record["clientId"], parents["clients"].get("motherClientId"))
     if episode is not None and episode["clientId"] not in allowed_client_ids:
         raise ApiError(
             ErrorCode.INVALID_VALUE, "episode belongs to another client", field="episodeId"

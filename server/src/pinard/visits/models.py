@@ -16,4 +16,6 @@ class Visit(SignableRecord):
     date: Mapped[datetime]
     gestational_age_days: Mapped[int | None]
     vitals: Mapped[JsonObject | None]
+    exam: Mapped[JsonObject | None]
+    epds: Mapped[JsonObject | None]
     fields: Mapped[JsonObject | None]

@@ -186,6 +186,7 @@ def upgrade() -> None:
         sa.Column("mother_client_id", sa.Uuid(as_uuid=False), nullable=True),
         sa.Column("blood_type", sa.Text(), nullable=True),
         sa.Column("has_no_known_allergies", sa.Boolean(), nullable=True),
+        sa.Column("has_no_prior_pregnancies", sa.Boolean(), nullable=True),
         sa.Column("is_inactive", sa.Boolean(), nullable=True),
         sa.Column("payer", sa.Text(), nullable=True),
         sa.Column("insurer_name", sa.Text(), nullable=True),
@@ -532,6 +533,50 @@ def upgrade() -> None:
         op.f("ix_users_practice_id_version"), "users", ["practice_id", "version"], unique=False
     )
     op.create_table(
+        "allergies",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("substance", sa.Text(), nullable=False),
+        sa.Column("reaction", sa.Text(), nullable=True),
+        sa.Column("severity", sa.Text(), nullable=True),
+        sa.Column("source", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_allergies_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_allergies_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_allergies")),
+    )
+    op.create_index(
+        op.f("ix_allergies_practice_id_client_id"),
+        "allergies",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_allergies_practice_id_version"),
+        "allergies",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("account_id", sa.Uuid(as_uuid=False), nullable=False),
@@ -679,6 +724,52 @@ def upgrade() -> None:
         op.f("ix_claims_practice_id_version"), "claims", ["practice_id", "version"], unique=False
     )
     op.create_table(
+        "confidential_histories",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("asked_on", sa.Date(), nullable=True),
+        sa.Column("feels_safe", sa.Text(), nullable=True),
+        sa.Column("has_current_abuse", sa.Text(), nullable=True),
+        sa.Column("has_past_abuse", sa.Text(), nullable=True),
+        sa.Column("has_coercion", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_confidential_histories_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_confidential_histories_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_confidential_histories")),
+    )
+    op.create_index(
+        op.f("ix_confidential_histories_practice_id_client_id"),
+        "confidential_histories",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_confidential_histories_practice_id_version"),
+        "confidential_histories",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "coverages",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -788,6 +879,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("outcome", sa.Text(), nullable=True),
+        sa.Column("outcome_date", sa.Date(), nullable=True),
+        sa.Column("outcome_notes", sa.Text(), nullable=True),
         sa.Column("lmp", sa.Date(), nullable=True),
         sa.Column("edd", sa.Date(), nullable=True),
         sa.Column("dating_method", sa.Text(), nullable=True),
@@ -799,6 +893,10 @@ def upgrade() -> None:
         sa.Column("planned_birthplace", sa.Text(), nullable=True),
         sa.Column("prepregnancy_weight_kg", sa.Double(), nullable=True),
         sa.Column("height_cm", sa.Double(), nullable=True),
+        sa.Column(
+            "risk_flags", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("risk_note", sa.Text(), nullable=True),
         sa.Column("gbs_status", sa.Text(), nullable=True),
         sa.Column("gbs_collected_on", sa.Date(), nullable=True),
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -831,6 +929,97 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_episodes_practice_id_version"),
         "episodes",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "health_histories",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("source", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_health_histories_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_health_histories_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_health_histories")),
+    )
+    op.create_index(
+        op.f("ix_health_histories_practice_id_client_id"),
+        "health_histories",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_health_histories_practice_id_version"),
+        "health_histories",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "medications",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("dose", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("is_stopped", sa.Boolean(), nullable=True),
+        sa.Column("source", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_medications_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_medications_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_medications")),
+    )
+    op.create_index(
+        op.f("ix_medications_practice_id_client_id"),
+        "medications",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_medications_practice_id_version"),
+        "medications",
         ["practice_id", "version"],
         unique=False,
     )
@@ -917,6 +1106,185 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("practice_id", "client_id", name=op.f("pk_portal_accounts")),
     )
     op.create_index(op.f("ix_portal_accounts_email"), "portal_accounts", ["email"], unique=False)
+    op.create_table(
+        "prior_pregnancies",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column("outcome", sa.Text(), nullable=False),
+        sa.Column("gestation_weeks", sa.Integer(), nullable=True),
+        sa.Column("birth_weight_g", sa.Integer(), nullable=True),
+        sa.Column("baby_count", sa.Integer(), nullable=True),
+        sa.Column("living_count", sa.Integer(), nullable=True),
+        sa.Column("birth_mode", sa.Text(), nullable=True),
+        sa.Column("birthplace", sa.Text(), nullable=True),
+        sa.Column(
+            "complications",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("source", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_prior_pregnancies_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_prior_pregnancies_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_prior_pregnancies")),
+    )
+    op.create_index(
+        op.f("ix_prior_pregnancies_practice_id_client_id"),
+        "prior_pregnancies",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_prior_pregnancies_practice_id_version"),
+        "prior_pregnancies",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "care_notes",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("contact_name", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("plan", sa.Text(), nullable=True),
+        sa.Column("signed_off", sa.Boolean(), nullable=True),
+        sa.Column("signed_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_care_notes_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_care_notes_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_care_notes_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_care_notes")),
+    )
+    op.create_index(
+        op.f("ix_care_notes_practice_id_client_id"),
+        "care_notes",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_care_notes_practice_id_episode_id"),
+        "care_notes",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_care_notes_practice_id_version"),
+        "care_notes",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "critical_events",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("birth_order", sa.Integer(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "readings", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("is_pulse_not_obtainable", sa.Boolean(), nullable=True),
+        sa.Column("is_blood_pressure_not_obtainable", sa.Boolean(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_critical_events_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_critical_events_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_critical_events_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_critical_events")),
+    )
+    op.create_index(
+        op.f("ix_critical_events_practice_id_client_id"),
+        "critical_events",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_critical_events_practice_id_episode_id"),
+        "critical_events",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_critical_events_practice_id_version"),
+        "critical_events",
+        ["practice_id", "version"],
+        unique=False,
+    )
     op.create_table(
         "payments",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
@@ -1104,6 +1472,12 @@ def upgrade() -> None:
             "vitals", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.Column(
+            "exam", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "epds", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
             "fields", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.Column("signed_off", sa.Boolean(), nullable=True),
@@ -1250,6 +1624,67 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_charges_practice_id_visit_id"),
         "charges",
+        ["practice_id", "visit_id"],
+        unique=False,
+    )
+    op.create_table(
+        "visit_doses",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("visit_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("drug", sa.Text(), nullable=False),
+        sa.Column("other_drug", sa.Text(), nullable=True),
+        sa.Column("dose", sa.Double(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("route", sa.Text(), nullable=True),
+        sa.Column("lot", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_visit_doses_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "visit_id"],
+            ["visits.practice_id", "visits.id"],
+            name=op.f("fk_visit_doses_practice_id_visit_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_visit_doses_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_visit_doses")),
+    )
+    op.create_index(
+        op.f("ix_visit_doses_practice_id_client_id"),
+        "visit_doses",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visit_doses_practice_id_version"),
+        "visit_doses",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visit_doses_practice_id_visit_id"),
+        "visit_doses",
         ["practice_id", "visit_id"],
         unique=False,
     )
