@@ -19,8 +19,18 @@ function runCommand(command: string, ...parameters: string[]): string {
   });
 }
 
+/** Metro writes an index map, whose sections hold the sources. */
+interface SourceMap {
+  sources?: string[];
+  sections?: { map: SourceMap }[];
+}
+
+function listSources({ sources = [], sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap(section => listSources(section.map))];
+}
+
 function checkNoDevSources(sourceMapPath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sources = listSources(JSON.parse(readFileSync(sourceMapPath, 'utf8')));
   const devSources = sources
     .map(source => relative('.', resolve(dirname(sourceMapPath), source)))
     .filter(source => /^(dev|e2e)\/|^(src|portal)\/.*\.test\./.test(source));

@@ -9,6 +9,7 @@ import type {
   SocketHandlers,
 } from '../../src/services/platform/types';
 import { FakeRecordStore } from './FakeRecordStore';
+import { addAccessEventRoute } from './practiceRoutes';
 import { SimulatedNetwork, type NetworkMode } from './SimulatedNetwork';
 
 export const FAKE_PASSWORD = 'fake-password';
@@ -41,6 +42,7 @@ export class FakeApi implements ApiTransport {
   deviceId = createId();
 
   private readonly routes: [RegExp, (request: FakeRequest<never>) => unknown][] = [];
+  readonly accessEvents = addAccessEventRoute(this);
   private readonly network = new SimulatedNetwork({
     sendRequest: config => this.answerRequest(config),
     openSocket: (_, handlers) => ({

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { IconComponent } from '../components/common/Icon';
 import type { Chart } from '../domain/chart';
-import type { Client, CollectionName, Episode, Role, Visit } from '../domain/records';
+import type { Client, CollectionName, Episode, RecordOf, Role, Visit } from '../domain/records';
 import type { AppNavigation, RootStackParamList, ScreenProps, TabParamList } from '../routes/types';
 import { createRequiredContext } from './createRequiredContext';
 
@@ -18,6 +18,10 @@ export interface SlotProps {
   episodeSections: { chart: Chart; episode: Episode };
   /** Cards below the fields of a saved visit. */
   visitSections: { chart: Chart; visit: Visit };
+  /** Mounted for as long as the workspace is open, also in the kiosk. Draws nothing. */
+  workspaceTasks: object;
+  /** Details and buttons of a review item. Each component returns null for the kinds of others. */
+  reviewItemActions: { item: RecordOf<'reviewItems'> };
   settingsSections: object;
 }
 

@@ -28,6 +28,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = "invalid_credentials"
     UNAUTHENTICATED = "unauthenticated"
     DEVICE_REVOKED = "device_revoked"
+    USER_DEACTIVATED = "user_deactivated"
     FORBIDDEN = "forbidden"
     NOT_FOUND = "not_found"
     CHECKPOINT_MISMATCH = "checkpoint_mismatch"
@@ -52,6 +53,7 @@ STATUS_BY_CODE = {
     ErrorCode.INVALID_CREDENTIALS: 401,
     ErrorCode.UNAUTHENTICATED: 401,
     ErrorCode.DEVICE_REVOKED: 401,
+    ErrorCode.USER_DEACTIVATED: 401,
     ErrorCode.FORBIDDEN: 403,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.RECORD_LOCKED: 409,

@@ -32,6 +32,8 @@ interface Props extends FormTarget, RecordFormOptions, FormDecorations {
   saveLabel?: string;
   /** Offers to delete the record, under this label. */
   deleteLabel?: string;
+  /** Replaces the default list of sections, for a form that shows them step by step. */
+  renderFields?(form: RecordForm): ReactNode;
   /** Cards below the fields. */
   renderExtra?(form: RecordForm): ReactNode;
   /** Default: go back. */
@@ -78,7 +80,7 @@ function LoadedForm({
     async (isSigningOff: boolean) => (await form.save({ isSigningOff })) && onSaved(recordId),
   );
   const signOffRequest = useAction(async () => setIsAskingForPin((await form.validate()) !== null));
-  const deletion = useFormDeletion(form, onDeleted);
+  const deletion = useFormDeletion(form, onDeleted, props.getDeletionMutations);
 
   const footer = form.isReadOnly ? (
     <AddendumButton collection={collection} recordId={recordId} fields={form.model.fields} />
@@ -108,7 +110,9 @@ function LoadedForm({
       <ScrollContent maxWidth={SIZE.formWidth}>
         <RecordFormNotices form={form} onReload={onReload} />
         <AddendumList collection={collection} recordId={recordId} />
-        <FormSections {...props} form={form} isDisabled={form.isReadOnly} />
+        {props.renderFields?.(form) ?? (
+          <FormSections {...props} form={form} isDisabled={form.isReadOnly} />
+        )}
         {props.renderExtra?.(form)}
         {props.deleteLabel && deletion ? (
           <Button

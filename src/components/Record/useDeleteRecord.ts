@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowAlert } from '../../contexts/AlertContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { findCollection } from '../../domain/collections/registry';
+import type { Mutation } from '../../domain/mutations';
 import type { BaseRecord, CollectionName } from '../../domain/records';
 import { hasAnyRole } from '../../domain/roles';
 import { useAction, type Action } from '../../hooks/useAction';
@@ -14,13 +15,14 @@ import type { RecordForm } from './useRecordForm';
 export function useDeleteRecord(): (
   collection: CollectionName,
   record: BaseRecord,
+  relatedMutations?: Mutation[],
 ) => Promise<boolean> {
   const { t } = useTranslation();
   const showAlert = useShowAlert();
   const workspace = useWorkspace();
   const { user } = useMembership();
 
-  return async (collection, record) => {
+  return async (collection, record, relatedMutations = []) => {
     const { mutations, isBlocked } = await planDeletion(workspace.database, collection, record);
     const definitions = mutations.flatMap(mutation => findCollection(mutation.collection) ?? []);
     if (
@@ -50,19 +52,26 @@ export function useDeleteRecord(): (
       isDestructive: true,
     });
     if (isConfirmed) {
-      await workspace.write(mutations);
+      await workspace.write([...mutations, ...relatedMutations]);
     }
     return isConfirmed;
   };
 }
 
 /** Deletes the record of an open form. Null when the form has nothing to delete. */
-export function useFormDeletion(form: RecordForm, onDeleted: () => void): Action<[]> | null {
+export function useFormDeletion(
+  form: RecordForm,
+  onDeleted: () => void,
+  getRelatedMutations?: () => Mutation[],
+): Action<[]> | null {
   const { collection, recordId, baseVersion, isNew } = form.snapshot;
   const record = useRecord(collection, recordId).data;
   const deleteRecord = useDeleteRecord();
   const deletion = useAction(async () => {
-    if (record && (await deleteRecord(collection, { ...record, version: baseVersion }))) {
+    if (
+      record &&
+      (await deleteRecord(collection, { ...record, version: baseVersion }, getRelatedMutations?.()))
+    ) {
       await form.discardDraft();
       onDeleted();
     }
