@@ -323,6 +323,20 @@ def upgrade() -> None:
         op.f("ix_fees_practice_id_version"), "fees", ["practice_id", "version"], unique=False
     )
     op.create_table(
+        "gateway_connections",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("encrypted_settings", sa.LargeBinary(), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_gateway_connections_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "name", name=op.f("pk_gateway_connections")),
+    )
+    op.create_table(
         "interchange_counters",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("last_control_number", sa.Integer(), nullable=False),
@@ -333,6 +347,36 @@ def upgrade() -> None:
             name=op.f("fk_interchange_counters_practice_id"),
         ),
         sa.PrimaryKeyConstraint("practice_id", name=op.f("pk_interchange_counters")),
+    )
+    op.create_table(
+        "lab_checks",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("is_requested", sa.Boolean(), nullable=True),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure", sa.Text(), nullable=True),
+        sa.Column("report_count", sa.Integer(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_lab_checks_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_lab_checks")),
+    )
+    op.create_index(
+        op.f("ix_lab_checks_practice_id_version"),
+        "lab_checks",
+        ["practice_id", "version"],
+        unique=False,
     )
     op.create_table(
         "link_tokens",
@@ -979,6 +1023,140 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "lab_orders",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("visit_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("order_number", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("ordered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "tests", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("other_tests", sa.Text(), nullable=True),
+        sa.Column("lab_name", sa.Text(), nullable=True),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_fasting", sa.Boolean(), nullable=True),
+        sa.Column("is_urgent", sa.Boolean(), nullable=True),
+        sa.Column("diagnosis_codes", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_lab_orders_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_lab_orders_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_lab_orders")),
+    )
+    op.create_index(
+        op.f("ix_lab_orders_practice_id_client_id"),
+        "lab_orders",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lab_orders_practice_id_order_number"),
+        "lab_orders",
+        ["practice_id", "order_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lab_orders_practice_id_version"),
+        "lab_orders",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "lab_reports",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("visit_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("lab_name", sa.Text(), nullable=True),
+        sa.Column("order_number", sa.Text(), nullable=True),
+        sa.Column("accession", sa.Text(), nullable=True),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("patient_last_name", sa.Text(), nullable=True),
+        sa.Column("patient_first_name", sa.Text(), nullable=True),
+        sa.Column("patient_dob", sa.Date(), nullable=True),
+        sa.Column(
+            "patient_identifiers",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("mother_name", sa.Text(), nullable=True),
+        sa.Column(
+            "document_file_ids",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("document_problem", sa.Text(), nullable=True),
+        sa.Column("severity", sa.Text(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=True),
+        sa.Column("reviewed_revision", sa.Integer(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewed_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_lab_reports_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_lab_reports_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_lab_reports")),
+    )
+    op.create_index(
+        op.f("ix_lab_reports_practice_id_accession"),
+        "lab_reports",
+        ["practice_id", "accession"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lab_reports_practice_id_client_id"),
+        "lab_reports",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lab_reports_practice_id_version"),
+        "lab_reports",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "medications",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -1162,6 +1340,55 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reminders",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("done", sa.Boolean(), nullable=True),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution", sa.Text(), nullable=True),
+        sa.Column("source_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("rule", sa.Text(), nullable=True),
+        sa.Column("is_rescheduled", sa.Boolean(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_reminders_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_reminders_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_reminders")),
+    )
+    op.create_index(
+        op.f("ix_reminders_practice_id_client_id"),
+        "reminders",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reminders_practice_id_version"),
+        "reminders",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "care_notes",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -1282,6 +1509,80 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_critical_events_practice_id_version"),
         "critical_events",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "lab_results",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("report_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("order_id", sa.Text(), nullable=True),
+        sa.Column("lab_name", sa.Text(), nullable=True),
+        sa.Column("panel", sa.Text(), nullable=True),
+        sa.Column("test", sa.Text(), nullable=False),
+        sa.Column("test_code", sa.Text(), nullable=True),
+        sa.Column("value", sa.Text(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("reference_range", sa.Text(), nullable=True),
+        sa.Column("flag", sa.Text(), nullable=True),
+        sa.Column("raw_flag", sa.Text(), nullable=True),
+        sa.Column("is_critical", sa.Boolean(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attachment_path", sa.Text(), nullable=True),
+        sa.Column("sort_index", sa.Integer(), nullable=True),
+        sa.Column("observation_key", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("is_superseded", sa.Boolean(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_lab_results_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "report_id"],
+            ["lab_reports.practice_id", "lab_reports.id"],
+            name=op.f("fk_lab_results_practice_id_report_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_lab_results_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_lab_results")),
+    )
+    op.create_index(
+        op.f("ix_lab_results_practice_id_client_id"),
+        "lab_results",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lab_results_practice_id_report_id"),
+        "lab_results",
+        ["practice_id", "report_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lab_results_practice_id_version"),
+        "lab_results",
         ["practice_id", "version"],
         unique=False,
     )
