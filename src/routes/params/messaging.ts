@@ -1,5 +1,14 @@
-export const MESSAGING_ROUTES = {} as const;
+export const MESSAGING_ROUTES = {
+  inbox: 'Inbox',
+  messageThread: 'MessageThread',
+  reviewItem: 'ReviewItem',
+} as const;
 
-export type MessagingStackParams = {};
+export type MessagingStackParams = {
+  MessageThread: { clientId: string };
+  ReviewItem: { itemId: string };
+};
 
-export type MessagingTabParams = {};
+export type MessagingTabParams = {
+  Inbox: undefined;
+};
