@@ -1,5 +1,13 @@
-import type { KeepAwakeServices } from '../../src/services/platform/keepAwakeServices';
+import type { KeepAwake, KeepAwakeServices } from '../../src/services/platform/keepAwakeServices';
+
+export class InMemoryKeepAwake implements KeepAwake {
+  isEnabled = false;
+
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+  }
+}
 
 export function createInMemoryKeepAwakeServices(): KeepAwakeServices {
-  return {};
+  return { keepAwake: new InMemoryKeepAwake() };
 }

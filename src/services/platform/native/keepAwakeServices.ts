@@ -1,5 +1,10 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import type { KeepAwakeServices } from '../keepAwakeServices';
 
 export function createNativeKeepAwakeServices(): KeepAwakeServices {
-  return {};
+  return {
+    keepAwake: {
+      setEnabled: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
+    },
+  };
 }

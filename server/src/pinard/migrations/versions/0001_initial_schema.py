@@ -1587,6 +1587,193 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "labors",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("birthplace", sa.Text(), nullable=True),
+        sa.Column("birth_address", sa.Text(), nullable=True),
+        sa.Column("attendant_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("others_present", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "signed_entry_ids",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("signed_off", sa.Boolean(), nullable=True),
+        sa.Column("signed_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "attendant_id"],
+            ["users.practice_id", "users.id"],
+            name=op.f("fk_labors_practice_id_attendant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_labors_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_labors_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_labors_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_labors")),
+    )
+    op.create_index(
+        op.f("ix_labors_practice_id_attendant_id"),
+        "labors",
+        ["practice_id", "attendant_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_labors_practice_id_client_id"),
+        "labors",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_labors_practice_id_episode_id"),
+        "labors",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_labors_practice_id_version"), "labors", ["practice_id", "version"], unique=False
+    )
+    op.create_table(
+        "newborns",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("child_client_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("birth_order", sa.Integer(), nullable=False),
+        sa.Column("birth_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("birth_time_reason", sa.Text(), nullable=True),
+        sa.Column("outcome", sa.Text(), nullable=False),
+        sa.Column("is_attended_elsewhere", sa.Boolean(), nullable=True),
+        sa.Column("birth_mode", sa.Text(), nullable=True),
+        sa.Column("first_name", sa.Text(), nullable=True),
+        sa.Column("sex", sa.Text(), nullable=True),
+        sa.Column("weight_g", sa.Integer(), nullable=True),
+        sa.Column("length_cm", sa.Double(), nullable=True),
+        sa.Column("head_circumference_cm", sa.Double(), nullable=True),
+        sa.Column(
+            "apgar1", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "apgar5", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "apgar10", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "apgar15", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "apgar20", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "resuscitation",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("feeding", sa.Text(), nullable=True),
+        sa.Column(
+            "exam", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "complications",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("signed_off", sa.Boolean(), nullable=True),
+        sa.Column("signed_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "child_client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_newborns_practice_id_child_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_newborns_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_newborns_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"], ["practice_counters.practice_id"], name=op.f("fk_newborns_practice_id")
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_newborns")),
+    )
+    op.create_index(
+        op.f("ix_newborns_practice_id_child_client_id"),
+        "newborns",
+        ["practice_id", "child_client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_newborns_practice_id_client_id"),
+        "newborns",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_newborns_practice_id_episode_id"),
+        "newborns",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_newborns_practice_id_version"),
+        "newborns",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "payments",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -1929,6 +2116,323 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "labor_entries",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("labor_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stage", sa.Text(), nullable=True),
+        sa.Column("baby", sa.Text(), nullable=True),
+        sa.Column(
+            "vitals", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("fhr", sa.Integer(), nullable=True),
+        sa.Column("dilation_cm", sa.Double(), nullable=True),
+        sa.Column("event", sa.Text(), nullable=True),
+        sa.Column(
+            "details", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_labor_entries_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_labor_entries_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "labor_id"],
+            ["labors.practice_id", "labors.id"],
+            name=op.f("fk_labor_entries_practice_id_labor_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_labor_entries_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_labor_entries")),
+    )
+    op.create_index(
+        op.f("ix_labor_entries_practice_id_client_id"),
+        "labor_entries",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_labor_entries_practice_id_episode_id"),
+        "labor_entries",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_labor_entries_practice_id_labor_id"),
+        "labor_entries",
+        ["practice_id", "labor_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_labor_entries_practice_id_version"),
+        "labor_entries",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "newborn_checklist_items",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("newborn_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("item", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lot", sa.Text(), nullable=True),
+        sa.Column(
+            "oximetry", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_newborn_checklist_items_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "newborn_id"],
+            ["newborns.practice_id", "newborns.id"],
+            name=op.f("fk_newborn_checklist_items_practice_id_newborn_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_newborn_checklist_items_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_newborn_checklist_items")),
+    )
+    op.create_index(
+        op.f("ix_newborn_checklist_items_practice_id_client_id"),
+        "newborn_checklist_items",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_newborn_checklist_items_practice_id_newborn_id"),
+        "newborn_checklist_items",
+        ["practice_id", "newborn_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_newborn_checklist_items_practice_id_version"),
+        "newborn_checklist_items",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "postpartum_records",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("labor_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("third_stage_management", sa.Text(), nullable=True),
+        sa.Column("placenta_delivery", sa.Text(), nullable=True),
+        sa.Column("placenta_condition", sa.Text(), nullable=True),
+        sa.Column("cord_vessels", sa.Text(), nullable=True),
+        sa.Column("perineum", sa.Text(), nullable=True),
+        sa.Column("episiotomy", sa.Text(), nullable=True),
+        sa.Column(
+            "other_tear_sites",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("repair", sa.Text(), nullable=True),
+        sa.Column("repair_notes", sa.Text(), nullable=True),
+        sa.Column(
+            "complications",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("signed_off", sa.Boolean(), nullable=True),
+        sa.Column("signed_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_postpartum_records_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_postpartum_records_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "labor_id"],
+            ["labors.practice_id", "labors.id"],
+            name=op.f("fk_postpartum_records_practice_id_labor_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_postpartum_records_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_postpartum_records")),
+    )
+    op.create_index(
+        op.f("ix_postpartum_records_practice_id_client_id"),
+        "postpartum_records",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_postpartum_records_practice_id_episode_id"),
+        "postpartum_records",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_postpartum_records_practice_id_labor_id"),
+        "postpartum_records",
+        ["practice_id", "labor_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_postpartum_records_practice_id_version"),
+        "postpartum_records",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "transfers",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("newborn_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("phase", sa.Text(), nullable=False),
+        sa.Column("urgency", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("destination", sa.Text(), nullable=True),
+        sa.Column("transport", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("called_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("departed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("signed_off", sa.Boolean(), nullable=True),
+        sa.Column("signed_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_transfers_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_transfers_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "newborn_id"],
+            ["newborns.practice_id", "newborns.id"],
+            name=op.f("fk_transfers_practice_id_newborn_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_transfers_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_transfers")),
+    )
+    op.create_index(
+        op.f("ix_transfers_practice_id_client_id"),
+        "transfers",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transfers_practice_id_episode_id"),
+        "transfers",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transfers_practice_id_newborn_id"),
+        "transfers",
+        ["practice_id", "newborn_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transfers_practice_id_version"),
+        "transfers",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "visit_doses",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -1987,5 +2491,85 @@ def upgrade() -> None:
         op.f("ix_visit_doses_practice_id_visit_id"),
         "visit_doses",
         ["practice_id", "visit_id"],
+        unique=False,
+    )
+    op.create_table(
+        "hospital_outcomes",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("episode_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column("attendant", sa.Text(), nullable=True),
+        sa.Column("birth_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("birth_mode", sa.Text(), nullable=True),
+        sa.Column("baby_count", sa.Integer(), nullable=True),
+        sa.Column(
+            "complications",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("discharged_on", sa.Date(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_hospital_outcomes_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "episode_id"],
+            ["episodes.practice_id", "episodes.id"],
+            name=op.f("fk_hospital_outcomes_practice_id_episode_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "transfer_id"],
+            ["transfers.practice_id", "transfers.id"],
+            name=op.f("fk_hospital_outcomes_practice_id_transfer_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_hospital_outcomes_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_hospital_outcomes")),
+    )
+    op.create_index(
+        op.f("ix_hospital_outcomes_practice_id_client_id"),
+        "hospital_outcomes",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_hospital_outcomes_practice_id_episode_id"),
+        "hospital_outcomes",
+        ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_hospital_outcomes_practice_id_transfer_id"),
+        "hospital_outcomes",
+        ["practice_id", "transfer_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_hospital_outcomes_practice_id_version"),
+        "hospital_outcomes",
+        ["practice_id", "version"],
         unique=False,
     )
