@@ -1,10 +1,9 @@
-import { listRecords, type Chart } from './chart';
+import { PREGNANCY } from './alerts/thresholds';
+import { listAmendedRecords, listRecords, type Chart } from './chart';
 import { isBirthOutcome } from './collections/history/priorPregnancies';
 import { calculateGestationalAge } from './dating';
+import { findPregnancyEndDate, listBirths } from './episodes';
 import type { Episode, RecordOf } from './records';
-
-export const TERM_FROM_DAYS = 37 * 7;
-const BIRTH_FROM_DAYS = 20 * 7;
 
 export interface Gtpal {
   gravida: number;
@@ -14,55 +13,99 @@ export interface Gtpal {
   living: number;
 }
 
-/** One pregnancy, whatever the number of babies. */
-interface Pregnancy {
-  /** `unknown` covers a pregnancy that is ongoing or whose end is not recorded. */
+/** One pregnancy, from the history or from an episode, whatever the number of babies. */
+export interface Pregnancy {
+  id: string;
+  /** `unknown` covers a pregnancy that goes on or whose end is not recorded. */
   ending: 'birth' | 'loss' | 'unknown';
   gestationDays: number | null;
   livingCount: number;
+  hasStillbirth: boolean;
+  hasCesarean: boolean;
+  complications: readonly string[];
 }
 
 function describePriorPregnancy(pregnancy: RecordOf<'priorPregnancies'>): Pregnancy {
-  const { outcome, gestationWeeks, livingCount, babyCount } = pregnancy;
+  const { id, outcome, gestationWeeks, livingCount, babyCount, birthMode } = pregnancy;
   return {
+    id,
     ending: isBirthOutcome(outcome) ? 'birth' : 'loss',
     gestationDays: gestationWeeks == null ? null : gestationWeeks * 7,
     livingCount: outcome === 'liveBirth' ? (livingCount ?? babyCount ?? 1) : 0,
+    hasStillbirth: outcome === 'stillbirth',
+    hasCesarean: isBirthOutcome(outcome) && (birthMode === 'cesarean' || birthMode === 'vbac'),
+    complications: pregnancy.complications ?? [],
   };
 }
 
-function describeEpisode(episode: Episode): Pregnancy {
-  const { outcome, outcomeDate, edd, fetusCount } = episode;
-  const gestationDays = outcomeDate ? calculateGestationalAge(edd, outcomeDate) : null;
-  if (outcome === 'delivered') {
-    return { ending: 'birth', gestationDays, livingCount: fetusCount ?? 1 };
-  }
-  return { ending: outcome === 'loss' ? 'loss' : 'unknown', gestationDays, livingCount: 0 };
+function describeEpisode(chart: Chart, episode: Episode, timezone: string): Pregnancy {
+  const births = listBirths(chart, episode);
+  const endDate = findPregnancyEndDate(chart, episode, timezone);
+  const hospitalOutcomes = listRecords(chart, 'hospitalOutcomes').filter(
+    outcome => outcome.episodeId === episode.id,
+  );
+  const isBirth = births.length > 0 || episode.outcome === 'delivered';
+  const endingWithoutBirth = episode.outcome === 'loss' ? 'loss' : 'unknown';
+  const presumedLivingCount = isBirth ? (episode.fetusCount ?? 1) : 0;
+  return {
+    id: episode.id,
+    ending: isBirth ? 'birth' : endingWithoutBirth,
+    gestationDays: endDate ? calculateGestationalAge(episode.edd, endDate) : null,
+    livingCount:
+      births.length > 0
+        ? births.filter(({ outcome }) => (outcome ?? 'live') === 'live').length
+        : presumedLivingCount,
+    hasStillbirth: births.some(({ outcome }) => outcome === 'stillbirth'),
+    hasCesarean: [...births, ...hospitalOutcomes].some(({ birthMode }) => birthMode === 'cesarean'),
+    complications: [
+      ...listComplications(chart, episode),
+      ...hospitalOutcomes.flatMap(outcome => outcome.complications ?? []),
+    ],
+  };
 }
 
-function classifyPregnancy({ ending, gestationDays }: Pregnancy): keyof Gtpal | null {
+/** The charted complications, and those that the charted entries imply. */
+function listComplications(chart: Chart, episode: Episode): string[] {
+  const isValid = (record: { episodeId: string; isEnteredInError: boolean }): boolean =>
+    record.episodeId === episode.id && !record.isEnteredInError;
+  const entries = listAmendedRecords(chart, 'laborEntries').filter(isValid);
+  const bloodLossMl = entries.reduce((total, { details }) => total + (details?.amountMl ?? 0), 0);
+  return [
+    ...listAmendedRecords(chart, 'postpartumRecords')
+      .filter(isValid)
+      .flatMap(record => record.complications ?? []),
+    ...entries.flatMap(({ details }) => details?.emergency ?? []),
+    ...(bloodLossMl >= PREGNANCY.hemorrhageMl ? ['hemorrhage'] : []),
+  ];
+}
+
+export function listPregnancies(chart: Chart, timezone: string): Pregnancy[] {
+  return [
+    ...listRecords(chart, 'priorPregnancies').map(describePriorPregnancy),
+    ...listRecords(chart, 'episodes').map(episode => describeEpisode(chart, episode, timezone)),
+  ];
+}
+
+/** A birth of unknown gestation counts as term, and a loss as before 20 weeks. */
+export function classifyPregnancy({ ending, gestationDays }: Pregnancy): keyof Gtpal | null {
   if (ending === 'unknown') {
     return null;
   }
   if (gestationDays === null) {
     return ending === 'birth' ? 'term' : 'abortions';
   }
-  if (gestationDays < BIRTH_FROM_DAYS) {
+  if (gestationDays < PREGNANCY.birthFromDays) {
     return 'abortions';
   }
-  return gestationDays < TERM_FROM_DAYS ? 'preterm' : 'term';
+  return gestationDays < PREGNANCY.termFromDays ? 'preterm' : 'term';
 }
 
 /** Null until the obstetric history is recorded, since "not recorded" is not "none". */
-export function calculateGtpal(chart: Chart): Gtpal | null {
-  const priorPregnancies = listRecords(chart, 'priorPregnancies');
-  if (priorPregnancies.length === 0 && !chart.client.hasNoPriorPregnancies) {
+export function calculateGtpal(chart: Chart, timezone: string): Gtpal | null {
+  if (listRecords(chart, 'priorPregnancies').length === 0 && !chart.client.hasNoPriorPregnancies) {
     return null;
   }
-  const pregnancies = [
-    ...priorPregnancies.map(describePriorPregnancy),
-    ...listRecords(chart, 'episodes').map(describeEpisode),
-  ];
+  const pregnancies = listPregnancies(chart, timezone);
   const classes = pregnancies.map(classifyPregnancy);
   const countClass = (name: keyof Gtpal): number => classes.filter(other => other === name).length;
   return {

@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Chart } from '../../domain/chart';
 import { useChart } from '../../queries/records';
+import { useChartViewEvent } from '../Audit/useAccessEvents';
 import { Screen } from '../common/Screen';
 import { QueryState } from '../common/States';
 import { MissingRecord } from '../Record/MissingRecord';
@@ -30,6 +31,7 @@ export function ChartLoader({
   }
   const chart =
     query.data ?? (outlivesDeletion && lastChart?.client.id === clientId ? lastChart : null);
+  useChartViewEvent(chart?.client.id);
   if (chart) {
     return <Fragment key={clientId}>{children(chart)}</Fragment>;
   }

@@ -26,3 +26,12 @@ export const FETAL = {
   fundalHeightFromDays: 24 * 7,
   fundalHeightToleranceCm: 2,
 } as const;
+
+export const PREGNANCY = {
+  birthFromDays: 20 * 7,
+  termFromDays: 37 * 7,
+  posttermFromDays: 42 * 7,
+  hemorrhageMl: 1000,
+} as const;
+
+export const EPDS = { warningTotal: 10, urgentTotal: 13 } as const;

@@ -132,5 +132,6 @@ class HistoryAnswers(RecordFields):
     support_needs: Annotated[list[SupportNeed], SELECTION_LIMIT] | None = None
     birth_wishes: Text | None = None
     feeding_plan: Feeding | None = None
+    birth_weight_g: Annotated[Integer, Field(ge=200, le=8000)] | None = None
     birth_history: Text | None = None
     infant_feeding: Literal["breast", "formula", "both"] | None = None

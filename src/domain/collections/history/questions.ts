@@ -6,6 +6,7 @@ import {
   type FormSection,
   type RecordRule,
 } from '../../fields/definition';
+import { flattenDocument } from '../../paths';
 import type { Client } from '../../records';
 
 export type HistorySubject = Pick<Client, 'type' | 'sex' | 'dob'>;
@@ -74,6 +75,7 @@ export const HISTORY_SECTIONS: readonly HistorySection[] = [
     },
   }),
   defineSection('infancy', 'infant', {
+    birthWeightG: { type: 'babyWeight', min: 200, max: 8000 },
     birthHistory: NOTES,
     infantFeeding: {
       type: 'choice',
@@ -232,7 +234,7 @@ export function isInfant(client: HistorySubject, today: CalendarDate): boolean {
     : client.type === 'newborn';
 }
 
-function isAdult(client: HistorySubject, today: CalendarDate): boolean {
+export function isAdult(client: HistorySubject, today: CalendarDate): boolean {
   if (client.type === 'prenatal') {
     return true;
   }
@@ -256,4 +258,17 @@ export function listHistorySections(client: HistorySubject, today: CalendarDate)
     pregnant: client.type === 'prenatal',
   };
   return HISTORY_SECTIONS.filter(section => isAsked[section.audience]);
+}
+
+/** Also keeps the sections that hold answers but no longer apply, such as after a change of type. */
+export function listChartSections(
+  client: HistorySubject,
+  history: object | undefined,
+  today: CalendarDate,
+): HistorySection[] {
+  const asked = listHistorySections(client, today);
+  const values = flattenDocument(history ?? {});
+  return HISTORY_SECTIONS.filter(
+    section => asked.includes(section) || section.fields.some(({ path }) => values[path] != null),
+  );
 }
