@@ -68,6 +68,11 @@ def client_id(device):
 
 
 @pytest.fixture
+def new_email():
+    return f"new+{create_id()[:8]}@example.com"
+
+
+@pytest.fixture
 def read_mail(context):
     """Sends the queued mail to a list, and returns one recipient's messages, oldest first."""
     messages = []

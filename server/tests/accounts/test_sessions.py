@@ -57,7 +57,7 @@ def test_logout_ends_the_session(http, device):
 def test_deactivation_applies_to_the_next_request(http, context, practice, device):
     update_record(context, practice, "users", device.user_id, {"deactivatedAt": get_instant()})
 
-    assert get_pull_error(http, device) == "unauthenticated"
+    assert get_pull_error(http, device) == "user_deactivated"
 
 
 def test_revoked_device_gets_device_revoked(http, context, practice, device):

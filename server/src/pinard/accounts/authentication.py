@@ -67,12 +67,12 @@ def load_auth_session(
     auth_session, user, revoked_at = row
     if revoked_at is not None:
         raise ApiError(ErrorCode.DEVICE_REVOKED, f"device_id={auth_session.device_id} is revoked")
+    if user and user.deactivated_at:
+        raise ApiError(ErrorCode.USER_DEACTIVATED, f"user_id={user.id} is deactivated")
     now = datetime.now(UTC)
     timeout = IDLE_TIMEOUT if user else PRACTICE_SELECTION_TIMEOUT
     if auth_session.ended_at or now - auth_session.last_used_at > timeout:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
-    if user and user.deactivated_at:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "user is deactivated")
     if user and now - auth_session.last_used_at > LAST_USED_RESOLUTION:
         auth_session.last_used_at = now
     return auth_session, user

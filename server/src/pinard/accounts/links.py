@@ -79,8 +79,12 @@ def load_link_token(session: Session, token: str, *, purpose: str) -> LinkToken:
 def consume_link_token(session: Session, token: str, *, purpose: str) -> LinkToken:
     """Use the token up. It stays valid if the caller's transaction rolls back."""
     link = load_link_token(session, token, purpose=purpose)
-    link.ended_at = datetime.now(UTC)
+    end_link(link)
     return link
+
+
+def end_link(link: LinkToken) -> None:
+    link.ended_at = datetime.now(UTC)
 
 
 def build_link_url(settings: Settings, path: str, token: str) -> str:

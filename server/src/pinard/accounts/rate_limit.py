@@ -3,14 +3,22 @@
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import delete, func, select
+from sqlalchemy.orm import Session
 
 from pinard.accounts.models import FailedAttempt
 from pinard.accounts.passwords import hash_token
+from pinard.accounts.service import normalize_email
 from pinard.context import AppContext
 from pinard.errors import ApiError, ErrorCode
 from pinard.identifiers import create_id
 
 WINDOW = timedelta(minutes=15)
+MAX_FAILURES_PER_EMAIL = 10
+MAX_FAILURES_PER_ADDRESS = 100
+
+
+def get_email_subject(email: str) -> str:
+    return f"email:{normalize_email(email)}"
 
 
 def begin_attempt(context: AppContext, limits_by_subject: dict[str, int]) -> list[str]:
@@ -40,3 +48,7 @@ def mark_attempt_successful(context: AppContext, attempt_ids: list[str]) -> None
     is_expired = FailedAttempt.at < datetime.now(UTC) - WINDOW
     with context.sessions.begin() as session:
         session.execute(delete(FailedAttempt).where(FailedAttempt.id.in_(attempt_ids) | is_expired))
+
+
+def clear_attempts(session: Session, subject: str) -> None:
+    session.execute(delete(FailedAttempt).where(FailedAttempt.subject_hash == hash_token(subject)))

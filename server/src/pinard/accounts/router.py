@@ -2,12 +2,18 @@ from datetime import UTC, datetime
 
 from fastapi import APIRouter, Request
 
-from pinard.accounts import service
+from pinard.accounts import password_router, service
 from pinard.accounts.authentication import issue_token, load_auth_session
 from pinard.accounts.dependencies import AnyPrincipal, BearerToken
 from pinard.accounts.models import AuthSession
 from pinard.accounts.passwords import hash_token, verify_password
-from pinard.accounts.rate_limit import begin_attempt, mark_attempt_successful
+from pinard.accounts.rate_limit import (
+    MAX_FAILURES_PER_ADDRESS,
+    MAX_FAILURES_PER_EMAIL,
+    begin_attempt,
+    get_email_subject,
+    mark_attempt_successful,
+)
 from pinard.accounts.schemas import (
     LoginRequest,
     LoginResponse,
@@ -19,10 +25,8 @@ from pinard.errors import ApiError, ErrorCode
 from pinard.practices.models import User
 from pinard.sync.batch import open_write_batch
 
-MAX_FAILURES_PER_EMAIL = 10
-MAX_FAILURES_PER_ADDRESS = 100
-
 router = APIRouter(prefix="/auth", tags=["accounts"])
+router.include_router(password_router.router)
 
 
 @router.post("/login")
@@ -30,7 +34,7 @@ def log_in(body: LoginRequest, request: Request, context: Context) -> LoginRespo
     attempt_ids = begin_attempt(
         context,
         {
-            f"email:{service.normalize_email(body.email)}": MAX_FAILURES_PER_EMAIL,
+            get_email_subject(body.email): MAX_FAILURES_PER_EMAIL,
             f"address:{request.client and request.client.host}": MAX_FAILURES_PER_ADDRESS,
         },
     )

@@ -40,3 +40,24 @@ class SelectPracticeResponse(ApiModel):
     user_id: RecordId
     user_name: str
     device_id: RecordId
+
+
+class ChangePasswordRequest(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class ForgotPasswordRequest(ApiModel):
+    email: RequiredText
+
+
+class LinkTokenRequest(ApiModel):
+    token: LinkTokenText
+
+
+class ResetPreview(ApiModel):
+    email: str
+
+
+class ResetPasswordRequest(LinkTokenRequest):
+    password: NewPassword

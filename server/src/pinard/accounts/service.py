@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
 from pinard.accounts.models import Account, AuthSession
@@ -70,6 +70,14 @@ def start_session(
     return auth_session
 
 
+def end_sessions(session: Session, *conditions: ColumnElement[bool]) -> None:
+    session.execute(
+        update(AuthSession)
+        .where(AuthSession.ended_at.is_(None), *conditions)
+        .values(ended_at=datetime.now(UTC))
+    )
+
+
 def start_practice_session(batch: WriteBatch, login: AuthSession) -> AuthSession:
     """Register or reinstate the device of `login`, audit the sign-in and return a new session."""
     device_id = derive_id(batch.practice_id, login.device_key_hash)
@@ -83,10 +91,10 @@ def start_practice_session(batch: WriteBatch, login: AuthSession) -> AuthSession
         if login.practice_id is not None or format_instant(login.created_at) < revoked_at:
             raise ApiError(ErrorCode.DEVICE_REVOKED, f"device_id={device_id} is revoked")
         payload["revokedAt"] = None
-        batch.session.execute(
-            update(AuthSession)
-            .where(AuthSession.practice_id == batch.practice_id, AuthSession.device_id == device_id)
-            .values(ended_at=datetime.now(UTC))
+        end_sessions(
+            batch.session,
+            AuthSession.practice_id == batch.practice_id,
+            AuthSession.device_id == device_id,
         )
     if payload:
         apply_mutation(

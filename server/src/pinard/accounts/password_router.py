@@ -1,0 +1,147 @@
+"""Changing a password, and resetting a forgotten one by an emailed link."""
+
+from datetime import timedelta
+
+from fastapi import APIRouter, Request
+from sqlalchemy.orm import Session
+
+from pinard.accounts import service
+from pinard.accounts.dependencies import AnyPrincipal
+from pinard.accounts.links import (
+    build_link_url,
+    consume_link_token,
+    create_link_token,
+    load_link_token,
+    revoke_link_tokens,
+)
+from pinard.accounts.models import Account, AuthSession
+from pinard.accounts.pages import RESET_PAGE_PATH
+from pinard.accounts.passwords import hash_password, verify_password
+from pinard.accounts.rate_limit import (
+    MAX_FAILURES_PER_EMAIL,
+    begin_attempt,
+    clear_attempts,
+    get_email_subject,
+    mark_attempt_successful,
+)
+from pinard.accounts.schemas import (
+    ChangePasswordRequest,
+    ForgotPasswordRequest,
+    LinkTokenRequest,
+    ResetPasswordRequest,
+    ResetPreview,
+)
+from pinard.context import AppContext, Context
+from pinard.errors import ApiError, ErrorCode
+from pinard.identifiers import create_id
+from pinard.mail.queue import parse_address, queue_mail, require_mail_configured
+from pinard.sync.batch import open_write_batch
+from pinard.sync.definition import RecordKey
+from pinard.sync.mutation import Author
+
+RESET_PURPOSE = "passwordReset"
+RESET_LIFETIME = timedelta(hours=1)
+MAX_RESET_REQUESTS_PER_EMAIL = 3
+MAX_RESET_REQUESTS_PER_ADDRESS = 100
+RESET_TEXT = """Hello {name},
+
+Someone asked to reset the password of your Pinard account. Open this link to choose a new one:
+
+{url}
+
+The link works once and expires in an hour. If you didn't ask for it, ignore this email and your \
+password stays as it is.
+"""
+
+router = APIRouter()
+
+
+def replace_password(session: Session, account_id: str, password: str) -> Account:
+    account = session.get_one(Account, account_id)
+    account.password_hash = hash_password(password)
+    revoke_link_tokens(session, purpose=RESET_PURPOSE, subject=account_id)
+    return account
+
+
+def audit_password_change(context: AppContext, practice_id: str, author: Author) -> None:
+    with open_write_batch(context, practice_id) as batch:
+        batch.append_event(
+            event_id=create_id(),
+            action="changePassword",
+            key=RecordKey("users", str(author.user_id)),
+            author=author,
+        )
+
+
+@router.post("/password", status_code=204)
+def change_password(body: ChangePasswordRequest, principal: AnyPrincipal, context: Context) -> None:
+    """Change the caller's password and end her sessions on every other device."""
+    with context.sessions.begin() as session:
+        account = session.get_one(Account, principal.user_id)
+        device_key_hash = session.get_one(AuthSession, principal.session_id).device_key_hash
+    attempt_ids = begin_attempt(context, {get_email_subject(account.email): MAX_FAILURES_PER_EMAIL})
+    if not verify_password(body.current_password, account.password_hash):
+        raise ApiError(
+            ErrorCode.INVALID_CREDENTIALS, "password is incorrect", field="currentPassword"
+        )
+    mark_attempt_successful(context, attempt_ids)
+    with context.sessions.begin() as session:
+        replace_password(session, account.id, body.new_password)
+        service.end_sessions(
+            session,
+            AuthSession.account_id == account.id,
+            AuthSession.device_key_hash != device_key_hash,
+        )
+    audit_password_change(context, principal.practice_id, principal.author)
+
+
+@router.post("/forgot-password", status_code=204)
+def request_password_reset(body: ForgotPasswordRequest, request: Request, context: Context) -> None:
+    """Mail a reset link. The response is the same whether or not the address has an account."""
+    require_mail_configured(context.settings)
+    parse_address(body.email)
+    begin_attempt(
+        context,
+        {
+            f"reset-{get_email_subject(body.email)}": MAX_RESET_REQUESTS_PER_EMAIL,
+            f"reset-address:{request.client and request.client.host}": (
+                MAX_RESET_REQUESTS_PER_ADDRESS
+            ),
+        },
+    )
+    with context.sessions.begin() as session:
+        account = service.find_account(session, body.email)
+        if account is None:
+            return
+        token = create_link_token(
+            session, purpose=RESET_PURPOSE, subject=account.id, lifetime=RESET_LIFETIME
+        )
+        url = build_link_url(context.settings, RESET_PAGE_PATH, token)
+        queue_mail(
+            session,
+            context.settings,
+            recipient=account.email,
+            subject="Reset your Pinard password",
+            body=RESET_TEXT.format(name=account.name, url=url),
+            retry_window=RESET_LIFETIME,
+        )
+
+
+@router.post("/reset-password/preview")
+def preview_password_reset(body: LinkTokenRequest, context: Context) -> ResetPreview:
+    with context.sessions.begin() as session:
+        link = load_link_token(session, body.token, purpose=RESET_PURPOSE)
+        return ResetPreview(email=session.get_one(Account, link.subject).email)
+
+
+@router.post("/reset-password", status_code=204)
+def reset_password(body: ResetPasswordRequest, context: Context) -> None:
+    """Set the password, end every session of the account and lift its sign-in rate limit."""
+    with context.sessions.begin() as session:
+        link = consume_link_token(session, body.token, purpose=RESET_PURPOSE)
+        account = replace_password(session, link.subject, body.password)
+        service.end_sessions(session, AuthSession.account_id == account.id)
+        clear_attempts(session, get_email_subject(account.email))
+        practices = service.list_practices(session, account.id)
+    for practice in practices:
+        audit_password_change(context, practice.id, Author(account.id))
