@@ -26,6 +26,8 @@ export interface Command {
   id: string;
   body: JsonObject;
   clientId?: string;
+  /** The command is held until these files are uploaded. Later items do not wait for it. */
+  fileIds?: readonly string[];
 }
 
 export type Mutation = RecordMutation | Command;

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { AuditEvent } from '../domain/records';
 import { AUDIT_TOPIC, countConflicts, readConflicts } from '../services/database/audit';
+import { countUploads, readUploads, type Upload } from '../services/database/fileRows';
 import {
   IS_UNACKNOWLEDGED,
   OUTBOX_TOPIC,
@@ -24,6 +25,9 @@ export interface SyncLists {
   pendingItems: OutboxItem[];
   failedItems: OutboxItem[];
   conflicts: AuditEvent[];
+  uploads: Upload[];
+  /** The part of `SyncCounts` that is files. */
+  uploadCounts: Record<'pending' | 'failed', number>;
 }
 
 export function useSyncCounts(): SyncCounts {
@@ -51,6 +55,10 @@ export function useSyncLists(): UseQueryResult<SyncLists> {
         LIST_LIMIT,
       ]),
       conflicts: await readConflicts(database, LIST_LIMIT),
+      uploads: await readUploads(database, `${IS_UNACKNOWLEDGED} ORDER BY state, rowid LIMIT ?`, [
+        LIST_LIMIT,
+      ]),
+      uploadCounts: await countUploads(database),
     }),
   });
 }

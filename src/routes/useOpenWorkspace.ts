@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
-import { eraseReplica } from '../services/database/eraseReplica';
 import { getWorkspaceId, removeProfiles, type Profile } from '../services/session/profiles';
 import { openWorkspace, type Workspace } from '../services/session/workspace';
 import { INITIAL_SYNC_STATUS } from '../services/sync/SyncScheduler';
@@ -45,8 +44,8 @@ export function useOpenWorkspace(profile: Profile): OpenState & { retry(): void 
     if (!workspace) {
       return undefined;
     }
-    async function eraseRevokedDevice({ database }: Workspace): Promise<void> {
-      await eraseReplica(database);
+    async function eraseRevokedDevice({ erase }: Workspace): Promise<void> {
+      await erase();
       const isSamePractice = (other: Profile): boolean =>
         getWorkspaceId(other) === getWorkspaceId(profile);
       dispatch(setProfiles(await removeProfiles(services.secureStorage, isSamePractice)));

@@ -14,6 +14,7 @@ import { useLastSyncAt, useSyncCounts, useSyncLists } from '../../queries/sync';
 import { useAppSelector } from '../../shared/redux/store';
 import { ConflictsCard } from './components/ConflictsCard';
 import { FailedItemsCard, PendingItemsCard } from './components/OutboxCards';
+import { UploadsCard } from './components/UploadsCard';
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
@@ -62,16 +63,29 @@ export function SyncScreen(): ReactElement {
       <ScrollContent>
         <SyncStrip />
         <QueryState query={lists}>
-          {({ pendingItems, failedItems, conflicts }) => (
+          {({ pendingItems, failedItems, conflicts, uploads, uploadCounts }) => (
             <>
               {failedItems.length > 0 && (
-                <FailedItemsCard items={failedItems} totalCount={failedCount} />
+                <FailedItemsCard
+                  items={failedItems}
+                  totalCount={failedCount - uploadCounts.failed}
+                />
               )}
               {conflicts.length > 0 && <ConflictsCard conflicts={conflicts} />}
-              {pendingItems.length > 0 && (
-                <PendingItemsCard items={pendingItems} totalCount={pendingCount} />
+              {uploads.length > 0 && (
+                <UploadsCard
+                  uploads={uploads}
+                  totalCount={uploadCounts.pending + uploadCounts.failed}
+                />
               )}
-              {failedItems.length + conflicts.length + pendingItems.length === 0 && (
+              {pendingItems.length > 0 && (
+                <PendingItemsCard
+                  items={pendingItems}
+                  totalCount={pendingCount - uploadCounts.pending}
+                />
+              )}
+              {failedItems.length + conflicts.length + pendingItems.length + uploads.length ===
+                0 && (
                 <EmptyState
                   icon={icon}
                   title={t('sync.emptyTitle')}

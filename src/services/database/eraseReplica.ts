@@ -11,6 +11,7 @@ export async function eraseReplica(database: Database): Promise<void> {
       'DELETE FROM local_state',
       'DELETE FROM dismissed_conflicts',
       `DELETE FROM outbox WHERE NOT ${IS_UNACKNOWLEDGED}`,
+      `DELETE FROM files WHERE NOT ${IS_UNACKNOWLEDGED}`,
       "UPDATE outbox SET previous_values = '{}'",
       'DROP TABLE audit_events',
       ...CREATE_AUDIT_TABLE,

@@ -93,6 +93,7 @@ function buildCommandItem(command: Command, context: WriteContext): NewOutboxIte
     isNew: false,
     baseVersion: 0,
     payload: command.body,
+    fileIds: command.fileIds,
     previousValues: {},
   };
 }

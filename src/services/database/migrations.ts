@@ -60,6 +60,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       error_code TEXT,
       error_field TEXT,
       superseded_paths TEXT NOT NULL DEFAULT '[]',
+      file_ids TEXT,
       acknowledged_at TEXT
     )`,
     'CREATE INDEX outbox_by_state ON outbox (state, sequence)',
@@ -73,6 +74,18 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       content TEXT NOT NULL,
       PRIMARY KEY (user_id, key)
     )`,
+    // The content is in the file directory. A downloaded file has only id, state and stored_at.
+    `CREATE TABLE files (
+      id TEXT PRIMARY KEY,
+      client_id TEXT,
+      name TEXT,
+      content_type TEXT,
+      sha256 TEXT,
+      state TEXT NOT NULL,
+      error_code TEXT,
+      stored_at TEXT NOT NULL
+    )`,
+    'CREATE INDEX files_by_state ON files (state)',
     'CREATE TABLE local_state (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
 ];

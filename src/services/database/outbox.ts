@@ -20,11 +20,13 @@ export interface NewOutboxItem extends RecordKey {
   payload: JsonObject;
   /** What the payload's paths held on this device, for the audit trail of unsynced edits. */
   previousValues: PathValues;
+  /** The files that must be uploaded before the item is sent. */
+  fileIds?: readonly string[];
   authorId: string;
   createdAt: string;
 }
 
-export interface OutboxItem extends NewOutboxItem {
+export interface OutboxItem extends Omit<NewOutboxItem, 'fileIds'> {
   sequence: number;
   state: OutboxState;
   errorCode: string | null;
@@ -74,10 +76,11 @@ export async function appendOutboxItems(
 ): Promise<void> {
   await transaction.query(
     `INSERT INTO outbox (id, op, collection, record_id, client_id, label_key, is_new, base_version,
-       payload, previous_values, author_id, created_at)
+       payload, previous_values, author_id, created_at, file_ids)
      SELECT value ->> 'id', value ->> 'op', value ->> 'collection', value ->> 'recordId',
        value ->> 'clientId', value ->> 'labelKey', value ->> 'isNew', value ->> 'baseVersion',
-       value ->> 'payload', value ->> 'previousValues', value ->> 'authorId', value ->> 'createdAt'
+       value ->> 'payload', value ->> 'previousValues', value ->> 'authorId', value ->> 'createdAt',
+       value ->> 'fileIds'
      FROM json_each(?) WHERE true ORDER BY key
      ON CONFLICT (id) DO NOTHING`,
     [JSON.stringify(items)],
@@ -85,12 +88,15 @@ export async function appendOutboxItems(
   transaction.markChanged(OUTBOX_TOPIC, QUEUED_TOPIC);
 }
 
+/** Counts items and file uploads together. */
 export async function countOutboxItems(
   reader: SqlReader,
 ): Promise<{ pendingCount: number; failedCount: number }> {
   const [counts] = await reader.query<{ pendingCount: number; failedCount: number }>(
-    `SELECT (SELECT count(*) FROM outbox WHERE state = 'pending') AS pendingCount,
-       (SELECT count(*) FROM outbox WHERE state = 'failed') AS failedCount`,
+    `SELECT count(*) FILTER (WHERE state = 'pending') AS pendingCount,
+       count(*) FILTER (WHERE state = 'failed') AS failedCount
+     FROM (SELECT state FROM outbox WHERE ${IS_UNACKNOWLEDGED}
+       UNION ALL SELECT state FROM files WHERE ${IS_UNACKNOWLEDGED})`,
   );
   return counts;
 }

@@ -32,6 +32,8 @@ interface SchedulerOptions {
   services: Pick<CoreServices, 'transport' | 'connectivity' | 'crashReporter'>;
   serverUrl: string;
   token: string;
+  /** Called after each successful sync. */
+  onSynced?(): void;
 }
 
 /** Runs one sync at a time: after a local write, a reconnect, a server event, and on a timer. */
@@ -120,6 +122,7 @@ export class SyncScheduler {
       this.failureCount = 0;
       this.isRequested ||= hasMore;
       this.updateStatus({ isSyncing: false, errorCode: null, clockSkewMs });
+      this.options.onSynced?.();
     } catch (error) {
       this.failureCount += 1;
       if (!(error instanceof ApiError)) {

@@ -22,7 +22,10 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
   }
 }
 
-/** One command, or a run of mutations. An item whose parent was missing is retried on every sync. */
+/**
+ * One command, or a run of mutations. An item whose parent was missing is retried on every sync,
+ * and a command whose files are not uploaded is skipped.
+ */
 async function readNextBatch(
   { database }: SyncContext,
   lastSequence: number,
@@ -35,6 +38,9 @@ async function readNextBatch(
            SELECT sequence, length(payload) AS size FROM outbox INDEXED BY outbox_by_state
            WHERE state IN ('pending', 'failed') AND sequence > ?
              AND (state = 'pending' OR error_code = 'missing_reference')
+             AND (file_ids IS NULL OR NOT EXISTS (
+               SELECT 1 FROM json_each(file_ids) AS needed JOIN files ON files.id = needed.value
+               WHERE files.state IN ('pending', 'failed')))
            ORDER BY sequence LIMIT ?))
        WHERE preceding_size < ?)
      ORDER BY sequence`,

@@ -68,7 +68,7 @@ export function FailedItemsCard({ items, totalCount }: Props): ReactElement {
   );
 }
 
-function RemainingCount({ count }: { count: number }): ReactElement | null {
+export function RemainingCount({ count }: { count: number }): ReactElement | null {
   const { t } = useTranslation();
   return count > 0 ? (
     <Text color="textSecondary">{t('sync.remaining', { total: count })}</Text>

@@ -548,6 +548,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "stored_files",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_stored_files_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_stored_files")),
+    )
+    op.create_table(
         "users",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -617,6 +633,51 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_allergies_practice_id_version"),
         "allergies",
+        ["practice_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("file_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_versions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(as_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "client_id"],
+            ["clients.practice_id", "clients.id"],
+            name=op.f("fk_attachments_practice_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_attachments_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_practice_id_client_id"),
+        "attachments",
+        ["practice_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attachments_practice_id_version"),
+        "attachments",
         ["practice_id", "version"],
         unique=False,
     )
