@@ -38,7 +38,8 @@ def test_list_omits_directories_and_partial_uploads(sftp_settings, tmp_path):
 
 def test_upload_leaves_only_the_complete_file(sftp_settings, tmp_path):
     with open_sftp(sftp_settings) as session:
-        session.upload_file("claim.837", LARGE_CONTENT)
+        session.stage_file("claim.837", LARGE_CONTENT)
+        session.publish_file("claim.837")
 
     files = {path.name: path.read_bytes() for path in (tmp_path / "outbound").iterdir()}
     assert files == {"claim.837": LARGE_CONTENT}
@@ -52,6 +53,20 @@ def test_archive_keeps_an_earlier_file_of_the_same_name(sftp_settings, tmp_path)
 
     contents = {path.read_text() for path in (tmp_path / "inbound/archive").iterdir()}
     assert contents == {"first", "second"}
+
+
+def test_publish_reports_a_missing_staged_file(sftp_settings):
+    with open_sftp(sftp_settings) as session:
+        assert session.publish_file("claim.837") is False
+
+
+def test_archive_leaves_a_file_that_grew_after_its_download(sftp_settings, tmp_path):
+    (tmp_path / "inbound/a.hl7").write_text("longer")
+
+    with open_sftp(sftp_settings) as session:
+        session.archive_file("a.hl7", imported_size=4)
+
+    assert (tmp_path / "inbound/a.hl7").exists()
 
 
 def test_any_host_key_type_can_be_pinned(sftp_settings, sshd):
@@ -111,7 +126,7 @@ def test_interrupted_download_fails(sftp_settings, tmp_path, stalls):
 def test_interrupted_upload_creates_no_file(sftp_settings, tmp_path):
     with run_fault_proxy(sftp_settings.port, byte_limit=INTERRUPTION_BYTES) as port:
         failure = get_failure(
-            sftp_settings, lambda session: session.upload_file("a.837", LARGE_CONTENT), port=port
+            sftp_settings, lambda session: session.stage_file("a.837", LARGE_CONTENT), port=port
         )
 
     assert (failure, (tmp_path / "outbound/a.837").exists()) == ("connectionLost", False)

@@ -76,30 +76,37 @@ class SftpSession:
             raise GatewayError("connectionLost", f"read {len(content)} bytes of size={size}")
         return content
 
-    def upload_file(self, name: str, content: bytes) -> None:
-        """Create an outbound file atomically: `name` appears complete or not at all."""
-        partial_path = self._get_outbound_path(f".{name}.part")
+    def stage_file(self, name: str, content: bytes) -> None:
+        """Upload under a hidden name, which the peer ignores until `publish_file`."""
         with convert_errors(self._transport, "upload"):
-            self._client.putfo(BytesIO(content), partial_path, confirm=True)
-            self._client.rename(partial_path, self._get_outbound_path(name))
+            self._client.putfo(BytesIO(content), self._get_staging_path(name), confirm=True)
 
-    def has_outbound_file(self, name: str) -> bool:
-        with convert_errors(self._transport, "stat"):
-            return self._has_path(self._get_outbound_path(name))
+    def publish_file(self, name: str) -> bool:
+        """Rename a staged file to `name` atomically. Return False when no staged file exists."""
+        staging_path = self._get_staging_path(name)
+        with convert_errors(self._transport, "rename"):
+            if self._find_size(staging_path) is None:
+                return False
+            self._client.rename(staging_path, self._get_outbound_path(name))
+        return True
 
-    def archive_file(self, name: str) -> None:
-        """Move an inbound file to the archive directory, without replacing a file there."""
+    def archive_file(self, name: str, imported_size: int | None = None) -> None:
+        """Move an inbound file to the archive directory, without replacing a file there.
+
+        A file that has grown past `imported_size` was still being written, so it stays.
+        """
         inbound_directory = self._settings.inbound_directory
         directory = self._settings.archive_directory or posixpath.join(inbound_directory, "archive")
         source_path = posixpath.join(inbound_directory, name)
         with convert_errors(self._transport, "archive"):
+            size = self._find_size(source_path)
             # Some servers remove a file once it is downloaded.
-            if not self._has_path(source_path):
+            if size is None or imported_size not in (None, size):
                 return
-            if not self._has_path(directory):
+            if self._find_size(directory) is None:
                 self._client.mkdir(directory)
             target_path = posixpath.join(directory, name)
-            if self._has_path(target_path):
+            if self._find_size(target_path) is not None:
                 target_path += f".{create_id()[:8]}"
             self._client.rename(source_path, target_path)
 
@@ -114,11 +121,14 @@ class SftpSession:
             raise GatewayError("notConfigured", "outbound_directory is not set")
         return posixpath.join(self._settings.outbound_directory, name)
 
-    def _has_path(self, path: str) -> bool:
+    def _get_staging_path(self, name: str) -> str:
+        return self._get_outbound_path(f".{name}.part")
+
+    def _find_size(self, path: str) -> int | None:
+        """Return None when `path` does not exist."""
         with suppress(FileNotFoundError):
-            self._client.stat(path)
-            return True
-        return False
+            return self._client.stat(path).st_size or 0
+        return None
 
 
 @contextmanager
