@@ -33,6 +33,7 @@ interface ServerAddress {
 export class HeadlessDevice {
   readonly deviceKey = createId();
   intercept = PASS_THROUGH;
+  isSocketSilent = false;
   clockSkewMs = 0;
   readonly clock = { now: () => Date.now() + this.clockSkewMs };
   database!: Database;
@@ -42,7 +43,11 @@ export class HeadlessDevice {
   token = '';
 
   private readonly transport: ApiTransport = {
-    ...networkTransport,
+    openSocket: (url, handlers) =>
+      networkTransport.openSocket(
+        url,
+        this.isSocketSilent ? { ...handlers, onMessage: () => undefined } : handlers,
+      ),
     sendRequest: request => this.intercept(request, () => networkTransport.sendRequest(request)),
   };
 

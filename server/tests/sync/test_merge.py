@@ -63,6 +63,12 @@ def test_retry_does_not_revert_a_later_edit_from_the_same_device(device, visit):
     assert get_vitals(device, visit)["pulse"] == 72
 
 
+def test_default_that_sets_one_path_of_an_atomic_group_applies(device, client_id):
+    episode_id = device.create("episodes", {"clientId": client_id})
+
+    assert device.get_record("episodes", episode_id)["status"] == "active"
+
+
 def test_null_object_clears_all_its_paths(device, visit):
     edit_visit(device, visit, {"vitals": None})
 

@@ -188,6 +188,9 @@ class MutationRules:
         paths = [*written, *(path for path in values if values[path] != self.current.get(path))]
         if is_replacement:
             paths += self.current
+        for group in definition.atomic_groups:
+            if any(path in paths for path in group):
+                paths += group
         return document, {
             path: values.get(path) for path in paths if path not in definition.derived_fields
         }
