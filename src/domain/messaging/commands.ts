@@ -28,6 +28,7 @@ export function buildSendEmail(email: OutgoingEmail): Command {
     labelKey: 'messaging.commands.sendEmail',
     clientId: email.clientId,
     body: { ...email, channel: 'email' },
+    fileIds: email.attachments?.map(attachment => attachment.fileId),
   });
 }
 

@@ -12,6 +12,7 @@ from pinard.context import AppContext, Context
 from pinard.errors import ApiError, ErrorCode
 from pinard.live.events import CommitEvent
 from pinard.live.hub import CommitHub
+from pinard.portal.authentication import PortalClient, authenticate_portal_token
 from pinard.roles import STAFF_ROLES
 from pinard.schemas import ApiModel
 from pinard.sync.models import PracticeCounter
@@ -24,16 +25,31 @@ CLOSE_TRY_AGAIN_LATER = 1013
 
 router = APIRouter()
 
+Listener = Principal | PortalClient
+
 
 class AuthenticationFrame(ApiModel):
     token: str
 
 
-def authenticate_staff(context: AppContext, token: str) -> Principal:
+def authenticate_listener(context: AppContext, token: str) -> Listener:
+    with suppress(ApiError):
+        return authenticate_portal_token(context, token)
     principal = authenticate_token(context, token)
     if principal.roles.isdisjoint(STAFF_ROLES):
-        raise ApiError(ErrorCode.FORBIDDEN, "requires a staff role")
+        raise ApiError(ErrorCode.FORBIDDEN, "requires a staff role or a portal session")
     return principal
+
+
+def is_relevant(listener: Listener, event: CommitEvent) -> bool:
+    return isinstance(listener, Principal) or (
+        "messages" in event.collections and listener.client_id in event.client_ids
+    )
+
+
+def build_frame(listener: Listener, version: int) -> dict[str, int]:
+    """A client's frame is empty, because the version reveals the whole practice's activity."""
+    return {"version": version} if isinstance(listener, Principal) else {}
 
 
 def get_current_version(context: AppContext, practice_id: str) -> int:
@@ -45,16 +61,20 @@ async def send_versions(websocket: WebSocket, context: AppContext, hub: CommitHu
     async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
         message = await websocket.receive()
     token = AuthenticationFrame.model_validate_json(message.get("text") or "").token
-    principal = await run_in_threadpool(authenticate_staff, context, token)
-    with hub.subscribe(principal.practice_id) as queue:
+    listener = await run_in_threadpool(authenticate_listener, context, token)
+    with hub.subscribe(listener.practice_id) as queue:
         # Covers the commits between the device's last pull and this subscription.
-        version = await run_in_threadpool(get_current_version, context, principal.practice_id)
-        await websocket.send_json({"version": version})
-        await forward_until_disconnect(websocket, context, token, queue)
+        version = await run_in_threadpool(get_current_version, context, listener.practice_id)
+        await websocket.send_json(build_frame(listener, version))
+        await forward_until_disconnect(websocket, context, token, listener, queue)
 
 
 async def forward_until_disconnect(
-    websocket: WebSocket, context: AppContext, token: str, queue: asyncio.Queue[CommitEvent]
+    websocket: WebSocket,
+    context: AppContext,
+    token: str,
+    listener: Listener,
+    queue: asyncio.Queue[CommitEvent],
 ) -> None:
     async def wait_for_disconnect() -> None:
         while (await websocket.receive())["type"] != "websocket.disconnect":
@@ -63,14 +83,16 @@ async def forward_until_disconnect(
 
     async with anyio.create_task_group() as tasks:
         tasks.start_soon(wait_for_disconnect)
+        check_deadline = anyio.current_time() + SESSION_CHECK_SECONDS
         while True:
             event = None
-            with anyio.move_on_after(SESSION_CHECK_SECONDS):
+            with anyio.CancelScope(deadline=check_deadline):
                 event = await queue.get()
             if event is None or event.collections & ACCESS_COLLECTIONS:
-                await run_in_threadpool(authenticate_staff, context, token)
-            if event is not None:
-                await websocket.send_json({"version": event.version})
+                await run_in_threadpool(authenticate_listener, context, token)
+                check_deadline = anyio.current_time() + SESSION_CHECK_SECONDS
+            if event is not None and is_relevant(listener, event):
+                await websocket.send_json(build_frame(listener, event.version))
 
 
 @router.websocket("/ws")

@@ -1,10 +1,10 @@
 from datetime import datetime
 
-from sqlalchemy import Index, text
-from sqlalchemy.orm import Mapped
+from sqlalchemy import BigInteger, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
 
-from pinard.database import JsonArray, UuidColumn
-from pinard.sync.models import SyncedRecord, build_table_args
+from pinard.database import Base, JsonArray, UuidColumn
+from pinard.sync.models import PracticeScoped, SyncedRecord, build_table_args
 
 
 class Message(SyncedRecord):
@@ -47,3 +47,36 @@ class ReviewItem(SyncedRecord):
     original_file_name: Mapped[str | None]
     suggested_client_ids: Mapped[JsonArray | None]
     status: Mapped[str]
+
+
+class EmailHeaders(PracticeScoped):
+    """The threading headers of the email whose message has the same `id`."""
+
+    __tablename__ = "email_headers"
+    __table_args__ = (Index(None, "practice_id", "message_id_header"),)
+
+    message_id_header: Mapped[str]
+    reference_headers: Mapped[JsonArray]
+
+
+class ReplyNotice(PracticeScoped):
+    """A pending check of whether the client has seen the chat message with the same `id`."""
+
+    __tablename__ = "reply_notices"
+
+    client_id: Mapped[UuidColumn]
+    due_at: Mapped[datetime]
+
+
+class MailboxCursor(Base):
+    """How far the practice's IMAP mailbox has been read."""
+
+    __tablename__ = "mailbox_cursors"
+
+    practice_id: Mapped[UuidColumn] = mapped_column(
+        ForeignKey("practice_counters.practice_id"), primary_key=True
+    )
+    # Identifies the server, account, mailbox and UIDVALIDITY within which `last_uid` is valid.
+    mailbox_key: Mapped[str]
+    last_uid: Mapped[int] = mapped_column(BigInteger)
+    updated_at: Mapped[datetime]

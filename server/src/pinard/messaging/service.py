@@ -1,8 +1,8 @@
-"""Writes to a client's thread on behalf of staff."""
+"""Writes to a client's thread."""
 
 from pinard.errors import ApiError, ErrorCode
 from pinard.identifiers import derive_id
-from pinard.messaging.requests import AssignEmailRequest, RespondRequest, SendMessageRequest
+from pinard.messaging.requests import AssignEmailRequest, RespondRequest
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import Document, RecordKey
 from pinard.sync.mutation import SERVER_AUTHOR, Author, Mutation
@@ -39,17 +39,6 @@ def load_message(batch: WriteBatch, message_id: str) -> Document:
     if state is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"message_id={message_id} is unknown")
     return state.document
-
-
-def send_message(batch: WriteBatch, request: SendMessageRequest, author: Author) -> None:
-    payload = request.model_dump(
-        include={"client_id", "channel", "body", "email_address", "subject"}, exclude_none=True
-    )
-    payload["direction"] = "out"
-    if request.channel == "email":
-        payload["emailStatus"] = "queued"
-        payload["attachments"] = [item.model_dump() for item in request.attachments] or None
-    create_message(batch, request.id, payload, author)
 
 
 def respond_to_messages(batch: WriteBatch, request: RespondRequest, author: Author) -> None:

@@ -286,6 +286,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "email_headers",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("message_id_header", sa.Text(), nullable=False),
+        sa.Column(
+            "reference_headers",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_email_headers_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_email_headers")),
+    )
+    op.create_index(
+        op.f("ix_email_headers_practice_id_message_id_header"),
+        "email_headers",
+        ["practice_id", "message_id_header"],
+        unique=False,
+    )
+    op.create_table(
         "fees",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -409,6 +432,19 @@ def upgrade() -> None:
         op.f("ix_link_tokens_purpose_subject"), "link_tokens", ["purpose", "subject"], unique=False
     )
     op.create_table(
+        "mailbox_cursors",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("mailbox_key", sa.Text(), nullable=False),
+        sa.Column("last_uid", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_mailbox_cursors_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", name=op.f("pk_mailbox_cursors")),
+    )
+    op.create_table(
         "outgoing_mail",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=True),
@@ -507,6 +543,19 @@ def upgrade() -> None:
         "practices",
         ["practice_id", "version"],
         unique=False,
+    )
+    op.create_table(
+        "reply_notices",
+        sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["practice_id"],
+            ["practice_counters.practice_id"],
+            name=op.f("fk_reply_notices_practice_id"),
+        ),
+        sa.PrimaryKeyConstraint("practice_id", "id", name=op.f("pk_reply_notices")),
     )
     op.create_table(
         "review_items",
