@@ -13,6 +13,7 @@ from dev.seed.labs import seed_labs
 from dev.seed.messaging import seed_messaging
 from dev.seed.paperwork import seed_paperwork
 from dev.seed.reminders import seed_reminders
+from dev.seed.staff import seed_staff
 from dev.seed.writer import TIMEZONE, SeedWriter
 from pinard.accounts.models import Account
 from pinard.accounts.passwords import hash_password
@@ -42,6 +43,7 @@ SEED_STEPS = (
     seed_reminders,
     seed_labs,
     seed_billing,
+    seed_staff,
 )
 
 get_password_hash = cache(lambda: hash_password(PASSWORD))

@@ -32,6 +32,8 @@ interface Props extends FormTarget, RecordFormOptions, FormDecorations {
   saveLabel?: string;
   /** Offers to delete the record, under this label. */
   deleteLabel?: string;
+  /** False while the record must stay open, as a labor in progress must. Default: true. */
+  allowsSignOff?: boolean;
   /** Replaces the default list of sections, for a form that shows them step by step. */
   renderFields?(form: RecordForm): ReactNode;
   /** Cards below the fields. */
@@ -73,7 +75,10 @@ function LoadedForm({
   const navigation = useNavigation();
   const { collection, recordId } = snapshot;
   const form = useRecordForm(snapshot, props);
-  const canSignOff = useHasRole(PROVIDER_ROLES) && getCollection(collection).isSignable;
+  const canSignOff =
+    useHasRole(PROVIDER_ROLES) &&
+    getCollection(collection).isSignable &&
+    props.allowsSignOff !== false;
   const [isAskingForPin, setIsAskingForPin] = useState(false);
   const { onSaved = () => navigation.goBack(), onDeleted = () => navigation.goBack() } = props;
   const saving = useAction(
