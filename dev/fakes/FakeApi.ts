@@ -167,6 +167,7 @@ export class FakeApi implements ApiTransport {
     this.addRoute('GET /sync/audit', ({ params }): Schemas['AuditResponse'] => ({
       events: this.store.events.slice(Number(params.since)),
       cursor: this.store.events.length,
+      checkpoint: '',
       hasMore: false,
     }));
   }

@@ -7,8 +7,11 @@ export type Role = Schemas['Role'];
 export type AuditEvent = Schemas['AuditEventRecord'];
 export type ErrorDetail = Schemas['ErrorDetail'];
 
-/** Whether the server has acknowledged every local write to a record. */
-export type SyncState = 'synced' | 'pending' | 'failed';
+/**
+ * Whether the server has acknowledged every local write to a record. After a server restore a
+ * record is `unconfirmed` until the next pull, and `missing` when that pull does not return it.
+ */
+export type SyncState = 'synced' | 'pending' | 'failed' | 'unconfirmed' | 'missing';
 
 type RecordsByCollection = {
   [Item in Change as Item['collection']]: Item['record'];

@@ -43,6 +43,9 @@ export function RecordFormNotices({
       {record === null && !isNew && <Notice tone="warning" message={t('form.deletedMeanwhile')} />}
       {!canWrite && <Notice icon={Lock} message={t('form.readOnlyRole')} />}
       {record?.syncState === 'failed' && <Notice tone="danger" message={t('form.syncFailed')} />}
+      {record?.syncState === 'missing' && (
+        <Notice tone="danger" message={t('form.missingOnServer')} />
+      )}
       {form.autosaveError ? <Notice tone="danger" message={t('form.autosaveFailed')} /> : null}
       {restoredInputs && (
         <Notice

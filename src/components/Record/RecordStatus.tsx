@@ -9,11 +9,11 @@ import { Text } from '../common/Text';
 
 export function SyncStateChip({ syncState }: { syncState: SyncState }): ReactElement | null {
   const { t } = useTranslation();
-  if (syncState === 'synced') {
+  if (syncState === 'synced' || syncState === 'unconfirmed') {
     return null;
   }
   return (
-    <Chip label={t(`record.${syncState}`)} tone={syncState === 'failed' ? 'danger' : 'warning'} />
+    <Chip label={t(`record.${syncState}`)} tone={syncState === 'pending' ? 'warning' : 'danger'} />
   );
 }
 
@@ -32,7 +32,7 @@ export function RecordStatus({ record }: Props): ReactElement {
   if (record.isEnteredInError) {
     return <Chip label={t('record.enteredInError')} tone="danger" />;
   }
-  if (record.syncState !== 'synced') {
+  if (record.syncState !== 'synced' && record.syncState !== 'unconfirmed') {
     return <SyncStateChip syncState={record.syncState} />;
   }
   if (!record.signedOff) {

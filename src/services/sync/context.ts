@@ -13,6 +13,7 @@ export const SYNC_KEYS = {
   checkpoint: 'checkpoint',
   recordCursor: 'recordCursor',
   auditCursor: 'auditCursor',
+  isRecovering: 'isRecovering',
   /** Null until the first pull has completed. */
   lastSyncAt: 'lastSyncAt',
 } as const;

@@ -58,6 +58,8 @@ export async function pullAuditEvents({ database, api }: SyncContext): Promise<b
       await database.transact(async transaction => {
         await storeAuditEvents(transaction, page.events);
         await writeLocalState(transaction, SYNC_KEYS.auditCursor, page.cursor);
+        // The page can hold events that are newer than the checkpoint of the last pull.
+        await writeLocalState(transaction, SYNC_KEYS.checkpoint, page.checkpoint);
       });
     }
     if (!page.hasMore) {

@@ -94,6 +94,11 @@ class WriteBatch:
         """Limit a device's timestamp to the time of receipt."""
         return min(instant or self.received_at, self.received_at)
 
+    def predates_restore(self, created_at: str | None) -> bool:
+        """Whether a command may have run before a restore erased the record of it."""
+        restored_at = self.session.get_one(PracticeCounter, self.practice_id).restored_at
+        return bool(created_at and restored_at and created_at < format_instant(restored_at))
+
     def append_event(
         self,
         *,

@@ -16,6 +16,8 @@ class PracticeCounter(Base):
 
     practice_id: Mapped[UuidColumn] = mapped_column(primary_key=True)
     version: Mapped[int] = mapped_column(BigInteger)
+    # When `pinard finish-restore` last ran.
+    restored_at: Mapped[datetime | None]
 
 
 class PracticeScoped(Base):

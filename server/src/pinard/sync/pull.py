@@ -81,4 +81,5 @@ def read_audit_events(
         "events": [orjson.Fragment(text) for _, text in page],
         "cursor": page[-1].version if page else since,
         "hasMore": len(rows) > limit,
+        "checkpoint": get_checkpoint(session, practice_id),
     }

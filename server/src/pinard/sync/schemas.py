@@ -116,5 +116,6 @@ class AuditEventRecord(ApiModel):
 
 class AuditResponse(ApiModel):
     events: list[AuditEventRecord]
+    checkpoint: str
     cursor: int
     has_more: bool

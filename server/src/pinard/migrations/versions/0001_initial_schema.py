@@ -36,6 +36,7 @@ def upgrade() -> None:
         "practice_counters",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("practice_id", name=op.f("pk_practice_counters")),
     )
     op.create_table(
