@@ -1,3 +1,5 @@
-export const FILES_ROUTES = {} as const;
+export const FILES_ROUTES = { attachment: 'Attachment' } as const;
 
-export type FilesStackParams = {};
+export type FilesStackParams = {
+  Attachment: { clientId: string; attachmentId: string };
+};

@@ -9,6 +9,7 @@ export async function eraseReplica(database: Database): Promise<void> {
       'DELETE FROM records',
       'DELETE FROM form_drafts',
       'DELETE FROM local_state',
+      'DELETE FROM archived_audit_events',
       'DELETE FROM dismissed_conflicts',
       `DELETE FROM outbox WHERE NOT ${IS_UNACKNOWLEDGED}`,
       `DELETE FROM files WHERE NOT ${IS_UNACKNOWLEDGED}`,

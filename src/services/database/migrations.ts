@@ -67,6 +67,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX outbox_by_record ON outbox (record_id, state)',
     'CREATE INDEX outbox_by_client ON outbox (client_id, state)',
     ...CREATE_AUDIT_TABLE,
+    'CREATE TABLE archived_audit_events (id TEXT NOT NULL, document TEXT NOT NULL)',
     'CREATE TABLE dismissed_conflicts (event_id TEXT PRIMARY KEY)',
     `CREATE TABLE form_drafts (
       user_id TEXT NOT NULL,

@@ -1,0 +1,31 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useServices } from '../contexts/ServicesContext';
+import { useWorkspace } from '../contexts/WorkspaceContext';
+import { readUploads } from '../services/database/fileRows';
+import { OUTBOX_TOPIC } from '../services/database/outbox';
+import type { SyncState } from '../domain/records';
+import { useLocalQuery } from './useLocalQuery';
+
+/** An `Image` source for a stored JPEG. */
+export function useImageUri(fileId: string): UseQueryResult<string> {
+  const { images } = useServices();
+  const { readFile } = useWorkspace();
+  return useQuery({
+    queryKey: ['imageUri', fileId],
+    queryFn: async () => images.createJpegUri(await readFile(fileId)),
+    staleTime: Infinity,
+  });
+}
+
+/** `synced` also for a file that another device added. */
+export function useUploadState(fileId: string): SyncState {
+  const state = useLocalQuery({
+    key: ['upload', fileId],
+    topics: [OUTBOX_TOPIC],
+    read: database => readUploads(database, 'id = ?', [fileId]),
+  }).data?.[0]?.state;
+  if (state === 'failed' || state === 'discarded') {
+    return 'failed';
+  }
+  return state === 'pending' ? state : 'synced';
+}
