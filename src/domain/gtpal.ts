@@ -1,8 +1,10 @@
+import { LABOR } from './alerts/birthThresholds';
 import { PREGNANCY } from './alerts/thresholds';
 import { listAmendedRecords, listRecords, type Chart } from './chart';
 import { isBirthOutcome } from './collections/history/priorPregnancies';
 import { calculateGestationalAge } from './dating';
 import { findPregnancyEndDate, listBirths } from './episodes';
+import { sumBloodLoss } from './labor/summary';
 import type { Episode, RecordOf } from './records';
 
 export interface Gtpal {
@@ -69,13 +71,13 @@ function listComplications(chart: Chart, episode: Episode): string[] {
   const isValid = (record: { episodeId: string; isEnteredInError: boolean }): boolean =>
     record.episodeId === episode.id && !record.isEnteredInError;
   const entries = listAmendedRecords(chart, 'laborEntries').filter(isValid);
-  const bloodLossMl = entries.reduce((total, { details }) => total + (details?.amountMl ?? 0), 0);
+  const bloodLossMl = sumBloodLoss(entries) ?? 0;
   return [
     ...listAmendedRecords(chart, 'postpartumRecords')
       .filter(isValid)
       .flatMap(record => record.complications ?? []),
     ...entries.flatMap(({ details }) => details?.emergency ?? []),
-    ...(bloodLossMl >= PREGNANCY.hemorrhageMl ? ['hemorrhage'] : []),
+    ...(bloodLossMl >= LABOR.hemorrhageMl ? ['hemorrhage'] : []),
   ];
 }
 

@@ -31,7 +31,6 @@ export const PREGNANCY = {
   birthFromDays: 20 * 7,
   termFromDays: 37 * 7,
   posttermFromDays: 42 * 7,
-  hemorrhageMl: 1000,
 } as const;
 
 export const EPDS = { warningTotal: 10, urgentTotal: 13 } as const;

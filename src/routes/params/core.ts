@@ -18,7 +18,7 @@ export type CoreTabParams = {
 };
 
 export type CoreStackParams = {
-  ClientRecord: { clientId: string; tab?: string };
+  ClientRecord: { clientId: string; tab?: string; episodeId?: string };
   ClientForm: { clientId?: string };
   EpisodeForm: { clientId: string; episodeId?: string };
   /** `kind` is that of a new visit; the default is `prenatal`. */

@@ -1,5 +1,11 @@
-export const REPORTS_ROUTES = {} as const;
+import type { DateRange } from '../../domain/reports/range';
 
-export type ReportsStackParams = {};
+export const REPORTS_ROUTES = { reports: 'Reports', reportEpisodes: 'ReportEpisodes' } as const;
 
-export type ReportsTabParams = {};
+export type ReportsStackParams = {
+  ReportEpisodes: DateRange & { figureKey: string };
+};
+
+export type ReportsTabParams = {
+  Reports: undefined;
+};

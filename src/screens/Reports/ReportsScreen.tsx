@@ -1,0 +1,144 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BandHeader } from '../../components/common/Headers';
+import { Row } from '../../components/common/Layout';
+import { Screen, ScrollContent } from '../../components/common/Screen';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { EmptyState, QueryState } from '../../components/common/States';
+import { StatisticsCard } from '../../components/common/StatisticsCard';
+import { Text } from '../../components/common/Text';
+import { SyncStrip } from '../../components/Shell/SyncStrip';
+import { useFormatter } from '../../contexts/RegionalContext';
+import {
+  RANGE_PRESETS,
+  getPresetRange,
+  type DateRange,
+  type RangePreset,
+} from '../../domain/reports/range';
+import type { Report } from '../../domain/reports/report';
+import { useToday } from '../../hooks/useNow';
+import { useReport } from '../../queries/reports';
+import { ROUTES, useAppNavigation } from '../../routes/types';
+import { BirthsChart } from './components/BirthsChart';
+import { BreakdownCard } from './components/BreakdownCard';
+import { RangeSheet } from './components/RangeSheet';
+import { NO_RATE, formatRange, formatShare } from './labels';
+
+export function ReportsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const [selection, setSelection] = useState<RangePreset | DateRange>('lastTwelveMonths');
+  const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const range = typeof selection === 'string' ? getPresetRange(selection, today) : selection;
+  const query = useReport(range);
+  const report = query.data;
+  const openFigure = (figureKey: string): void =>
+    navigation.navigate(ROUTES.reportEpisodes, { ...range, figureKey });
+
+  const header = (
+    <BandHeader title={t('reports.title')} subtitle={formatRange(formatter, range)}>
+      <StatisticsCard
+        statistics={[
+          ...(['clientsDelivered', 'births'] as const).map(key => ({
+            label: t(`reports.totals.${key}`),
+            value: report?.totals[key].count ?? NO_RATE,
+            color: 'primary' as const,
+            onPress: () => openFigure(key),
+          })),
+          {
+            label: t('reports.transferRate'),
+            value: formatShare(report?.transferRate ?? null, 1),
+            color: 'warning',
+            onPress: () => openFigure('transferred'),
+          },
+        ]}
+      />
+    </BandHeader>
+  );
+  return (
+    <Screen header={header}>
+      <ScrollContent>
+        <SyncStrip />
+        <SegmentedControl
+          label={t('reports.range.title')}
+          options={[...RANGE_PRESETS, 'custom' as const].map(value => ({
+            value,
+            label: t(`reports.range.${value}`),
+          }))}
+          value={typeof selection === 'string' ? selection : 'custom'}
+          onChange={value => (value === 'custom' ? setIsChoosingRange(true) : setSelection(value))}
+        />
+        <QueryState query={query}>
+          {data => <ReportSections report={data} onSelect={openFigure} />}
+        </QueryState>
+      </ScrollContent>
+      {isChoosingRange && (
+        <RangeSheet
+          range={range}
+          onChange={setSelection}
+          onClose={() => setIsChoosingRange(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ReportSections({
+  report,
+  onSelect,
+}: {
+  report: Report;
+  onSelect(figureKey: string): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { transferred, concluded } = report.totals;
+  const listCards = (name: 'transfers' | 'outcomes'): ReactElement[] =>
+    report[name]
+      .filter(({ total }) => total > 0)
+      .map(breakdown => (
+        <BreakdownCard key={breakdown.name} breakdown={breakdown} onSelect={onSelect} />
+      ));
+  const sections = [
+    {
+      title: t('reports.transfers'),
+      note: t('reports.rateExplanation', {
+        transferred: transferred.count,
+        concluded: concluded.count,
+      }),
+      cards: listCards('transfers'),
+    },
+    { title: t('reports.outcomes'), note: t('reports.tapHint'), cards: listCards('outcomes') },
+  ].filter(({ cards }) => cards.length > 0);
+  if (sections.length === 0) {
+    return (
+      <EmptyState
+        icon={ChartColumn}
+        title={t('reports.emptyTitle')}
+        message={t('reports.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      {report.birthsByPeriod.total > 0 && (
+        <BirthsChart breakdown={report.birthsByPeriod} onSelect={onSelect} />
+      )}
+      {sections.map(({ title, note, cards }) => (
+        <Row key={title} gap="md" wrap align="stretch">
+          <Row basis="100%" gap="sm" wrap align="baseline" paddingX="xs">
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <Text variant="label" color="textSecondary">
+              {note}
+            </Text>
+          </Row>
+          {cards}
+        </Row>
+      ))}
+    </>
+  );
+}
