@@ -77,7 +77,7 @@ class FakeClaimSession:
     def download_file(self, name: str) -> bytes:
         return (self.reply_directory / name).read_bytes()
 
-    def archive_file(self, name: str) -> None:
+    def archive_file(self, name: str, imported_size: int | None = None) -> None:
         (self.reply_directory / name).unlink(missing_ok=True)
 
     def skip_delays(self) -> None:

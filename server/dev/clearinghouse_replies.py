@@ -81,6 +81,8 @@ def write_status_report(claim: ReceivedClaim, status: str = "A2:20") -> str:
         f"STC*A1:20*{today}*WQ*{total}",
         "HL*3*2*19*1",
         "NM1*85*2*PRACTICE*****XX*1234567893",
+        "TRN*1*0",
+        f"STC*A1:20**WQ*{total}",
         "HL*4*3*PT",
         f"NM1*QC*1*{claim.last_name}*****MI*{claim.member_id}",
         f"TRN*2*{claim.claim_number}",

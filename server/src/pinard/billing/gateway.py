@@ -25,7 +25,8 @@ class ClaimSession(Protocol):
 
     def download_file(self, name: str) -> bytes: ...
 
-    def archive_file(self, name: str) -> None: ...
+    def archive_file(self, name: str, imported_size: int | None = None) -> None:
+        """Leave the file in place when it has grown beyond `imported_size`."""
 
 
 class ClaimGateway(Protocol):

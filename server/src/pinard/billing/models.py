@@ -88,7 +88,12 @@ class Coverage(SyncedRecord):
 class Charge(SyncedRecord):
     __tablename__ = "charges"
     __table_args__ = build_table_args(
-        client_id="clients", episode_id="episodes", visit_id="visits", provider_id="users"
+        client_id="clients",
+        episode_id="episodes",
+        visit_id="visits",
+        labor_id="labors",
+        newborn_id="newborns",
+        provider_id="users",
     )
 
     client_id: Mapped[UuidColumn]

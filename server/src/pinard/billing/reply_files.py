@@ -39,7 +39,7 @@ def fetch_replies(context: AppContext, gateway: ClaimGateway, practice_id: str) 
                 report_file(context, practice_id, file.name, key, "claimFileTooLarge")
             else:
                 import_file(context, practice_id, file.name, session.download_file(file.name))
-            session.archive_file(file.name)
+            session.archive_file(file.name, file.size)
 
 
 def import_file(context: AppContext, practice_id: str, name: str, content: bytes) -> None:

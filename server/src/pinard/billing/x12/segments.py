@@ -57,7 +57,7 @@ def parse_segments(text: str) -> list[Segment]:
     header = text[:MAX_ISA_LENGTH].split(element_separator, ISA_ELEMENT_COUNT)
     if len(header) <= ISA_ELEMENT_COUNT or len(header[-1]) < 2:
         raise X12Error(f"ISA has fewer than {ISA_ELEMENT_COUNT} elements")
-    component_separator, terminator = header[-1][:2]
+    component_separator, terminator = header[-1][0], header[-1][1]
 
     segments: list[Segment] = []
     is_open = False

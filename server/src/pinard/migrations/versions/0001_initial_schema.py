@@ -2181,6 +2181,20 @@ def upgrade() -> None:
             deferrable=True,
         ),
         sa.ForeignKeyConstraint(
+            ["practice_id", "labor_id"],
+            ["labors.practice_id", "labors.id"],
+            name=op.f("fk_charges_practice_id_labor_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["practice_id", "newborn_id"],
+            ["newborns.practice_id", "newborns.id"],
+            name=op.f("fk_charges_practice_id_newborn_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
             ["practice_id", "provider_id"],
             ["users.practice_id", "users.id"],
             name=op.f("fk_charges_practice_id_provider_id"),
@@ -2209,6 +2223,18 @@ def upgrade() -> None:
         op.f("ix_charges_practice_id_episode_id"),
         "charges",
         ["practice_id", "episode_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_practice_id_labor_id"),
+        "charges",
+        ["practice_id", "labor_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_practice_id_newborn_id"),
+        "charges",
+        ["practice_id", "newborn_id"],
         unique=False,
     )
     op.create_index(
