@@ -1,6 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useWorkspace } from '../contexts/WorkspaceContext';
 import { AUDIT_TOPIC, readClientAudit, type AuditEntry } from '../services/database/audit';
+import {
+  isAuditLogPartial,
+  readAuditLog,
+  readAuditNames,
+  type AuditFilter,
+} from '../services/database/auditLog';
 import { OUTBOX_TOPIC } from '../services/database/outbox';
 import { useLocalQuery } from './useLocalQuery';
 
@@ -12,4 +18,29 @@ export function useClientAudit(clientId: string, limit: number): UseQueryResult<
     read: database => readClientAudit(database, { clientId, deviceId, limit }),
     keepsPreviousData: true,
   });
+}
+
+export function useAuditLog(
+  filter: AuditFilter,
+  limit: number,
+): UseQueryResult<{ entries: AuditEntry[]; isPartial: boolean }> {
+  const localDeviceId = useWorkspace().profile.deviceId;
+  return useLocalQuery({
+    key: ['auditLog', filter, limit],
+    topics: [AUDIT_TOPIC, OUTBOX_TOPIC],
+    read: async database => ({
+      entries: await readAuditLog(database, { filter, localDeviceId, limit }),
+      isPartial: await isAuditLogPartial(database),
+    }),
+    keepsPreviousData: true,
+  });
+}
+
+/** The name of a client, also a deleted one, or of a user or device. */
+export function useAuditName(id: string | null | undefined): string | null | undefined {
+  return useLocalQuery({
+    key: ['auditName', id],
+    topics: ['clients', 'users', 'devices'],
+    read: async database => (id ? ((await readAuditNames(database, [id])).get(id) ?? null) : null),
+  }).data;
 }

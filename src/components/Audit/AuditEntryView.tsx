@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../contexts/RegionalContext';
-import { findCollection } from '../../domain/collections/registry';
-import { getFullName } from '../../domain/names';
+import { useAuditName } from '../../queries/audit';
 import { useDeviceLabel, useUserName } from '../../queries/practice';
-import { useRecord } from '../../queries/records';
 import type { AuditEntry } from '../../services/database/audit';
+import { describeAuditAction, getAuditSubjectId } from '../../services/formatting/audit';
 import { describeChange } from '../../services/formatting/changes';
 import { joinParts } from '../../services/formatting/formatter';
 import { Chip } from '../common/Chip';
@@ -38,13 +37,12 @@ export function AuditEntryView({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const client = useRecord('clients', showsClient ? entry.clientId : null).data;
+  const subjectName = useAuditName(showsClient ? getAuditSubjectId(entry) : null);
   const attribution = joinParts(
     useUserName(entry.userId),
     useDeviceLabel(entry.deviceId),
     formatter.formatDateTime(entry.at),
   );
-  const record = t(findCollection(entry.recordType)?.labelKey ?? 'record.name');
   const lines = showsChanges
     ? entry.changes.flatMap(change => describeChange(formatter, entry.recordType, change) ?? [])
     : [];
@@ -52,10 +50,7 @@ export function AuditEntryView({
     <Column gap="xs">
       <Row gap="sm" wrap justify="space-between">
         <Text variant="bodyStrong">
-          {joinParts(
-            title ?? t([`audit.actions.${entry.action}`, 'audit.actions.update'], { record }),
-            client && getFullName(client),
-          )}
+          {joinParts(title ?? describeAuditAction(t, entry), subjectName)}
         </Text>
         {entry.status !== 'applied' && (
           <Chip label={t(`audit.statuses.${entry.status}`)} tone={STATUS_TONES[entry.status]} />

@@ -1,5 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
-import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/common/Avatar';
@@ -8,14 +6,12 @@ import { Chip } from '../../components/common/Chip';
 import { BandHeader } from '../../components/common/Headers';
 import { DividedList, ListRow } from '../../components/common/ListRow';
 import { Screen, ScrollContent } from '../../components/common/Screen';
-import { useSignOut } from '../../components/Session/useSignOut';
+import { SessionCard } from '../../components/Session/SessionCard';
 import { SyncStrip } from '../../components/Shell/SyncStrip';
 import { useNavigationItems } from '../../components/Shell/useNavigationItems';
 import { useSyncSummary } from '../../components/Shell/useSyncSummary';
 import { useMembership } from '../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../routes/types';
-import { requestLock } from '../../shared/redux/sessionSlice';
-import { useAppDispatch } from '../../shared/redux/store';
 import { SIZE } from '../../styles/theme';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 
@@ -23,10 +19,8 @@ import { useLayoutClass } from '../../styles/useLayoutClass';
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const { user, practice } = useMembership();
   const sync = useSyncSummary();
-  const signOut = useSignOut();
   const isCompact = useLayoutClass() === 'compact';
   const items = useNavigationItems().filter(item => isCompact && !item.isPrimary);
   return (
@@ -59,16 +53,7 @@ export function MoreScreen(): ReactElement {
             />
           </DividedList>
         </Card>
-        <Card paddingY="xs">
-          <DividedList>
-            <ListRow
-              icon={Lock}
-              title={t('account.lock')}
-              onPress={() => dispatch(requestLock())}
-            />
-            <ListRow icon={LogOut} title={t('account.signOut')} onPress={signOut.run} />
-          </DividedList>
-        </Card>
+        <SessionCard />
       </ScrollContent>
     </Screen>
   );

@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PinPad } from '../../components/common/PinPad';
 import { EntryLayout } from '../../components/Session/EntryLayout';
+import { usePinChoice } from '../../components/Session/usePinChoice';
 
 interface Props {
   onChoose(pin: string): Promise<void>;
@@ -10,27 +11,9 @@ interface Props {
 
 export function PinSetupScreen({ onChoose, links }: Props): ReactElement {
   const { t } = useTranslation();
-  const [firstEntry, setFirstEntry] = useState<string | null>(null);
-
-  async function submitPin(pin: string): Promise<string | null> {
-    if (firstEntry === null) {
-      setFirstEntry(pin);
-      return null;
-    }
-    if (pin !== firstEntry) {
-      setFirstEntry(null);
-      return t('pin.mismatch');
-    }
-    await onChoose(pin);
-    return null;
-  }
-
+  const { title, submitPin } = usePinChoice(onChoose);
   return (
-    <EntryLayout
-      title={t(firstEntry === null ? 'pin.chooseTitle' : 'pin.repeatTitle')}
-      message={t('pin.purpose')}
-      links={links}
-    >
+    <EntryLayout title={title} message={t('pin.purpose')} links={links}>
       <PinPad onSubmit={submitPin} />
     </EntryLayout>
   );

@@ -21,3 +21,14 @@ export async function selectPractice(
 export async function logOut(client: ApiClient): Promise<void> {
   await client.post('/auth/logout');
 }
+
+export async function changePassword(
+  client: ApiClient,
+  request: Schemas['ChangePasswordRequest'],
+): Promise<void> {
+  await client.post('/auth/password', request, { timeout: SIGN_IN_TIMEOUT_MS });
+}
+
+export async function requestPasswordReset(client: ApiClient, email: string): Promise<void> {
+  await client.post('/auth/forgot-password', { email }, { timeout: SIGN_IN_TIMEOUT_MS });
+}

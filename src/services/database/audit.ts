@@ -1,3 +1,4 @@
+import { ACCESS_EVENT_PATH } from '../../domain/accessEvents';
 import { flattenDocument, isSameValue } from '../../domain/paths';
 import type { AuditEvent } from '../../domain/records';
 import type { SqlReader, Transaction } from './Database';
@@ -19,6 +20,9 @@ export type AuditEntry = Pick<
   | 'changes'
 > & { status: AuditEvent['status'] | Exclude<OutboxState, 'acknowledged'> };
 
+/** The outbox items that become an audit event with the item's id. */
+export const IS_AUDITED_ITEM = `(op != 'command' OR collection = '${ACCESS_EVENT_PATH}')`;
+
 const UNDISMISSED_CONFLICTS = `audit_events WHERE status = 'conflict'
   AND id NOT IN (SELECT event_id FROM dismissed_conflicts)`;
 
@@ -36,6 +40,9 @@ export async function storeAuditEvents(
 }
 
 function getItemAction(item: OutboxItem): string {
+  if (item.collection === ACCESS_EVENT_PATH) {
+    return String(item.payload.action);
+  }
   if (item.op === 'delete') {
     return 'delete';
   }
@@ -46,6 +53,9 @@ function getItemAction(item: OutboxItem): string {
 }
 
 export function convertItemToEntry(item: OutboxItem, deviceId: string): AuditEntry {
+  const { subject } = item.payload;
+  const values =
+    item.collection === ACCESS_EVENT_PATH ? { subject } : flattenDocument(item.payload);
   return {
     id: item.id,
     action: getItemAction(item),
@@ -56,7 +66,7 @@ export function convertItemToEntry(item: OutboxItem, deviceId: string): AuditEnt
     deviceId,
     at: item.createdAt,
     status: item.state === 'acknowledged' ? 'applied' : item.state,
-    changes: Object.entries(flattenDocument(item.payload))
+    changes: Object.entries(values)
       .filter(([path, value]) => !isSameValue(item.previousValues[path], value))
       .map(([field, newValue]) => ({
         field,
@@ -86,7 +96,7 @@ export async function readClientAudit(
 ): Promise<AuditEntry[]> {
   const items = await readOutboxItems(
     reader,
-    `client_id = ?1 AND op != 'command'
+    `client_id = ?1 AND ${IS_AUDITED_ITEM}
      AND id NOT IN (SELECT id FROM audit_events WHERE client_id = ?1) ORDER BY sequence DESC LIMIT ?2`,
     [clientId, limit],
   );
