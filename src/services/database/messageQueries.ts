@@ -98,6 +98,7 @@ export async function readThread(
         }),
         authorName: names.get(item.authorId),
         status: item.state === 'failed' ? 'failed' : 'pending',
+        errorCode: item.errorCode,
       })),
     ...messages.map(message => ({
       ...buildStaffEntry(message),

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BoundedColumn, Column, Row } from '../../src/components/common/Layout';
+import { Text } from '../../src/components/common/Text';
+import { CallButton } from '../../src/components/Messaging/CallButton';
+import { SIZE } from '../../src/styles/theme';
+
+const EMERGENCY_NUMBER = '911';
+
+interface Props {
+  /** Whether the server has the urgent message. */
+  isSent: boolean;
+  onCallPhone: string | null;
+}
+
+export function UrgentWaitNotice({ isSent, onCallPhone }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column role="alert" background="dangerSubtle">
+      <BoundedColumn $maxWidth={SIZE.formWidth}>
+        <Column paddingX="md" paddingY="sm" gap="xs">
+          <Text variant="bodyStrong" color="danger">
+            {t(isSent ? 'portalChat.unanswered' : 'portalChat.unsent')}
+          </Text>
+          <Text variant="label">{t('portalChat.callInstead')}</Text>
+          <Row gap="sm" wrap>
+            {onCallPhone ? <CallButton phone={onCallPhone} variant="dangerFilled" /> : null}
+            <CallButton phone={EMERGENCY_NUMBER} variant="danger" />
+          </Row>
+        </Column>
+      </BoundedColumn>
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { Column, Row } from '../../../components/common/Layout';
+import { Text } from '../../../components/common/Text';
+import { CallButton } from '../../../components/Messaging/CallButton';
+import { useWorkspace } from '../../../contexts/WorkspaceContext';
+import { buildRespond } from '../../../domain/messaging/commands';
+import type { Client } from '../../../domain/records';
+import { PROVIDER_ROLES } from '../../../domain/roles';
+import { useAction } from '../../../hooks/useAction';
+import { useUnansweredMessages } from '../../../queries/messages';
+import { useHasRole } from '../../../queries/practice';
+
+/** Stays until the server knows that a provider is responding to the client's urgent messages. */
+export function UrgentResponseBar({ client }: { client: Client }): ReactElement | null {
+  const { t } = useTranslation();
+  const { write } = useWorkspace();
+  const isProvider = useHasRole(PROVIDER_ROLES);
+  const messages = useUnansweredMessages().filter(
+    ({ clientId, responseState }) => clientId === client.id && responseState !== 'acknowledged',
+  );
+  const unansweredIds = messages.filter(message => !message.responseState).map(({ id }) => id);
+  const responding = useAction(() => write([buildRespond(client.id, unansweredIds)]));
+  if (messages.length === 0) {
+    return null;
+  }
+  const isPending = unansweredIds.length === 0;
+  const tone = isPending ? 'warning' : 'danger';
+  const unansweredKey = isProvider ? 'messaging.unanswered' : 'messaging.unansweredForAssistant';
+  return (
+    <Row role="alert" background={`${tone}Subtle`} paddingX="lg" paddingY="sm" gap="sm" wrap>
+      <Column basis={240}>
+        <Text variant="labelStrong" color={tone}>
+          {t(isPending ? 'messaging.responsePending' : unansweredKey)}
+        </Text>
+      </Column>
+      {isProvider && !isPending && (
+        <Button label={t('messaging.respond')} variant="dangerFilled" onPress={responding.run} />
+      )}
+      {client.phone ? <CallButton phone={client.phone} variant="dangerText" /> : null}
+    </Row>
+  );
+}
