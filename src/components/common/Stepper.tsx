@@ -17,10 +17,12 @@ export interface Step {
 interface Props {
   steps: readonly Step[];
   currentIndex: number;
+  /** Smaller labels, for six steps on a phone. */
+  isDense?: boolean;
   onSelect?(index: number): void;
 }
 
-export function Stepper({ steps, currentIndex, onSelect }: Props): ReactElement {
+export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): ReactElement {
   function getLineColor(index: number): ColorName {
     if (index === 0 || index === steps.length) {
       return 'transparent';
@@ -34,6 +36,7 @@ export function Stepper({ steps, currentIndex, onSelect }: Props): ReactElement 
         const isCurrent = index === currentIndex;
         const isDone = index < currentIndex && !step.isSkipped;
         const color = isCurrent || isDone ? 'primary' : 'textSecondary';
+        const labelVariant = isCurrent ? 'labelStrong' : 'label';
         const content = (
           <>
             <Row>
@@ -50,7 +53,7 @@ export function Stepper({ steps, currentIndex, onSelect }: Props): ReactElement 
               <Line $color={getLineColor(index + 1)} />
             </Row>
             <Text
-              variant={isCurrent ? 'labelStrong' : 'label'}
+              variant={isDense ? 'caption' : labelVariant}
               color={isCurrent ? 'primary' : 'text'}
               align="center"
             >
@@ -66,7 +69,10 @@ export function Stepper({ steps, currentIndex, onSelect }: Props): ReactElement 
         return (
           <Column key={index} grow>
             {onSelect ? (
-              <Touchable aria-label={step.label} onPress={() => onSelect(index)}>
+              <Touchable
+                aria-label={[step.label, step.caption].filter(Boolean).join(', ')}
+                onPress={() => onSelect(index)}
+              >
                 {content}
               </Touchable>
             ) : (

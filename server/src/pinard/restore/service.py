@@ -6,6 +6,7 @@ from typing import NamedTuple
 from sqlalchemy import func, select, update
 
 from pinard.accounts.models import AuthSession, LinkToken
+from pinard.billing.restore import advance_control_numbers, hold_unsent_claims
 from pinard.context import AppContext
 from pinard.mail.models import MailStatus, OutgoingMail
 from pinard.sync.batch import WriteBatch
@@ -41,5 +42,7 @@ def finish_restore(context: AppContext) -> RestoreSummary:
         practice_ids = session.scalars(select(PracticeCounter.practice_id)).all()
         for practice_id in practice_ids:
             batch = WriteBatch(session, practice_id)
+            advance_control_numbers(batch)
+            held_claim_count += hold_unsent_claims(batch)
             batch.flush()
     return RestoreSummary(len(practice_ids), len(held_mail_ids), held_claim_count)
