@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
+  DRAFT_COLLECTIONS,
   readClientList,
   readClientStatistics,
   type ClientListEntry,
@@ -8,7 +9,7 @@ import {
 } from '../services/database/clientQueries';
 import { useLocalQuery } from './useLocalQuery';
 
-const TOPICS = ['clients', 'episodes', 'visits'];
+const TOPICS = ['clients', 'episodes', 'labors', 'newborns', ...DRAFT_COLLECTIONS];
 
 export function useClientList(request: ClientListRequest): UseQueryResult<ClientListEntry[]> {
   return useLocalQuery({

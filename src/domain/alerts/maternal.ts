@@ -55,6 +55,11 @@ export function assessFetalHeartRate(path: string, value: unknown): Finding[] {
   ]);
 }
 
+export function assessWarningSymptoms(values: PathValues): Finding[] {
+  const symptoms = (values['fields.warningSymptoms'] ?? []) as string[];
+  return pickFinding('fields.warningSymptoms', [[symptoms.length > 0, 'urgent', 'warningSign']]);
+}
+
 export function assessPrenatalVisit(
   values: PathValues,
   pregnancy: { gestationDays: number | null; fetusCount?: number | null },
@@ -88,6 +93,6 @@ export function assessPrenatalVisit(
     ...pickFinding('fields.fetalMovement', [
       [values['fields.fetalMovement'] === 'reduced', 'urgent', 'reducedMovement'],
     ]),
-    ...pickFinding('fields.warningSymptoms', [[symptoms.length > 0, 'urgent', 'warningSign']]),
+    ...assessWarningSymptoms(values),
   ];
 }

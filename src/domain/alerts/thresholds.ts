@@ -34,3 +34,5 @@ export const PREGNANCY = {
 } as const;
 
 export const EPDS = { warningTotal: 10, urgentTotal: 13 } as const;
+
+export const AGE = { newbornLimitsUntilDays: 90, adultLimitsFromDays: 12 * 365 } as const;

@@ -1,4 +1,5 @@
-import { calculateEdd, type Dating } from '../dating';
+import { addDays } from '../dates';
+import { TERM_DAYS, calculateEdd, type Dating } from '../dating';
 import { defineFields, listFields, type FormSection, type RecordRule } from '../fields/definition';
 import type { PathValues } from '../paths';
 import { CLINICAL_ROLES } from '../roles';
@@ -76,6 +77,20 @@ export const OUTCOME_FIELDS = defineFields(LABELS, {
   outcomeDate: { type: 'date' },
   outcomeNotes: { type: 'multiline' },
 });
+
+/** A transfer is not offered: its outcome comes from the transfer record. */
+export const OUTCOME_FORM_FIELDS = defineFields(LABELS, {
+  outcome: { type: 'choice', options: ['loss', 'leftCare', 'delivered'], isRequired: true },
+  outcomeDate: { type: 'date', isRequired: true },
+  outcomeNotes: { type: 'multiline' },
+});
+
+export function createOutcomeDateRule({ edd }: Dating): RecordRule {
+  return ({ outcomeDate }): ReturnType<RecordRule> =>
+    edd && typeof outcomeDate === 'string' && outcomeDate < addDays(edd, -TERM_DAYS)
+      ? { outcomeDate: { messageKey: 'episode.outcomeBeforePregnancy' } }
+      : {};
+}
 
 /** Sets the EDD from the dating method and clears the inputs of the other methods. */
 export function deriveDatingValues(values: PathValues): PathValues {

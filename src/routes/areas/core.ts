@@ -1,9 +1,10 @@
 import Baby from 'lucide-react-native/icons/baby';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { Area } from '../../contexts/AreasContext';
-import { listRecords } from '../../domain/chart';
+import { hasPregnancyTabs } from '../../domain/episodes';
 import { AuditTab } from '../../screens/ClientRecord/AuditTab';
 import { ClientRecordScreen } from '../../screens/ClientRecord/ClientRecordScreen';
 import { DemographicsTab } from '../../screens/ClientRecord/DemographicsTab';
@@ -12,6 +13,7 @@ import { ClientsScreen } from '../../screens/Clients/ClientsScreen';
 import { EpisodeFormScreen } from '../../screens/Episodes/EpisodeFormScreen';
 import { EpisodesTab } from '../../screens/Episodes/EpisodesTab';
 import { VisitScreen } from '../../screens/Visits/VisitScreen';
+import { VisitsTab } from '../../screens/Visits/VisitsTab';
 import { ROUTES } from '../types';
 
 export const CORE_AREA: Area = {
@@ -44,10 +46,14 @@ export const CORE_AREA: Area = {
       icon: Baby,
       order: 50,
       component: EpisodesTab,
-      isVisible: chart =>
-        listRecords(chart, 'episodes').length > 0 ||
-        chart.client.type === 'prenatal' ||
-        (chart.client.type === 'primary' && chart.client.sex !== 'male'),
+      isVisible: hasPregnancyTabs,
+    },
+    {
+      key: 'visits',
+      labelKey: 'client.tabs.visits',
+      icon: Stethoscope,
+      order: 55,
+      component: VisitsTab,
     },
     {
       key: 'audit',

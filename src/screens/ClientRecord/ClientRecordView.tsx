@@ -9,7 +9,8 @@ import { TabStrip } from '../../components/common/TabStrip';
 import { StackHeader } from '../../components/Shell/StackHeader';
 import { Slot, useAreas } from '../../contexts/AreasContext';
 import { useFormatter } from '../../contexts/RegionalContext';
-import { findActiveEpisode, type Chart } from '../../domain/chart';
+import type { Chart } from '../../domain/chart';
+import { findCurrentEpisode } from '../../domain/episodes';
 import { getFullName } from '../../domain/names';
 import { useToday } from '../../hooks/useNow';
 import { useMembership } from '../../queries/practice';
@@ -17,6 +18,7 @@ import { ROUTES, useAppNavigation } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 import { EpisodeSummaryCard } from '../Episodes/components/EpisodeSummaryCard';
+import { NewVisitButtons } from '../Visits/components/NewVisitButtons';
 
 interface Props {
   clientId: string;
@@ -46,11 +48,11 @@ function LoadedRecord({ chart, tab, hasBackButton }: Props & { chart: Chart }): 
     .flatMap(area => area.recordTabs ?? [])
     .filter(candidate => candidate.isVisible?.(chart, roles) ?? true)
     .sort((first, second) => first.order - second.order);
-  const defaultKey = client.type === 'prenatal' ? 'episodes' : 'demographics';
+  const defaultKey = client.type === 'prenatal' ? 'episodes' : 'visits';
   const selectedTab = tabs.find(({ key }) => key === (selectedKey ?? defaultKey)) ?? tabs[0];
   const showsTabList = isCompact && tab === undefined;
   const isSubpage = isCompact && !showsTabList;
-  const activeEpisode = findActiveEpisode(chart);
+  const episode = findCurrentEpisode(chart, today, formatter.settings.timezone);
   const identity = joinParts(
     client.dob && formatter.formatAge(client.dob, today),
     client.dob && t('client.born', { date: formatter.formatDate(client.dob) }),
@@ -78,7 +80,8 @@ function LoadedRecord({ chart, tab, hasBackButton }: Props & { chart: Chart }): 
     <Screen header={header}>
       {showsTabList ? (
         <ScrollContent>
-          {activeEpisode && <EpisodeSummaryCard chart={chart} episode={activeEpisode} />}
+          {episode && <EpisodeSummaryCard chart={chart} episode={episode} />}
+          {client.type !== 'prenatal' && !episode && <NewVisitButtons chart={chart} />}
           <Card paddingY="xs">
             <DividedList>
               {tabs.map(({ key, labelKey, icon }) => (

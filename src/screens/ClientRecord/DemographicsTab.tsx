@@ -8,6 +8,7 @@ import { Slot } from '../../contexts/AreasContext';
 import type { Chart } from '../../domain/chart';
 import { DEMOGRAPHIC_SECTIONS } from '../../domain/collections/clients';
 import { ROUTES, useAppNavigation } from '../../routes/types';
+import { FamilyCard } from './FamilyCard';
 
 export function DemographicsTab({ chart }: { chart: Chart }): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function DemographicsTab({ chart }: { chart: Chart }): ReactElement {
           <FieldValues fields={section.fields} record={chart.client} />
         </Card>
       ))}
+      <FamilyCard client={chart.client} />
       <Slot name="demographicsSections" props={{ chart }} />
     </ScrollContent>
   );

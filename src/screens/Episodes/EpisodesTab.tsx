@@ -1,23 +1,36 @@
+import { useRoute } from '@react-navigation/native';
 import Baby from 'lucide-react-native/icons/baby';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CriticalEventsCard } from '../../components/Chart/CriticalEventsCard';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EditButton } from '../../components/common/EditButton';
+import { Notice } from '../../components/common/Notice';
 import { ScrollContent } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { EmptyState } from '../../components/common/States';
 import { FieldValues } from '../../components/Form/FieldValues';
 import { Slot } from '../../contexts/AreasContext';
 import { useFormatter } from '../../contexts/RegionalContext';
-import { findActiveEpisode, findRecord, listRecords, type Chart } from '../../domain/chart';
+import {
+  findActiveEpisode,
+  findRecord,
+  listAmendedRecords,
+  listRecords,
+  type Chart,
+} from '../../domain/chart';
 import { EPISODE_SECTIONS } from '../../domain/collections/episodes';
 import { listFields } from '../../domain/fields/definition';
+import { getHistoryReviewStatus } from '../../domain/historyReview';
 import { listPrenatalVisits } from '../../domain/visits';
 import { useCanWrite } from '../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../routes/types';
+import { CareList } from '../Visits/components/CareList';
 import { EpisodeSummaryCard } from './components/EpisodeSummaryCard';
+import { FollowUpCard } from './components/FollowUpCard';
+import { OutcomeCard } from './components/OutcomeCard';
 import { PrenatalCharts } from './components/PrenatalCharts';
 import { VisitFlowsheet } from './components/VisitFlowsheet';
 
@@ -26,7 +39,8 @@ export function EpisodesTab({ chart }: { chart: Chart }): ReactElement {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const canWrite = useCanWrite('episodes');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const params = useRoute().params as { episodeId?: string } | undefined;
+  const [selectedId, setSelectedId] = useState(params?.episodeId);
   const episodes = listRecords(chart, 'episodes');
   const activeEpisode = findActiveEpisode(chart);
   const episode = findRecord(chart, 'episodes', selectedId) ?? activeEpisode ?? episodes.at(-1);
@@ -51,6 +65,9 @@ export function EpisodesTab({ chart }: { chart: Chart }): ReactElement {
     );
   }
   const visits = listPrenatalVisits(chart, episode, formatter.settings.timezone);
+  const isInEpisode = (record: { episodeId?: string | null }): boolean =>
+    record.episodeId === episode.id;
+  const notes = listAmendedRecords(chart, 'careNotes').filter(isInEpisode);
   return (
     <ScrollContent>
       {episodes.length > 1 && (
@@ -67,9 +84,20 @@ export function EpisodesTab({ chart }: { chart: Chart }): ReactElement {
         />
       )}
       <EpisodeSummaryCard chart={chart} episode={episode} />
+      {episode === activeEpisode &&
+        ['needsReview', 'clientReported'].includes(getHistoryReviewStatus(chart)) && (
+          <Notice tone="warning" message={t('episode.historyNeedsReview')} />
+        )}
+      <CriticalEventsCard events={listRecords(chart, 'criticalEvents').filter(isInEpisode)} />
       <Slot name="episodeSections" props={{ chart, episode }} />
+      <FollowUpCard chart={chart} episode={episode} />
       <VisitFlowsheet episode={episode} visits={visits} />
       <PrenatalCharts episode={episode} visits={visits} />
+      {notes.length > 0 && (
+        <Card title={t('careNote.title')} gap="none">
+          <CareList chart={chart} visits={[]} notes={notes} />
+        </Card>
+      )}
       <Card
         title={t('episode.detailsTitle')}
         action={
@@ -80,6 +108,7 @@ export function EpisodesTab({ chart }: { chart: Chart }): ReactElement {
       >
         <FieldValues fields={listFields(EPISODE_SECTIONS)} record={episode} />
       </Card>
+      <OutcomeCard chart={chart} episode={episode} />
       {addButton}
     </ScrollContent>
   );

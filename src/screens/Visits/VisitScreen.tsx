@@ -2,31 +2,39 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartLoader } from '../../components/Chart/ChartLoader';
 import { SafetyBanner } from '../../components/Chart/SafetyBanner';
+import { LoadingState } from '../../components/common/States';
 import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
 import { Slot } from '../../contexts/AreasContext';
 import { useFormatter } from '../../contexts/RegionalContext';
-import { assessPrenatalVisit } from '../../domain/alerts/maternal';
+import {
+  assessVisit,
+  getAgeDays,
+  getGestationDays,
+  type VisitContext,
+} from '../../domain/alerts/visits';
 import { findRecord, type Chart } from '../../domain/chart';
-import { PRENATAL_VISIT_SECTIONS } from '../../domain/collections/visits';
-import { toCalendarDate } from '../../domain/dates';
-import { calculateGestationalAge } from '../../domain/dating';
+import type { RecordRule } from '../../domain/fields/definition';
 import { getFullName } from '../../domain/names';
 import type { PathValues } from '../../domain/paths';
-import { listPrenatalVisits } from '../../domain/visits';
-import { useNow } from '../../hooks/useNow';
+import { findPreviousVisit, listVisitSections } from '../../domain/visits';
+import { useNow, useToday } from '../../hooks/useNow';
+import { useBirthFacts } from '../../queries/birthFacts';
 import type { RootStackParamList, ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
+import { VisitDosesCard } from './components/VisitDosesCard';
+import { VisitSectionFooter } from './components/VisitSectionFooter';
 import { buildPreviousValueHints } from './previousValueHints';
+import { describeVisitTiming } from './visitHints';
 
 export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
   return (
     <ChartLoader clientId={route.params.clientId} outlivesDeletion>
-      {chart => <PrenatalVisitForm {...route.params} chart={chart} />}
+      {chart => <VisitForm {...route.params} chart={chart} />}
     </ChartLoader>
   );
 }
 
-function PrenatalVisitForm({
+function VisitForm({
   chart,
   clientId,
   visitId,
@@ -35,58 +43,71 @@ function PrenatalVisitForm({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { timezone } = formatter.settings;
+  const today = useToday();
   const [openedAt] = useState(useNow());
+  const birth = useBirthFacts(chart);
   const visit = findRecord(chart, 'visits', visitId);
-  const episodeId = visit?.episodeId ?? params.episodeId;
+  // The form keeps its fields when the visit is deleted on another device.
+  const [kind] = useState(visit?.kind ?? params.kind ?? 'prenatal');
+  const [sections] = useState(() => listVisitSections(kind, chart.client, visit, today));
+  const episodeId =
+    visit?.episodeId ??
+    params.episodeId ??
+    (kind === 'postpartumInfant' ? birth.episodeId : undefined);
   const episode = findRecord(chart, 'episodes', episodeId);
-  const otherVisits = episode
-    ? listPrenatalVisits(chart, episode, timezone).filter(
-        other => other.id !== visitId && !other.isEnteredInError,
-      )
-    : [];
-
-  function getGestationDays(values: PathValues): number | null {
-    if (typeof values.gestationalAgeDays === 'number') {
-      return values.gestationalAgeDays;
-    }
-    return typeof values.date === 'string'
-      ? calculateGestationalAge(episode?.edd, toCalendarDate(values.date, timezone))
-      : null;
+  const context: VisitContext = { ...birth, client: chart.client, episode, timezone };
+  if (birth.isLoading) {
+    return <LoadingState />;
   }
 
   function getHints(values: PathValues): Record<string, string | undefined> {
-    const gestationDays = getGestationDays(values);
-    const previousVisit = otherVisits.filter(other => other.date < String(values.date)).at(-1);
+    const previousVisit = findPreviousVisit(chart, {
+      id: visitId,
+      episodeId,
+      date: String(values.date),
+    });
+    const timing = describeVisitTiming(formatter, chart, values, context);
     return {
       ...(previousVisit && buildPreviousValueHints(formatter, previousVisit, values)),
-      date:
-        gestationDays === null
-          ? undefined
-          : t('visit.gestationOnDate', { gestation: formatter.formatGestation(gestationDays) }),
+      date: timing && t('visit.timingOnDate', { timing }),
     };
   }
+
+  const checkAfterBirth: RecordRule = (values): ReturnType<RecordRule> =>
+    (getAgeDays(values.date, context) ?? 0) < 0
+      ? { date: { messageKey: 'visit.beforeBirth' } }
+      : {};
 
   return (
     <RecordFormScreen
       collection="visits"
       recordId={visitId}
-      defaults={visitId ? undefined : { clientId, episodeId, kind: 'prenatal', date: openedAt }}
-      draftScope={visitId ? undefined : episodeId}
-      title={t('visit.fields.kindOptions.prenatal')}
+      defaults={visitId ? undefined : { clientId, episodeId, kind, date: openedAt }}
+      draftScope={visitId ? undefined : `${kind}:${episodeId ?? ''}`}
+      title={t(`visit.fields.kindOptions.${kind}`)}
       subtitle={joinParts(
         getFullName(chart.client),
         formatter.formatShortDay(visit?.date ?? openedAt),
       )}
-      banner={<SafetyBanner chart={chart} />}
-      sections={PRENATAL_VISIT_SECTIONS}
+      banner={<SafetyBanner chart={chart} episode={episode} />}
+      sections={sections}
+      getRules={() => [checkAfterBirth]}
       getHints={getHints}
-      getFindings={values =>
-        assessPrenatalVisit(values, { ...episode, gestationDays: getGestationDays(values) })
-      }
+      getFindings={values => assessVisit(values, context)}
       deriveValues={(values, isSigningOff) =>
-        isSigningOff ? { gestationalAgeDays: getGestationDays(values) } : {}
+        isSigningOff && kind === 'prenatal'
+          ? { gestationalAgeDays: getGestationDays(values, context) }
+          : {}
       }
-      renderExtra={() => visit && <Slot name="visitSections" props={{ chart, visit }} />}
+      renderSectionFooter={(section, values, form) => (
+        <VisitSectionFooter section={section} values={values} form={form} context={context} />
+      )}
+      renderExtra={form => (
+        <>
+          <VisitDosesCard chart={chart} form={form} />
+          {visit && <Slot name="visitSections" props={{ chart, visit }} />}
+        </>
+      )}
       saveLabel={t('visit.save')}
       deleteLabel={t('visit.delete')}
     />

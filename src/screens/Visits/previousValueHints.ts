@@ -37,5 +37,11 @@ export function buildPreviousValueHints(
       date,
     });
   }
+  if (previous.fields?.weightG != null) {
+    hints['fields.weightG'] = t('visit.previousValue', {
+      value: formatter.formatBabyWeight(previous.fields.weightG),
+      date,
+    });
+  }
   return hints;
 }

@@ -11,7 +11,9 @@ import { Touchable } from '../../../components/common/Touchable';
 import { SyncStateChip } from '../../../components/Record/RecordStatus';
 import { Slot } from '../../../contexts/AreasContext';
 import { useFormatter } from '../../../contexts/RegionalContext';
+import { countDaysBetween, toCalendarDate } from '../../../domain/dates';
 import { calculateGestationalAge } from '../../../domain/dating';
+import { POSTPARTUM_DAYS } from '../../../domain/episodes';
 import { getFullName } from '../../../domain/names';
 import type { ClientListEntry } from '../../../services/database/clientQueries';
 import { joinParts } from '../../../services/formatting/formatter';
@@ -25,6 +27,8 @@ interface Props extends ClientListEntry {
 export function ClientCard({
   client,
   activeEpisode,
+  isInLabor,
+  gaveBirthAt,
   today,
   isSelected,
   onPress,
@@ -36,6 +40,13 @@ export function ClientCard({
   const edd = activeEpisode?.edd;
   const gestationDays = calculateGestationalAge(edd, today);
   const age = client.dob && formatter.formatAge(client.dob, today);
+  const birthDate = gaveBirthAt?.includes('T')
+    ? toCalendarDate(gaveBirthAt, formatter.settings.timezone)
+    : gaveBirthAt;
+  const postpartumDays =
+    birthDate && !activeEpisode ? countDaysBetween(birthDate, today) : Infinity;
+  const isPostpartum = postpartumDays <= POSTPARTUM_DAYS;
+  const stage = gestationDays === null ? age : formatter.formatGestation(gestationDays);
   return (
     <Touchable onPress={onPress}>
       <Card padding="md" style={[styles.card, isSelected && { borderColor: colors.primary }]}>
@@ -47,7 +58,9 @@ export function ClientCard({
             </Text>
             <Text variant="label" color="textSecondary">
               {joinParts(
-                t(`client.fields.typeOptions.${client.type}`),
+                isPostpartum
+                  ? t('banner.postpartum', { count: postpartumDays })
+                  : t(`client.fields.typeOptions.${client.type}`),
                 edd && t('clients.due', { date: formatter.formatShortDate(edd) }),
                 client.type === 'newborn' &&
                   client.dob &&
@@ -56,9 +69,8 @@ export function ClientCard({
             </Text>
           </Column>
           <Column align="flex-end" gap="xs">
-            <Text variant="labelStrong">
-              {gestationDays === null ? age : formatter.formatGestation(gestationDays)}
-            </Text>
+            <Text variant="labelStrong">{stage}</Text>
+            {isInLabor && <Chip label={t('clients.filters.inLabor')} tone="danger" />}
             {client.isInactive ? <Chip label={t('clients.filters.inactive')} /> : null}
             <SyncStateChip syncState={client.syncState} />
             <Slot name="clientBadges" props={{ client }} />

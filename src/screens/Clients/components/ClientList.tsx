@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -56,10 +57,10 @@ export function ClientList({ statistics, selectedClientId, onSelect, onAdd }: Pr
       <StatisticsCard
         statistics={[
           {
-            label: t('clients.pregnant'),
-            value: statistics.pregnantCount,
-            color: 'primary',
-            onPress: () => setFilter('prenatal'),
+            label: t('clients.filters.inLabor'),
+            value: statistics.inLaborCount,
+            color: statistics.inLaborCount > 0 ? 'danger' : 'primary',
+            onPress: () => setFilter('inLabor'),
           },
           {
             label: t('clients.filters.dueSoon'),
@@ -90,7 +91,14 @@ export function ClientList({ statistics, selectedClientId, onSelect, onAdd }: Pr
           autoCorrect={false}
           returnKeyType="search"
           trailing={
-            query !== '' && (
+            query === '' ? (
+              <IconButton
+                icon={Archive}
+                label={t('clients.showInactive')}
+                color={filter === 'inactive' ? 'primary' : 'textSecondary'}
+                onPress={() => setFilter(filter === 'inactive' ? 'all' : 'inactive')}
+              />
+            ) : (
               <IconButton
                 icon={X}
                 label={t('clients.clearSearch')}

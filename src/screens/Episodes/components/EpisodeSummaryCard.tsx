@@ -11,6 +11,7 @@ import { useFormatter } from '../../../contexts/RegionalContext';
 import type { Chart } from '../../../domain/chart';
 import { TERM_DAYS, TRIMESTER_START_DAYS, calculateGestationalAge } from '../../../domain/dating';
 import type { Episode } from '../../../domain/records';
+import { getNextVisitKind } from '../../../domain/visits';
 import { useToday } from '../../../hooks/useNow';
 import { useCanWrite } from '../../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
@@ -29,16 +30,26 @@ export function EpisodeSummaryCard({
   const canWrite = useCanWrite('visits');
   const today = useToday();
   const status = episode.status ?? 'active';
+  const visitKind = getNextVisitKind(chart, episode);
+  const statusLabel = episode.outcome
+    ? t(`episode.fields.outcomeOptions.${episode.outcome}`)
+    : t(`episode.fields.statusOptions.${status}`);
   const gestationDays = status === 'active' ? calculateGestationalAge(episode.edd, today) : null;
   return (
     <Card>
       <Row gap="md" wrap justify="space-between">
         <Column style={styles.shrinking}>
           <Text variant="display">
-            {gestationDays === null
-              ? t(`episode.fields.statusOptions.${status}`)
-              : formatter.formatGestation(gestationDays)}
+            {gestationDays === null ? statusLabel : formatter.formatGestation(gestationDays)}
           </Text>
+          {episode.outcomeDate ? (
+            <Text variant="labelMedium">
+              {joinParts(
+                formatter.formatDate(episode.outcomeDate),
+                status === 'closed' && t('episode.fields.statusOptions.closed'),
+              )}
+            </Text>
+          ) : null}
           <Text variant="label" color="textSecondary">
             {episode.edd
               ? joinParts(
@@ -50,14 +61,15 @@ export function EpisodeSummaryCard({
         </Column>
         <Row gap="sm" wrap style={styles.shrinking}>
           <Slot name="episodeActions" props={{ chart, episode }} />
-          {canWrite && status === 'active' && (
+          {canWrite && visitKind && (
             <Button
-              label={t('visit.fields.kindOptions.prenatal')}
+              label={t(`visit.fields.kindOptions.${visitKind}`)}
               icon={Plus}
               onPress={() =>
                 navigation.navigate(ROUTES.visit, {
                   clientId: episode.clientId,
                   episodeId: episode.id,
+                  kind: visitKind,
                 })
               }
             />

@@ -9,6 +9,7 @@ import { flattenDocument } from '../../../domain/paths';
 import type { Episode } from '../../../domain/records';
 import { CENTIMETERS, MILLIMETERS_OF_MERCURY } from '../../../domain/units';
 import type { DatedVisit } from '../../../domain/visits';
+import { WeightGainCard } from './WeightGainCard';
 
 const CHART_BASIS = 300;
 const FUNDAL_HEIGHT_WEEKS = [20, 24, 28, 32, 36, 40];
@@ -42,7 +43,7 @@ export function PrenatalCharts({
     weeks.map(week => ({ value: week, label: t('format.weeks', { weeks: week }) }));
   const fundalHeights = listPoints('fields.fundalHeightCm');
   const systolic = listPoints('vitals.bpSys');
-  if (fundalHeights.length + systolic.length === 0) {
+  if (fundalHeights.length + systolic.length + listPoints('vitals.weightKg').length === 0) {
     return null;
   }
   return (
@@ -85,6 +86,7 @@ export function PrenatalCharts({
           />
         </Card>
       )}
+      <WeightGainCard episode={episode} visits={visits} />
     </Row>
   );
 }
