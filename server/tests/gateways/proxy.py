@@ -27,7 +27,7 @@ class FaultProxyHandler(socketserver.BaseRequestHandler):
 
 @contextmanager
 def run_fault_proxy(target_port, *, byte_limit, stalls=False):
-    """Yield a port whose connections drop, or stall, after `byte_limit` bytes in both directions."""
+    """Yield a port whose connections drop, or stall, after `byte_limit` bytes in total."""
     with socketserver.ThreadingTCPServer(("127.0.0.1", 0), FaultProxyHandler) as proxy:
         proxy.target_port, proxy.byte_limit, proxy.stalls = target_port, byte_limit, stalls
         proxy.is_stopped = threading.Event()

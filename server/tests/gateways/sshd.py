@@ -1,4 +1,4 @@
-"""Fixtures for a real OpenSSH server on loopback. Import `sshd` and `sftp_settings` in a conftest."""
+"""Fixtures for a real OpenSSH server on loopback. A conftest imports them."""
 
 import getpass
 import os

@@ -12,6 +12,7 @@ GatewayFailure = Literal[
     "permissionDenied",
     "fileTooLarge",
     "refused",
+    "importFailed",
 ]
 
 

@@ -73,7 +73,7 @@ def get_sftp_connection(
 def save_sftp_connection(
     name: SftpConnectionName, settings: SftpSettings, principal: AdminPrincipal, context: Context
 ) -> SftpConnection:
-    """Without a secret, keeps the stored one, provided that the server and username are the same."""
+    """Without a secret, keeps the stored one if the server and username are the same."""
     if settings.private_key:
         try:
             parse_private_key(settings.private_key, settings.password)
