@@ -4,6 +4,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { MINUTE_MS, toInstant } from '../../domain/dates';
 import { isInQuietHours } from '../../domain/messaging/quietHours';
 import { CLINICAL_ROLES, PROVIDER_ROLES } from '../../domain/roles';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useUnansweredMessages, useUnreadMessageIds } from '../../queries/messages';
 import { useOnCall } from '../../queries/onCall';
@@ -97,6 +98,8 @@ function useOnCallConnection(): void {
   const { t } = useTranslation();
   const { backgroundConnection, crashReporter } = useServices();
   const { isOnCall } = useOnCall();
+  // Without a background connection, the app stays connected only while it is on screen.
+  useKeepAwake(isOnCall && !backgroundConnection);
   useEffect(() => {
     if (!isOnCall || !backgroundConnection) {
       return undefined;

@@ -8,12 +8,17 @@ import { AlertSettingsCard } from '../../screens/Inbox/components/AlertSettingsC
 import { EmailReviewActions } from '../../screens/Inbox/components/EmailReviewActions';
 import { InboxScreen } from '../../screens/Inbox/InboxScreen';
 import { ReviewItemScreen } from '../../screens/Inbox/ReviewItemScreen';
+import { MessageAttachmentScreen } from '../../screens/Messages/MessageAttachmentScreen';
 import { MessagesTab } from '../../screens/Messages/MessagesTab';
 import { ThreadScreen } from '../../screens/Messages/ThreadScreen';
 import { ROUTES } from '../types';
 
 export const MESSAGING_AREA: Area = {
-  screens: { [ROUTES.messageThread]: ThreadScreen, [ROUTES.reviewItem]: ReviewItemScreen },
+  screens: {
+    [ROUTES.messageThread]: ThreadScreen,
+    [ROUTES.messageAttachment]: MessageAttachmentScreen,
+    [ROUTES.reviewItem]: ReviewItemScreen,
+  },
   navigationItems: [
     {
       route: ROUTES.inbox,

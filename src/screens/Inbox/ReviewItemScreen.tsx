@@ -18,7 +18,7 @@ import { useRecord } from '../../queries/records';
 import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import { SIZE } from '../../styles/theme';
-import { AttachmentButton } from '../Messages/components/EmailContent';
+import { AttachmentButton } from '../Messages/components/AttachmentButton';
 import { describeReviewCause } from './describeReviewCause';
 
 export function ReviewItemScreen({ route }: ScreenProps<'ReviewItem'>): ReactElement {

@@ -81,7 +81,7 @@ def queue_reply_notice(session: Session, settings: Settings, notice: ReplyNotice
     if account is None or notice.id not in unseen_ids:
         return
     practice = session.get_one(Practice, (notice.practice_id, notice.practice_id))
-    portal_url = f"{settings.public_url.rstrip('/')}/"
+    portal_url = f"{settings.public_url.rstrip('/')}/portal/"
     try:
         queue_mail(
             session,

@@ -37,7 +37,7 @@ export function EmailReviewActions({ item }: { item: ReviewItem }): ReactElement
         <Notice tone="success" message={t('email.filedUnder', { name: getFullName(client) })} />
       )}
       <Card>
-        <EmailContent entry={buildStaffEntry(message)} clientId={message.clientId} />
+        <EmailContent entry={buildStaffEntry(message)} clientId={client?.id} />
       </Card>
       <Button
         label={title}

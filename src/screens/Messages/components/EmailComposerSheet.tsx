@@ -1,12 +1,13 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { Row } from '../../../components/common/Layout';
+import { ListRow } from '../../../components/common/ListRow';
 import { Sheet } from '../../../components/common/Sheet';
+import { useConfirmDiscard } from '../../../components/Files/useConfirmDiscard';
 import { FormSections } from '../../../components/Form/FormSections';
 import { useFieldForm } from '../../../components/Form/useFieldForm';
-import { useShowAlert } from '../../../contexts/AlertContext';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { defineFields } from '../../../domain/fields/definition';
 import { buildSendEmail, type OutgoingEmail } from '../../../domain/messaging/commands';
@@ -15,7 +16,6 @@ import type { PathValues } from '../../../domain/paths';
 import type { Client } from '../../../domain/records';
 import { useAction } from '../../../hooks/useAction';
 import { usePractice } from '../../../queries/practice';
-import { AttachmentButton } from './EmailContent';
 
 const FIELDS = defineFields('email.fields', {
   emailAddress: { type: 'email', isRequired: true, width: 'full' },
@@ -35,7 +35,7 @@ interface Props {
 export function EmailComposerSheet({ client, prefill, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { write } = useWorkspace();
-  const showAlert = useShowAlert();
+  const confirmDiscard = useConfirmDiscard();
   const practice = usePractice();
   const name = getFullName(client);
   const [baseValues] = useState({
@@ -61,17 +61,7 @@ export function EmailComposerSheet({ client, prefill, onClose }: Props): ReactEl
       onClose();
     }
   });
-  const closing = useAction(async () => {
-    const mayClose =
-      !isDirty ||
-      (await showAlert({
-        title: t('email.discardTitle'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('form.keepEditing'),
-        isDestructive: true,
-      }));
-    return mayClose && onClose();
-  });
+  const closing = useAction(async () => (!isDirty || (await confirmDiscard())) && onClose());
 
   function getHints({ emailAddress }: PathValues): Record<string, string | undefined> {
     const isOtherRecipient =
@@ -90,11 +80,9 @@ export function EmailComposerSheet({ client, prefill, onClose }: Props): ReactEl
       footer={<Button label={t('email.send')} onPress={sending.run} isBusy={sending.isRunning} />}
     >
       <FormSections form={form} sections={SECTIONS} getHints={getHints} isPlain />
-      <Row gap="sm" wrap>
-        {prefill.attachments?.map(attachment => (
-          <AttachmentButton key={attachment.fileId} attachment={attachment} clientId={client.id} />
-        ))}
-      </Row>
+      {prefill.attachments?.map(attachment => (
+        <ListRow key={attachment.fileId} icon={Paperclip} title={attachment.name} />
+      ))}
     </Sheet>
   );
 }

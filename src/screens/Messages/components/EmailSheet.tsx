@@ -66,7 +66,7 @@ export function EmailSheet({ clientId, entry, onCompose, onClose }: Props): Reac
           message={entry.errorCode ? describeErrorCode(t, entry.errorCode) : t('email.failed')}
         />
       )}
-      <EmailContent entry={entry} clientId={clientId} />
+      <EmailContent entry={entry} clientId={clientId} onViewAttachment={onClose} />
     </Sheet>
   );
 }

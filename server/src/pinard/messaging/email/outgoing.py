@@ -58,6 +58,9 @@ def send_email(
         attachments=list_attachments(context, batch, request),
         is_automatic=False,
     )
+    if batch.predates_restore(request.created_at):
+        # It may have gone out before the restore, so an admin decides whether to release it.
+        mail.status = MailStatus.HELD
     session.add(
         EmailHeaders(
             practice_id=practice_id,
