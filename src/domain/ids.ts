@@ -1,7 +1,8 @@
-import { v4, v5 } from 'uuid';
+import { v5, v7 } from 'uuid';
 
+/** Ids ordered by time append to an index instead of rewriting pages all over it. */
 export function createId(): string {
-  return v4();
+  return v7();
 }
 
 /** The UUIDv5 of `name` in the namespace `sourceId`, as the server's `derive_id` computes it. */

@@ -35,8 +35,8 @@ STAFF = {
 }
 SEED_STEPS = (
     seed_clients,
-    seed_history,
     seed_labor,
+    seed_history,
     seed_files,
     seed_paperwork,
     seed_messaging,

@@ -1,6 +1,7 @@
 """The FastAPI application factory."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from importlib.metadata import version
@@ -26,6 +27,8 @@ from pinard.staff.router import router as staff_router
 from pinard.sync.router import router as sync_router
 from pinard.sync.schemas import MAX_PUSH_BYTES
 
+GC_ALLOCATION_THRESHOLD = 50_000
+
 ROUTERS = (
     health_router,
     accounts_router,
@@ -46,6 +49,9 @@ def create_app(settings: Settings) -> FastAPI:
         app.state.context = create_context(settings)
         app.state.commit_hub = CommitHub(settings.redis_url)
         forwarding = asyncio.create_task(app.state.commit_hub.forward_events())
+        # A full collection of the start-up objects pauses a request for about 100 ms.
+        gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield
         forwarding.cancel()
         with suppress(asyncio.CancelledError):

@@ -3,6 +3,8 @@ import { Database } from './Database';
 import { migrateDatabase } from './migrations';
 import { rebuildOutdatedIndexes } from './recordRows';
 
+const PAGE_CACHE_KIB = 8192;
+
 export async function openDatabase(
   driver: SqlDriver,
   name: string,
@@ -14,6 +16,7 @@ export async function openDatabase(
     // FULL makes a commit survive power loss; the WAL default of some builds does not.
     await database.query('PRAGMA synchronous = FULL');
     await database.query('PRAGMA fullfsync = ON');
+    await database.query(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await migrateDatabase(database);
     await database.transact(rebuildOutdatedIndexes);
   } catch (error) {

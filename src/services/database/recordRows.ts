@@ -7,10 +7,12 @@ import type {
   StoredDocument,
   SyncState,
 } from '../../domain/records';
+import type { SqlValue } from '../platform/types';
 import type { SqlReader, Transaction } from './Database';
 import { readLocalState, writeLocalState } from './localState';
 
 const REINDEX_PAGE_SIZE = 1000;
+const ROWS_PER_STATEMENT = 250;
 
 export interface RecordRow {
   collection: string;
@@ -70,38 +72,47 @@ export async function readRecordRows(
   );
 }
 
-/** Writes all rows in one statement, because each statement crosses the native boundary. */
+function listColumnValues({
+  collection,
+  document,
+  syncState,
+  serverDocument,
+}: RecordRow): SqlValue[] {
+  const index = getIndexValues(collection, document);
+  return [
+    collection,
+    document.id,
+    index.clientId ?? null,
+    index.parentId ?? null,
+    index.status ?? null,
+    index.sortKey ?? document.createdAt ?? '',
+    index.searchText ?? null,
+    document.deletedAt ? 1 : 0,
+    syncState,
+    JSON.stringify(document),
+    syncState === 'synced' || !serverDocument ? null : JSON.stringify(serverDocument),
+  ];
+}
+
+/** Writes many rows per statement, because each statement crosses the native boundary. */
 export async function writeRecordRows(
   transaction: Transaction,
   rows: readonly RecordRow[],
 ): Promise<void> {
-  if (rows.length === 0) {
-    return;
+  transaction.markChanged(...new Set(rows.map(row => row.collection)));
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
+    await transaction.query(
+      `INSERT INTO records (collection, id, client_id, parent_id, status, sort_key, search_text,
+         is_deleted, sync_state, document, server_document)
+       VALUES ${chunk.map(() => '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}
+       ON CONFLICT DO UPDATE SET client_id = excluded.client_id, parent_id = excluded.parent_id,
+         status = excluded.status, sort_key = excluded.sort_key, search_text = excluded.search_text,
+         is_deleted = excluded.is_deleted, sync_state = excluded.sync_state,
+         document = excluded.document, server_document = excluded.server_document`,
+      chunk.flatMap(listColumnValues),
+    );
   }
-  const values = rows.map(({ collection, document, syncState, serverDocument }) => {
-    const index = getIndexValues(collection, document);
-    transaction.markChanged(collection);
-    return [
-      collection,
-      document.id,
-      index.clientId,
-      index.parentId,
-      index.status,
-      index.sortKey ?? document.createdAt ?? '',
-      index.searchText,
-      document.deletedAt ? 1 : 0,
-      syncState,
-      document,
-      syncState === 'synced' ? null : serverDocument,
-    ];
-  });
-  await transaction.query(
-    `INSERT OR REPLACE INTO records (collection, id, client_id, parent_id, status, sort_key,
-       search_text, is_deleted, sync_state, document, server_document)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10 FROM json_each(?)`,
-    [JSON.stringify(values)],
-  );
 }
 
 export async function removeRecordRow(transaction: Transaction, key: RecordKey): Promise<void> {

@@ -14,16 +14,29 @@ export interface PullResult {
   clockSkewMs: number;
 }
 
+/** axios sends a request in a later task, which would otherwise wait for the page's processing. */
+function waitForRequestDispatch(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 export async function pullRecords(
   { database, api, clock }: SyncContext,
   onProgress: (recordCount: number) => void = () => undefined,
 ): Promise<PullResult> {
-  let since = (await readLocalState<number>(database, SYNC_KEYS.recordCursor)) ?? 0;
-  let checkpoint = await readLocalState<string>(database, SYNC_KEYS.checkpoint);
+  let nextPage = fetchChanges(api, {
+    since: (await readLocalState<number>(database, SYNC_KEYS.recordCursor)) ?? 0,
+    checkpoint: await readLocalState<string>(database, SYNC_KEYS.checkpoint),
+  });
   let recordCount = 0;
   for (;;) {
-    const page = await fetchChanges(api, { since, checkpoint });
+    const page = await nextPage;
     const receivedAtMs = clock.now();
+    if (page.hasMore) {
+      // The next page travels while this one is stored. Its failure is thrown when it is awaited.
+      nextPage = fetchChanges(api, { since: page.cursor, checkpoint: page.checkpoint });
+      nextPage.catch(() => undefined);
+      await waitForRequestDispatch();
+    }
     // Commit the page and the cursor in one transaction so an interrupted pull resumes.
     await database.transact(async transaction => {
       await projectRecords(
@@ -45,7 +58,6 @@ export async function pullRecords(
     if (!page.hasMore) {
       return { clockSkewMs: receivedAtMs - Date.parse(page.serverTime) };
     }
-    ({ cursor: since, checkpoint } = page);
   }
 }
 

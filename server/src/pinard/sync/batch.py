@@ -4,24 +4,21 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
-from functools import cache
 from typing import Any
 
 import orjson
-from sqlalchemy import Uuid, any_, bindparam, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from pinard.context import AppContext
+from pinard.database import JsonArray
 from pinard.live.events import publish_commit
 from pinard.registry import COLLECTIONS
 from pinard.schemas import format_instant
 from pinard.sync.definition import CollectionDefinition, Document, RecordKey
-from pinard.sync.documents import build_json_column, select_scoped
-from pinard.sync.models import AuditEvent, PracticeCounter
-from pinard.sync.mutation import Author, EventStatus, RecordState, WriteStamp
-
-ID_ARRAY = any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False))))
+from pinard.sync.models import PracticeCounter
+from pinard.sync.mutation import Author, EventStatus, RecordState, decode_stamps, encode_stamps
+from pinard.sync.statements import EVENT_INSERT, EVENT_LOOKUP, build_record_lookup, build_upsert
 
 
 class WriteBatch:
@@ -52,13 +49,10 @@ class WriteBatch:
                 ids_by_collection[key.collection].append(key.record_id)
         for collection, ids in ids_by_collection.items():
             definition = COLLECTIONS[collection]
-            model = definition.model
-            statement = (
-                select_scoped(model, self.practice_id)
-                .with_only_columns(model.field_versions, build_json_column(definition.table))
-                .where(model.id == ID_ARRAY)
+            rows = self.session.execute(
+                build_record_lookup(definition), {"practice_id": self.practice_id, "ids": ids}
             )
-            for field_versions, text in self.session.execute(statement, {"ids": ids}):
+            for field_versions, text in rows:
                 record = orjson.loads(text)
                 key = RecordKey(collection, record["id"])
                 self._states[key] = parse_state(definition, record, field_versions)
@@ -77,12 +71,8 @@ class WriteBatch:
         if not ids:
             return
         self._event_statuses |= dict.fromkeys(ids)
-        statement = (
-            select_scoped(AuditEvent, self.practice_id)
-            .with_only_columns(AuditEvent.id, AuditEvent.status)
-            .where(AuditEvent.id == ID_ARRAY)
-        )
-        for event_id, status in self.session.execute(statement, {"ids": ids}):
+        rows = self.session.execute(EVENT_LOOKUP, {"practice_id": self.practice_id, "ids": ids})
+        for event_id, status in rows:
             self._event_statuses[event_id] = "conflict" if status == "conflict" else "applied"
 
     def get_event_status(self, event_id: str) -> EventStatus | None:
@@ -147,8 +137,8 @@ class WriteBatch:
             rows_by_collection[key.collection].append(build_row(self.practice_id, key, state))
         connection = self.session.connection()
         for collection, rows in rows_by_collection.items():
-            connection.execute(build_upsert(COLLECTIONS[collection]), rows)
-        connection.execute(insert(AuditEvent), self._event_rows)
+            connection.execute(build_upsert(COLLECTIONS[collection].table), {"rows": rows})
+        connection.execute(EVENT_INSERT, {"rows": self._event_rows})
         connection.execute(
             update(PracticeCounter)
             .where(PracticeCounter.practice_id == self.practice_id)
@@ -179,12 +169,12 @@ def open_write_batch(context: AppContext, practice_id: str) -> Iterator[WriteBat
 
 
 def parse_state(
-    definition: CollectionDefinition, record: Document, field_versions: Document
+    definition: CollectionDefinition, record: Document, field_versions: JsonArray
 ) -> RecordState:
     return RecordState(
         document={key: record[key] for key in definition.column_names if record[key] is not None},
         version=record["version"],
-        stamps={path: WriteStamp(*stamp) for path, stamp in field_versions.items()},
+        stamps=decode_stamps(field_versions),
         created_at=record["createdAt"],
         created_by=record["createdBy"],
         deleted_at=record["deletedAt"],
@@ -200,7 +190,7 @@ def build_row(practice_id: str, key: RecordKey, state: RecordState) -> dict[str,
         "practice_id": practice_id,
         "id": key.record_id,
         "version": state.version,
-        "field_versions": {path: tuple(stamp) for path, stamp in state.stamps.items()},
+        "field_versions": encode_stamps(state.stamps),
         "created_at": state.created_at,
         "created_by": state.created_by,
         "deleted_at": state.deleted_at,
@@ -212,16 +202,3 @@ def build_row(practice_id: str, key: RecordKey, state: RecordState) -> dict[str,
             "signed_by": state.signed_by,
         }
     return row
-
-
-@cache
-def build_upsert(definition: CollectionDefinition) -> Insert:
-    statement = insert(definition.table)
-    return statement.on_conflict_do_update(
-        constraint=definition.table.primary_key,
-        set_={
-            column.name: statement.excluded[column.name]
-            for column in definition.table.columns
-            if not column.primary_key
-        },
-    )

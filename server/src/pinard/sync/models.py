@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index, Uniq
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.schema import SchemaItem
 
-from pinard.database import Base, JsonArray, JsonObject, UuidColumn
+from pinard.database import Base, JsonArray, UuidColumn
 
 
 class PracticeCounter(Base):
@@ -33,7 +33,8 @@ class SyncedRecord(PracticeScoped):
     __abstract__ = True
 
     version: Mapped[int] = mapped_column(BigInteger)
-    field_versions: Mapped[JsonObject]
+    # The output of `encode_stamps`.
+    field_versions: Mapped[JsonArray]
     deleted_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     created_by: Mapped[UuidColumn | None]

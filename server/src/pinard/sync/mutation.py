@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 from typing import Literal, NamedTuple
 
+from pinard.database import JsonArray
 from pinard.errors import ErrorDetail
 from pinard.identifiers import create_id
 from pinard.roles import Role
@@ -61,12 +62,27 @@ class MutationResult(NamedTuple):
 
 
 class WriteStamp(NamedTuple):
-    """The write that set a path's current value; stored as an array in `field_versions`."""
+    """The write that set a path's current value."""
 
     version: int
     device_id: str | None
     sequence: int
     at: str
+
+
+def encode_stamps(stamps: dict[str, WriteStamp]) -> JsonArray:
+    """Store each write once, as `[version, device_id, sequence, at, paths]`."""
+    paths_by_stamp: dict[WriteStamp, list[str]] = {}
+    for path, stamp in stamps.items():
+        paths_by_stamp.setdefault(stamp, []).append(path)
+    return [(*stamp, paths) for stamp, paths in paths_by_stamp.items()]
+
+
+def decode_stamps(field_versions: JsonArray) -> dict[str, WriteStamp]:
+    stamps: dict[str, WriteStamp] = {}
+    for *stamp, paths in field_versions:
+        stamps |= dict.fromkeys(paths, WriteStamp(*stamp))
+    return stamps
 
 
 @dataclass(slots=True)

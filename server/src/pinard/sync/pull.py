@@ -10,76 +10,98 @@ from sqlalchemy.orm import Session
 
 from pinard.registry import COLLECTIONS
 from pinard.schemas import format_instant
-from pinard.sync.checkpoint import get_checkpoint
-from pinard.sync.documents import build_json_column, select_scoped
+from pinard.sync.checkpoint import Checkpoint
+from pinard.sync.documents import build_json_column
 from pinard.sync.models import AuditEvent
+
+EVENT_TABLE = cast(Table, AuditEvent.__table__)
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
+
+
+def select_versions(table: Table) -> Select[int]:
+    """Select up to `row_limit` versions of the practice after `since`, in order."""
+    return (
+        select(table.c.version)
+        .where(
+            table.c.practice_id == bindparam("practice_id"),
+            table.c.version > bindparam("since", type_=BigInteger),
+        )
+        .order_by(table.c.version)
+        .limit(ROW_LIMIT)
+    )
 
 
 @cache
-def build_version_query() -> Select[int, str]:
-    """Select the next `row_limit` versions across all collections, from the indexes alone."""
-    row_limit = bindparam("row_limit", type_=Integer)
+def build_record_version_query() -> Select[int, str]:
+    """Select the next versions across all collections, from their indexes alone."""
     versions = union_all(
         *(
-            select(definition.model.version, literal(name).label("collection"))
-            .where(
-                definition.model.practice_id == bindparam("practice_id"),
-                definition.model.version > bindparam("since", type_=BigInteger),
-            )
-            .order_by(definition.model.version)
-            .limit(row_limit)
+            select_versions(definition.table).add_columns(literal(name).label("collection"))
             for name, definition in COLLECTIONS.items()
         )
     ).subquery()
     return (
         select(versions.c.version, versions.c.collection)
         .order_by(versions.c.version)
-        .limit(row_limit)
+        .limit(ROW_LIMIT)
     )
 
 
-def read_changes(session: Session, *, practice_id: str, since: int, limit: int) -> dict[str, Any]:
+@cache
+def build_event_version_query() -> Select[int, str]:
+    return select_versions(EVENT_TABLE).add_columns(EVENT_TABLE.c.record_type)
+
+
+@cache
+def build_document_query(table: Table) -> Select[int, str]:
+    return (
+        select_versions(table)
+        .add_columns(build_json_column(table))
+        .where(table.c.version <= bindparam("cursor", type_=BigInteger))
+    )
+
+
+def read_changes(
+    session: Session, *, practice_id: str, since: int, limit: int, latest: Checkpoint
+) -> dict[str, Any]:
     """Return a `PullResponse` for orjson. `session` must read from one snapshot."""
-    versions = session.execute(
-        build_version_query(), {"practice_id": practice_id, "since": since, "row_limit": limit + 1}
-    ).all()
-    page = versions[:limit]
-    cursor = page[-1].version if page else since
+    connection = session.connection()
+    parameters = {"practice_id": practice_id, "since": since, "row_limit": limit + 1}
+    # For a device that is nearly current, one index names the changed collections.
+    is_recent = latest.version - since <= limit
+    query = build_event_version_query() if is_recent else build_record_version_query()
+    versions = connection.execute(query, parameters).all() if latest.version > since else []
+    has_more = len(versions) > limit
+    cursor = versions[limit - 1][0] if has_more else max(latest.version, since)
     changes: dict[int, dict[str, Any]] = {}
-    for collection in {row.collection for row in page}:
-        definition = COLLECTIONS[collection]
-        model = definition.model
-        statement = (
-            select_scoped(model, practice_id)
-            .with_only_columns(model.version, build_json_column(definition.table))
-            .where(model.version > since, model.version <= cursor)
-        )
-        for version, text in session.execute(statement):
+    for collection in {name for _, name in versions[:limit]} & COLLECTIONS.keys():
+        query = build_document_query(COLLECTIONS[collection].table)
+        for version, text in connection.execute(query, parameters | {"cursor": cursor}):
             changes[version] = {"collection": collection, "record": orjson.Fragment(text)}
     return {
-        "changes": [changes[row.version] for row in page],
+        "changes": [changes[version] for version in sorted(changes)],
         "cursor": cursor,
-        "hasMore": len(versions) > limit,
-        "checkpoint": get_checkpoint(session, practice_id),
+        "hasMore": has_more,
+        "checkpoint": str(latest),
         "serverTime": format_instant(datetime.now(UTC)),
     }
 
 
 def read_audit_events(
-    session: Session, *, practice_id: str, since: int, limit: int
+    session: Session, *, practice_id: str, since: int, limit: int, latest: Checkpoint
 ) -> dict[str, Any]:
-    """Return an `AuditResponse` for orjson."""
-    rows = session.execute(
-        select_scoped(AuditEvent, practice_id)
-        .with_only_columns(AuditEvent.version, build_json_column(cast(Table, AuditEvent.__table__)))
-        .where(AuditEvent.version > since)
-        .order_by(AuditEvent.version)
-        .limit(limit + 1)
-    ).all()
+    """Return an `AuditResponse` for orjson, with the events up to `latest`."""
+    parameters = {
+        "practice_id": practice_id,
+        "since": since,
+        "cursor": latest.version,
+        "row_limit": limit + 1,
+    }
+    rows = session.connection().execute(build_document_query(EVENT_TABLE), parameters).all()
     page = rows[:limit]
     return {
         "events": [orjson.Fragment(text) for _, text in page],
-        "cursor": page[-1].version if page else since,
+        "cursor": page[-1][0] if page else since,
         "hasMore": len(rows) > limit,
-        "checkpoint": get_checkpoint(session, practice_id),
+        "checkpoint": str(latest),
     }

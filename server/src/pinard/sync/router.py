@@ -8,7 +8,7 @@ from pinard.context import Context
 from pinard.errors import ApiError, ErrorCode
 from pinard.schemas import MAX_SAFE_INTEGER
 from pinard.sync.batch import open_write_batch
-from pinard.sync.checkpoint import CHECKPOINT_PATTERN, get_checkpoint, verify_checkpoint
+from pinard.sync.checkpoint import CHECKPOINT_PATTERN, read_checkpoint
 from pinard.sync.pull import read_audit_events, read_changes
 from pinard.sync.push import apply_push_items
 from pinard.sync.schemas import (
@@ -39,10 +39,10 @@ def push_changes(request: PushRequest, principal: StaffPrincipal, context: Conte
             f"item_count={len(request.items)} exceeds MAX_PUSH_ITEMS={MAX_PUSH_ITEMS}",
         )
     with open_write_batch(context, principal.practice_id) as batch:
-        verify_checkpoint(batch.session, principal.practice_id, request.checkpoint)
+        read_checkpoint(batch.session, principal.practice_id, request.checkpoint)
         results = apply_push_items(batch, principal, request.items)
         batch.flush()
-        checkpoint = get_checkpoint(batch.session, principal.practice_id)
+        checkpoint = str(read_checkpoint(batch.session, principal.practice_id))
     return PushResponse(
         checkpoint=checkpoint, results=[PushResult(**result._asdict()) for result in results]
     )
@@ -58,8 +58,10 @@ def pull_changes(
 ) -> Response:
     with context.sessions.begin() as session:
         session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        verify_checkpoint(session, principal.practice_id, checkpoint)
-        page = read_changes(session, practice_id=principal.practice_id, since=since, limit=limit)
+        latest = read_checkpoint(session, principal.practice_id, checkpoint)
+        page = read_changes(
+            session, practice_id=principal.practice_id, since=since, limit=limit, latest=latest
+        )
     return build_json_response(page)
 
 
@@ -68,7 +70,8 @@ def pull_audit_events(
     principal: StaffPrincipal, context: Context, since: Since = 0, limit: PageSize = MAX_PAGE_SIZE
 ) -> Response:
     with context.sessions.begin() as session:
+        latest = read_checkpoint(session, principal.practice_id)
         page = read_audit_events(
-            session, practice_id=principal.practice_id, since=since, limit=limit
+            session, practice_id=principal.practice_id, since=since, limit=limit, latest=latest
         )
     return build_json_response(page)
