@@ -15,6 +15,8 @@ interface Props {
   selectedValues: readonly string[];
   onToggle(value: string): void;
   allowsMultiple?: boolean;
+  /** One row of equal cells, whose labels wrap. */
+  hasEqualWidths?: boolean;
   isDisabled?: boolean;
 }
 
@@ -25,6 +27,7 @@ export function OptionGroup({
   selectedValues,
   onToggle,
   allowsMultiple,
+  hasEqualWidths,
   isDisabled,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -44,6 +47,7 @@ export function OptionGroup({
             style={[
               styles.option,
               !allowsMultiple && options.length <= 5 && styles.filling,
+              hasEqualWidths && styles.equal,
               isSelected
                 ? { backgroundColor: selectedColor, borderColor: selectedColor }
                 : { borderColor: idleBorderColor },
@@ -72,5 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
+  equal: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACING.xs },
   filling: { flexGrow: 1 },
 });
