@@ -48,3 +48,20 @@ def test_serve_refuses_a_short_secret_key(run_cli):
     result = run_cli(["serve"], SECRET_KEY="short")
 
     assert (result.exit_code, result.stderr.startswith("Error: SECRET_KEY:")) == (1, True)
+
+
+def test_set_password_replaces_the_password(http, practice, run_cli):
+    email = practice.emails["owner"]
+
+    run_cli(["set-password", "--email", email, "--password-stdin"], "a long password\n")
+
+    assert log_in(http, email, "a long password").status_code == 200
+
+
+def test_serve_refuses_a_malformed_smtp_url_without_printing_it(run_cli):
+    result = run_cli(["serve"], SMTP_URL="smtp://rosa:secret/word@127.0.0.1")
+
+    assert (result.stderr.startswith("Error: SMTP_URL:"), "secret" in result.stderr) == (
+        True,
+        False,
+    )

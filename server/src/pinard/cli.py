@@ -8,6 +8,7 @@ import uvicorn
 from fastapi import FastAPI
 from pydantic import EmailStr, TypeAdapter, ValidationError
 
+from pinard.accounts.password_changes import audit_password_change, force_password
 from pinard.accounts.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPassword
 from pinard.accounts.service import create_account, find_account
 from pinard.app import create_app
@@ -22,6 +23,7 @@ from pinard.migrations.runner import upgrade_database
 from pinard.practices.service import create_practice
 from pinard.restore.commands import commands as restore_commands
 from pinard.settings import DatabaseSettings, Settings
+from pinard.sync.mutation import SERVER_AUTHOR
 
 MAX_WEBSOCKET_FRAME_BYTES = 4096
 
@@ -59,6 +61,23 @@ def run_create_practice(
             typer.echo("The owner's account exists; its password is unchanged.", err=True)
         practice_id = create_practice(session, name=name, timezone=timezone, owner=owner)
     typer.echo(practice_id)
+
+
+@app.command("set-password")
+def run_set_password(
+    email: Annotated[str, typer.Option()],
+    password_stdin: Annotated[bool, typer.Option("--password-stdin")] = False,
+) -> None:
+    """Set a staff account's password and end its sessions, for a server without SMTP_URL."""
+    password = read_new_password(from_stdin=password_stdin)
+    with open_command_context() as context:
+        with context.sessions.begin() as session:
+            account = find_account(session, email)
+            if account is None:
+                exit_with_error("--email matches no account")
+            practice_ids = force_password(session, account.id, password)
+        for practice_id in practice_ids:
+            audit_password_change(context, practice_id, account.id, SERVER_AUTHOR)
 
 
 def read_new_password(*, from_stdin: bool) -> str:

@@ -3,6 +3,7 @@ import { DeactivationGuard } from '../../components/Session/DeactivationGuard';
 import { UnlockRecorder } from '../../components/Audit/UnlockRecorder';
 import type { Area } from '../../contexts/AreasContext';
 import { AuditLogScreen } from '../../screens/AuditLog/AuditLogScreen';
+import { ClientImportScreen } from '../../screens/ClientImport/ClientImportScreen';
 import { SetupActions } from '../../screens/Settings/components/SetupActions';
 import { PracticeSettingsScreen } from '../../screens/Settings/PracticeSettingsScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
@@ -16,6 +17,7 @@ export const PRACTICE_AREA: Area = {
     [ROUTES.staff]: StaffScreen,
     [ROUTES.devices]: DevicesScreen,
     [ROUTES.auditLog]: AuditLogScreen,
+    [ROUTES.clientImport]: ClientImportScreen,
   },
   navigationItems: [
     {

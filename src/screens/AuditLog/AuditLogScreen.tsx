@@ -16,6 +16,7 @@ import { addDays, findInstants, type CalendarDate, type Instant } from '../../do
 import { useAuditLog } from '../../queries/audit';
 import type { AuditFilter } from '../../services/database/auditLog';
 import { SIZE } from '../../styles/theme';
+import { AuditExportButton } from './components/AuditExportButton';
 import { AuditFilterBar } from './components/AuditFilterBar';
 import type { AuditCriteria } from './components/AuditFilterSheet';
 
@@ -53,7 +54,10 @@ export function AuditLogScreen(): ReactElement {
     </EmptyState>
   );
   return (
-    <Screen header={<StackHeader title={t('auditLog.title')} />}>
+    <Screen
+      header={<StackHeader title={t('auditLog.title')} />}
+      footer={<AuditExportButton filter={filter} isDisabled={!query.data?.entries.length} />}
+    >
       <BoundedColumn $maxWidth={SIZE.formWidth} style={styles.list}>
         <QueryState query={query}>
           {({ entries, isPartial }) => (

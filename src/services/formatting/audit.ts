@@ -15,6 +15,6 @@ export function describeAuditAction(t: TFunction, entry: AuditEntry): string {
 /** The client, or the other user or device, that `entry` concerns. */
 export function getAuditSubjectId(entry: AuditEntry): string | null {
   const isAdministration =
-    ['users', 'devices'].includes(entry.recordType) && ['create', 'update'].includes(entry.action);
+    ['users', 'devices'].includes(entry.recordType) && entry.recordId !== entry.userId;
   return isAdministration ? entry.recordId : entry.clientId;
 }

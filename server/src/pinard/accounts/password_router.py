@@ -3,7 +3,6 @@
 from datetime import timedelta
 
 from fastapi import APIRouter, Request
-from sqlalchemy.orm import Session
 
 from pinard.accounts import service
 from pinard.accounts.dependencies import AnyPrincipal
@@ -12,15 +11,19 @@ from pinard.accounts.links import (
     consume_link_token,
     create_link_token,
     load_link_token,
-    revoke_link_tokens,
 )
 from pinard.accounts.models import Account, AuthSession
 from pinard.accounts.pages import RESET_PAGE_PATH
-from pinard.accounts.passwords import hash_password, verify_password
+from pinard.accounts.password_changes import (
+    RESET_PURPOSE,
+    audit_password_change,
+    force_password,
+    replace_password,
+)
+from pinard.accounts.passwords import verify_password
 from pinard.accounts.rate_limit import (
     MAX_FAILURES_PER_EMAIL,
     begin_attempt,
-    clear_attempts,
     get_email_subject,
     mark_attempt_successful,
 )
@@ -31,15 +34,11 @@ from pinard.accounts.schemas import (
     ResetPasswordRequest,
     ResetPreview,
 )
-from pinard.context import AppContext, Context
+from pinard.context import Context
 from pinard.errors import ApiError, ErrorCode
-from pinard.identifiers import create_id
 from pinard.mail.queue import parse_address, queue_mail, require_mail_configured
-from pinard.sync.batch import open_write_batch
-from pinard.sync.definition import RecordKey
 from pinard.sync.mutation import Author
 
-RESET_PURPOSE = "passwordReset"
 RESET_LIFETIME = timedelta(hours=1)
 MAX_RESET_REQUESTS_PER_EMAIL = 3
 MAX_RESET_REQUESTS_PER_ADDRESS = 100
@@ -54,23 +53,6 @@ password stays as it is.
 """
 
 router = APIRouter()
-
-
-def replace_password(session: Session, account_id: str, password: str) -> Account:
-    account = session.get_one(Account, account_id)
-    account.password_hash = hash_password(password)
-    revoke_link_tokens(session, purpose=RESET_PURPOSE, subject=account_id)
-    return account
-
-
-def audit_password_change(context: AppContext, practice_id: str, author: Author) -> None:
-    with open_write_batch(context, practice_id) as batch:
-        batch.append_event(
-            event_id=create_id(),
-            action="changePassword",
-            key=RecordKey("users", str(author.user_id)),
-            author=author,
-        )
 
 
 @router.post("/password", status_code=204)
@@ -92,7 +74,7 @@ def change_password(body: ChangePasswordRequest, principal: AnyPrincipal, contex
             AuthSession.account_id == account.id,
             AuthSession.device_key_hash != device_key_hash,
         )
-    audit_password_change(context, principal.practice_id, principal.author)
+    audit_password_change(context, principal.practice_id, account.id, principal.author)
 
 
 @router.post("/forgot-password", status_code=204)
@@ -136,12 +118,8 @@ def preview_password_reset(body: LinkTokenRequest, context: Context) -> ResetPre
 
 @router.post("/reset-password", status_code=204)
 def reset_password(body: ResetPasswordRequest, context: Context) -> None:
-    """Set the password, end every session of the account and lift its sign-in rate limit."""
     with context.sessions.begin() as session:
         link = consume_link_token(session, body.token, purpose=RESET_PURPOSE)
-        account = replace_password(session, link.subject, body.password)
-        service.end_sessions(session, AuthSession.account_id == account.id)
-        clear_attempts(session, get_email_subject(account.email))
-        practices = service.list_practices(session, account.id)
-    for practice in practices:
-        audit_password_change(context, practice.id, Author(account.id))
+        practice_ids = force_password(session, link.subject, body.password)
+    for practice_id in practice_ids:
+        audit_password_change(context, practice_id, link.subject, Author(link.subject))
