@@ -38,7 +38,8 @@ export function calculateEpdsTotal(values: PathValues): number | null {
 }
 
 export function assessEpds(values: PathValues): Finding[] {
-  const total = toReading(calculateEpdsTotal(values));
+  // Further items can only raise the sum, so a partial set can already alert.
+  const total = EPDS_FIELDS.reduce((sum, { path }) => sum + Number(values[path] ?? 0), 0);
   return [
     ...pickFinding('epds.item10', [
       [toReading(values['epds.item10']) > 0, 'urgent', 'selfHarmThoughts'],
