@@ -47,11 +47,12 @@ export function getEntryStage(times: StageTimes): NonNullable<LaborEntry['stage'
   return stage === 'placenta' ? 'postpartum' : stage;
 }
 
-function getMinuteIndex(instant: Instant): number {
-  return Math.floor(Date.parse(instant) / MINUTE_MS);
+/** Ignores seconds, because a typed time has none. */
+export function isEarlierMinute(first: Instant, second: Instant): boolean {
+  return Math.floor(Date.parse(first) / MINUTE_MS) < Math.floor(Date.parse(second) / MINUTE_MS);
 }
 
-/** The nearest stage that `at` is out of order with. Compares minutes: a typed time has no seconds. */
+/** The nearest stage that `at` is out of order with. */
 export function findStageConflict(
   times: StageTimes,
   stage: Stage,
@@ -64,12 +65,10 @@ export function findStageConflict(
   const index = STAGES.indexOf(stage);
   const previous = recorded.filter(other => STAGES.indexOf(other.stage) < index).at(-1);
   const next = recorded.find(other => STAGES.indexOf(other.stage) > index);
-  if (previous && getMinuteIndex(at) < getMinuteIndex(previous.at)) {
+  if (previous && isEarlierMinute(at, previous.at)) {
     return { ...previous, relation: 'before' };
   }
-  return next && getMinuteIndex(at) > getMinuteIndex(next.at)
-    ? { ...next, relation: 'after' }
-    : null;
+  return next && isEarlierMinute(next.at, at) ? { ...next, relation: 'after' } : null;
 }
 
 export type UndoTarget =

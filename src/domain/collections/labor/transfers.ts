@@ -4,13 +4,13 @@ import {
   type FormSection,
   type RecordRule,
 } from '../../fields/definition';
+import { isEarlierMinute } from '../../labor/stages';
 import { CLINICAL_ROLES } from '../../roles';
 import { defineCollection } from '../definition';
 import { MATERNAL_COMPLICATIONS, createExclusiveNoneRule } from './labors';
 import { BIRTH_MODE } from './newborns';
 
 const LABELS = 'transfer.fields';
-const MINUTE_PREFIX_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
 export const TRANSFER_SECTIONS: FormSection[] = [
   {
@@ -43,16 +43,14 @@ export const CANCELLATION_FIELDS = defineFields(LABELS, {
   cancellationReason: { type: 'text', width: 'full', isRequired: true },
 });
 
-/** Compares minutes, because a typed time has no seconds. The call can come at any point. */
+/** The call can come at any point. */
 const checkTransferTimes: RecordRule = (values): ReturnType<RecordRule> => {
-  const [decidedAt, departedAt, arrivedAt] = ['decidedAt', 'departedAt', 'arrivedAt'].map(path =>
-    (values[path] as string | null | undefined)?.slice(0, MINUTE_PREFIX_LENGTH),
-  );
-  if (departedAt && decidedAt && departedAt < decidedAt) {
+  const { decidedAt, departedAt, arrivedAt } = values as Record<string, string | null>;
+  if (departedAt && decidedAt && isEarlierMinute(departedAt, decidedAt)) {
     return { departedAt: { messageKey: 'transfer.beforeDecision' } };
   }
   const earliestArrival = departedAt ?? decidedAt;
-  return arrivedAt && earliestArrival && arrivedAt < earliestArrival
+  return arrivedAt && earliestArrival && isEarlierMinute(arrivedAt, earliestArrival)
     ? { arrivedAt: { messageKey: `transfer.before${departedAt ? 'Departure' : 'Decision'}` } }
     : {};
 };

@@ -1,0 +1,41 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { Icon } from '../../../components/common/Icon';
+import { Column, Divider, Row } from '../../../components/common/Layout';
+import { Text } from '../../../components/common/Text';
+import type { TransferSummary } from '../../../services/formatting/transferSummary/sections';
+
+export function TransferSummaryCard({ summary }: { summary: TransferSummary }): ReactElement {
+  return (
+    <Card title={summary.title}>
+      {summary.sections.map(({ title, lines }) => (
+        <Column key={title} gap="sm">
+          <Divider />
+          <Text variant="bodyStrong" color="primary">
+            {title}
+          </Text>
+          {lines.map(({ label, value, isFlagged }, index) => (
+            <Row key={index} gap="sm" align="baseline" accessible>
+              <Text variant="label" color="textSecondary" style={styles.label}>
+                {label}
+              </Text>
+              <Row grow gap="xs">
+                <Text
+                  variant={isFlagged ? 'bodyStrong' : 'body'}
+                  color={isFlagged ? 'danger' : 'text'}
+                >
+                  {value}
+                </Text>
+                {isFlagged && <Icon icon={TriangleAlert} color="danger" size={14} />}
+              </Row>
+            </Row>
+          ))}
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ label: { width: '32%' } });
