@@ -10,6 +10,11 @@ async function captureAt(device: Device, text: string, name: string) {
   await captureScreen(device, name);
 }
 
+async function captureSheet(device: Device, name: string) {
+  await expect(device.getControl('Close')).toBeVisible();
+  await captureScreen(device, name);
+}
+
 async function openTab(device: Device, clientName: string, tab: string) {
   await device.restart();
   await device.openClient(clientName);
@@ -25,23 +30,23 @@ defineScreenshots('health history', async ({ createPractice, openDevice }) => {
   await openTab(device, 'Priya Raman', 'Health history');
   await captureScreen(device, 'history-default');
   await device.press('Add allergy');
-  await captureScreen(device, 'allergy-form');
+  await captureSheet(device, 'allergy-form');
   await device.press('Close');
   await device.press('Edit Medical and surgical history');
   await captureScreen(device, 'history-form');
   await device.press('Back');
   await device.press(/^Staff-only questions/);
-  await captureScreen(device, 'safety-screening-form');
+  await captureSheet(device, 'safety-screening-form');
 
   await openTab(device, 'Priya Raman', 'Prior pregnancies');
   await captureScreen(device, 'prior-pregnancies-default');
   await device.press(/Live birth/);
-  await captureScreen(device, 'prior-pregnancy-form');
+  await captureSheet(device, 'prior-pregnancy-form');
 
   await openTab(device, 'Priya Raman', 'Pregnancy episodes');
   await captureAt(device, 'Weight gain lb', 'episode-charts');
   await device.press('Record outcome');
-  await captureScreen(device, 'episode-outcome-form');
+  await captureSheet(device, 'episode-outcome-form');
 
   await openTab(device, 'Josie Lindqvist', 'Health history');
   await captureScreen(device, 'history-empty');
@@ -72,7 +77,7 @@ defineScreenshots('postpartum and primary care', async ({ createPractice, openDe
   await device.press('Save visit');
   await captureAt(device, 'Growth', 'infant-visit-error');
   await device.press('Record as a critical event');
-  await captureScreen(device, 'critical-event-form');
+  await captureSheet(device, 'critical-event-form');
   await device.press('Save critical event');
   await expect(device.getText(/^Critical event recorded/)).toBeVisible();
   await device.press('Save visit');

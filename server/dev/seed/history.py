@@ -1,5 +1,6 @@
 """Invented health histories, notes and primary care for the seeded clients."""
 
+from dev.seed.postpartum import seed_postpartum_visits
 from dev.seed.writer import SeedWriter
 from pinard.history.collections import derive_health_history_id
 from pinard.sync.definition import Document
@@ -72,6 +73,7 @@ def seed_history(writer: SeedWriter) -> None:
             seed_health_history(writer, name)
     seed_primary_care(writer)
     seed_phone_call(writer)
+    seed_postpartum_visits(writer)
 
 
 def seed_health_history(writer: SeedWriter, name: str) -> None:

@@ -15,7 +15,7 @@ export interface Figure {
   /** `<breakdown>.<category>`, or the name of a total. */
   key: string;
   count: number;
-  episodes: BirthChart[];
+  episodeIds: string[];
 }
 
 export interface Breakdown {
@@ -26,6 +26,7 @@ export interface Breakdown {
 }
 
 export interface Report {
+  episodes: readonly BirthChart[];
   totals: Record<'clientsDelivered' | 'births' | 'transferred' | 'concluded', Figure>;
   /** Transferred ÷ (delivered + transferred); null when that denominator is 0. */
   transferRate: number | null;
@@ -58,7 +59,7 @@ const GESTATION_BINS: Bins = {
 };
 
 function buildFigure(key: string, items: readonly Counted[]): Figure {
-  return { key, count: items.length, episodes: [...new Set(items.map(({ birth }) => birth))] };
+  return { key, count: items.length, episodeIds: items.map(({ birth }) => birth.episode.id) };
 }
 
 /** Items without a category form a last figure, so that the figures add up to the total. */
@@ -200,6 +201,7 @@ export function buildReport(
   ];
   const periods = listPeriods(range);
   return {
+    episodes: births,
     totals: {
       clientsDelivered: buildFigure('clientsDelivered', delivered),
       births: buildFigure('births', babies),
@@ -223,11 +225,13 @@ export function buildReport(
   };
 }
 
-export function findFigure(report: Report, key: string): Figure | undefined {
-  return [
+/** Each episode behind the figure once, in the order of `report.episodes`. */
+export function listFigureEpisodes(report: Report, key: string): BirthChart[] {
+  const breakdowns = [report.birthsByPeriod, ...report.transfers, ...report.outcomes];
+  const figures = [
     ...Object.values(report.totals),
-    ...[report.birthsByPeriod, ...report.transfers, ...report.outcomes].flatMap(
-      ({ figures }) => figures,
-    ),
-  ].find(figure => figure.key === key);
+    ...breakdowns.flatMap(breakdown => breakdown.figures),
+  ];
+  const episodeIds = new Set(figures.find(figure => figure.key === key)?.episodeIds);
+  return report.episodes.filter(({ episode }) => episodeIds.has(episode.id));
 }

@@ -32,7 +32,6 @@ function describePregnancy(formatter: Formatter, pregnancy: RecordOf<'priorPregn
     (babyCount ?? 1) > 1 && t('priorPregnancy.babies', { count: babyCount }),
     birthMode && t(`priorPregnancy.fields.birthModeOptions.${birthMode}`),
     birthplace && t(`priorPregnancy.fields.birthplaceOptions.${birthplace}`),
-    birthWeightG != null && formatter.formatBabyWeight(birthWeightG),
   ];
   const complications = (pregnancy.complications ?? []).filter(name => name !== 'none');
   return [
@@ -40,6 +39,9 @@ function describePregnancy(formatter: Formatter, pregnancy: RecordOf<'priorPregn
       gestationWeeks != null && t('priorPregnancy.weeks', { weeks: gestationWeeks }),
       ...(isBirthOutcome(pregnancy.outcome) ? birthDetails : []),
     ),
+    isBirthOutcome(pregnancy.outcome) &&
+      birthWeightG != null &&
+      formatter.formatBabyWeight(birthWeightG),
     complications.map(name => t(`history.terms.${name}`)).join(', '),
     pregnancy.notes,
   ]

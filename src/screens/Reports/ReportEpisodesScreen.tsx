@@ -11,10 +11,9 @@ import { StackHeader } from '../../components/Shell/StackHeader';
 import { useFormatter } from '../../contexts/RegionalContext';
 import { findOpenTransfer, type BirthChart } from '../../domain/labor/birthChart';
 import { getFullName } from '../../domain/names';
-import { findFigure } from '../../domain/reports/report';
+import { listFigureEpisodes } from '../../domain/reports/report';
 import { useReport } from '../../queries/reports';
 import { ROUTES, useAppNavigation, type ScreenProps } from '../../routes/types';
-import { getReportDate } from '../../services/database/reportQueries';
 import { joinParts } from '../../services/formatting/formatter';
 import { formatFigureTitle, formatRange } from './labels';
 
@@ -25,9 +24,7 @@ export function ReportEpisodesScreen({ route }: ScreenProps<'ReportEpisodes'>): 
   const formatter = useFormatter();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useReport(range);
-  const episodes = [...((query.data && findFigure(query.data, figureKey)?.episodes) ?? [])].sort(
-    (first, second) => (getReportDate(first) > getReportDate(second) ? -1 : 1),
-  );
+  const episodes = query.data ? listFigureEpisodes(query.data, figureKey).reverse() : [];
   const subtitle = joinParts(
     query.data && t('reports.episodeCount', { count: episodes.length }),
     formatRange(formatter, range),

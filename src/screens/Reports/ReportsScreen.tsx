@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,12 +26,28 @@ import { BreakdownCard } from './components/BreakdownCard';
 import { RangeSheet } from './components/RangeSheet';
 import { NO_RATE, formatRange, formatShare } from './labels';
 
-export function ReportsScreen(): ReactElement {
+type RangeSelection = RangePreset | DateRange;
+
+export function ReportsScreen(): ReactElement | null {
+  const [selection, setSelection] = useState<RangeSelection>('lastTwelveMonths');
+  const isCurrentTab = useNavigationState(
+    state => state.routes[state.index].name === ROUTES.reports,
+  );
+  // A hidden tab stays mounted, and its report would be rebuilt after every labor entry.
+  return isCurrentTab ? <ReportView selection={selection} onSelect={setSelection} /> : null;
+}
+
+function ReportView({
+  selection,
+  onSelect,
+}: {
+  selection: RangeSelection;
+  onSelect(selection: RangeSelection): void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const today = useToday();
-  const [selection, setSelection] = useState<RangePreset | DateRange>('lastTwelveMonths');
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const range = typeof selection === 'string' ? getPresetRange(selection, today) : selection;
   const query = useReport(range);
@@ -69,18 +86,14 @@ export function ReportsScreen(): ReactElement {
             label: t(`reports.range.${value}`),
           }))}
           value={typeof selection === 'string' ? selection : 'custom'}
-          onChange={value => (value === 'custom' ? setIsChoosingRange(true) : setSelection(value))}
+          onChange={value => (value === 'custom' ? setIsChoosingRange(true) : onSelect(value))}
         />
         <QueryState query={query}>
           {data => <ReportSections report={data} onSelect={openFigure} />}
         </QueryState>
       </ScrollContent>
       {isChoosingRange && (
-        <RangeSheet
-          range={range}
-          onChange={setSelection}
-          onClose={() => setIsChoosingRange(false)}
-        />
+        <RangeSheet range={range} onChange={onSelect} onClose={() => setIsChoosingRange(false)} />
       )}
     </Screen>
   );

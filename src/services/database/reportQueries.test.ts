@@ -2,7 +2,7 @@ import { createTestDevice } from '../../../dev/testing/createTestDevice';
 import { FakeApi } from '../../../dev/fakes/FakeApi';
 import type { PatchOf } from '../../domain/records';
 import { listPeriods, type DateRange } from '../../domain/reports/range';
-import { buildReport, findFigure, type Report } from '../../domain/reports/report';
+import { buildReport, listFigureEpisodes, type Report } from '../../domain/reports/report';
 import { readReportEpisodes } from './reportQueries';
 
 const TIMEZONE = 'America/Los_Angeles';
@@ -151,8 +151,8 @@ async function readReport(api = createPractice(), range = FIRST_QUARTER) {
 }
 
 function listNames(report: Report, figureKey: string) {
-  return findFigure(report, figureKey)!
-    .episodes.map(({ chart }) => chart.client.lastName)
+  return listFigureEpisodes(report, figureKey)
+    .map(({ chart }) => chart.client.lastName)
     .sort();
 }
 
