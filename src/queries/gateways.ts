@@ -1,34 +1,33 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useWorkspace } from '../contexts/WorkspaceContext';
-import type { Schemas } from '../domain/records';
 import {
-  checkSftpConnection,
-  deleteSftpConnection,
-  fetchSftpConnection,
-  saveSftpConnection,
-  type SftpConnection,
-  type SftpConnectionName,
+  checkConnection,
+  deleteConnection,
+  fetchConnection,
+  saveConnection,
+  type Connection,
 } from '../services/api/gateways';
 
-export interface SftpConnectionResource {
-  query: UseQueryResult<SftpConnection>;
-  save(settings: Schemas['SftpSettings']): Promise<void>;
+export interface ConnectionResource<Options> {
+  query: UseQueryResult<Connection<Options>>;
+  /** `settings` are the options with any new secrets. */
+  save(settings: Options): Promise<void>;
   check(): Promise<void>;
   remove(): Promise<void>;
 }
 
 /** Connection settings never sync, so these calls need the network and the admin role. */
-export function useSftpConnection(name: SftpConnectionName): SftpConnectionResource {
+export function useConnection<Options>(path: string): ConnectionResource<Options> {
   const { api } = useWorkspace();
   const queryClient = useQueryClient();
-  const queryKey = ['sftpConnection', name];
-  function cacheConnection(connection: SftpConnection): void {
+  const queryKey = ['connection', path];
+  function cacheConnection(connection: Connection<Options>): void {
     queryClient.setQueryData(queryKey, connection);
   }
   return {
-    query: useQuery({ queryKey, queryFn: () => fetchSftpConnection(api, name) }),
-    save: settings => saveSftpConnection(api, name, settings).then(cacheConnection),
-    check: () => checkSftpConnection(api, name).then(cacheConnection),
-    remove: () => deleteSftpConnection(api, name).then(() => cacheConnection({})),
+    query: useQuery({ queryKey, queryFn: () => fetchConnection<Options>(api, path) }),
+    save: settings => saveConnection(api, path, settings).then(cacheConnection),
+    check: () => checkConnection<Options>(api, path).then(cacheConnection),
+    remove: () => deleteConnection(api, path).then(() => cacheConnection({})),
   };
 }

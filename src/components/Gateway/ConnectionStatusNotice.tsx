@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../contexts/RegionalContext';
-import type { SftpConnection } from '../../services/api/gateways';
+import type { ConnectionStatus } from '../../services/api/gateways';
 import { Notice } from '../common/Notice';
 
-type Props = Pick<SftpConnection, 'checkedAt' | 'failure'>;
-
 /** The outcome of a connection's latest poll or test. */
-export function ConnectionStatusNotice({ checkedAt, failure }: Props): ReactElement | null {
+export function ConnectionStatusNotice({
+  checkedAt,
+  failure,
+}: ConnectionStatus): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   if (failure) {

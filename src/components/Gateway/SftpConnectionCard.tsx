@@ -1,24 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowAlert } from '../../contexts/AlertContext';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { listFields } from '../../domain/fields/definition';
-import { buildSftpSections } from '../../domain/gateways/sftpForm';
-import { ADMIN_ROLES } from '../../domain/roles';
+import {
+  SFTP_DEFAULTS,
+  SFTP_SERVER_SECTION,
+  buildSftpSections,
+  createSftpRule,
+  isValidHost,
+  toSftpSettings,
+} from '../../domain/gateways/sftpForm';
+import type { Schemas } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
-import { useSftpConnection } from '../../queries/gateways';
-import { useHasRole } from '../../queries/practice';
-import type { SftpConnectionName } from '../../services/api/gateways';
-import { describeError } from '../../services/formatting/errors';
+import { ApiError } from '../../services/api/client';
+import { fetchHostKeyFingerprint, type SftpConnectionName } from '../../services/api/gateways';
+import { UserFacingError } from '../../services/formatting/errors';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { EditButton } from '../common/EditButton';
 import { Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
-import { LoadingState } from '../common/States';
-import { Text } from '../common/Text';
-import { FieldValues } from '../Form/FieldValues';
-import { ConnectionStatusNotice } from './ConnectionStatusNotice';
-import { SftpConnectionSheet } from './SftpConnectionSheet';
+import type { FieldForm } from '../Form/useFieldForm';
+import { ConnectionCard } from './ConnectionCard';
+import { ConnectionSheet } from './ConnectionSheet';
 
 interface Props {
   name: SftpConnectionName;
@@ -29,85 +31,78 @@ interface Props {
   hasUploads?: boolean;
 }
 
-/** Shows, edits, tests and removes an SFTP connection. Only an admin sees it. */
-export function SftpConnectionCard(props: Props): ReactElement | null {
-  return useHasRole(ADMIN_ROLES) ? <AdminCard {...props} /> : null;
-}
-
-function AdminCard({ name, title, description, hasUploads = false }: Props): ReactElement {
+export function SftpConnectionCard({
+  name,
+  title,
+  description,
+  hasUploads = false,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const showAlert = useShowAlert();
-  const { query, save, check, remove } = useSftpConnection(name);
-  const [isEditing, setIsEditing] = useState(false);
   const sections = buildSftpSections(hasUploads);
-  const options = query.data?.options ?? null;
-  const checking = useAction(check);
-  const removal = useAction(async () => {
-    const isConfirmed = await showAlert({
-      title: t('gateway.removeTitle'),
-      message: t('gateway.removeMessage'),
-      confirmLabel: t('gateway.remove'),
-      isDestructive: true,
-    });
-    return isConfirmed && remove();
-  });
-  const editButton = (
-    <EditButton label={t('gateway.edit', { title })} onPress={() => setIsEditing(true)} />
-  );
+
+  function explainError(error: unknown): never {
+    const isBadKey = error instanceof ApiError && error.field === 'privateKey';
+    throw isBadKey ? new UserFacingError(t('gateway.problems.privateKey')) : error;
+  }
 
   return (
-    <Card title={title} action={options && editButton}>
-      <Text color="textSecondary">{description}</Text>
-      {query.isPending && <LoadingState />}
-      {query.isError && (
-        <Notice
-          tone="warning"
-          message={describeError(t, query.error)}
-          action={<Button label={t('common.retry')} variant="text" onPress={query.refetch} />}
-        />
-      )}
-      {options && (
-        <FieldValues
-          fields={listFields(sections).filter(field => field.path !== 'hostKeyFingerprint')}
-          record={options}
-        />
-      )}
-      {query.data && <ConnectionStatusNotice {...query.data} />}
-      {options ? (
-        <Row gap="sm" wrap>
-          <Button
-            label={t('gateway.test')}
-            variant="secondary"
-            onPress={checking.run}
-            isBusy={checking.isRunning}
-          />
-          <Button label={t('gateway.remove')} variant="dangerText" onPress={removal.run} />
-        </Row>
-      ) : (
-        query.data && (
-          <Row>
-            <Button
-              label={t('gateway.setUp')}
-              accessibilityLabel={t('gateway.setUpNamed', { title })}
-              variant="secondary"
-              onPress={() => setIsEditing(true)}
-            />
-          </Row>
-        )
-      )}
-      {isEditing && (
-        <SftpConnectionSheet
+    <ConnectionCard<Schemas['SftpOptions']>
+      path={`/gateways/sftp/${name}`}
+      title={title}
+      description={description}
+      fields={listFields(sections).filter(field => field.path !== 'hostKeyFingerprint')}
+      renderSheet={({ options, onSave, onClose }) => (
+        <ConnectionSheet
           title={title}
+          subtitle={t('gateway.sftp')}
           sections={sections}
-          options={options}
-          onSave={async settings => {
-            await save(settings);
-            setIsEditing(false);
-            checking.run();
-          }}
-          onClose={() => setIsEditing(false)}
+          baseValues={options ?? SFTP_DEFAULTS}
+          rule={createSftpRule(options)}
+          onSave={values => onSave(toSftpSettings(values)).catch(explainError)}
+          onClose={onClose}
+          getHints={() => ({
+            hostKeyFingerprint: t('gateway.hints.fingerprint'),
+            password: t(options ? 'gateway.hints.storedSecret' : 'gateway.hints.password'),
+            privateKey: t('gateway.hints.privateKey'),
+            archiveDirectory: t('gateway.hints.archive'),
+          })}
+          renderSectionFooter={(section, _values, form) =>
+            section === SFTP_SERVER_SECTION && <FingerprintLookup form={form} />
+          }
         />
       )}
-    </Card>
+    />
+  );
+}
+
+function FingerprintLookup({ form }: { form: FieldForm }): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useWorkspace();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const lookup = useAction(async () => {
+    setErrorMessage(null);
+    const { host, port } = form.getValues();
+    if (!isValidHost(host) || typeof port !== 'number') {
+      throw new UserFacingError(t('gateway.problems.address'));
+    }
+    try {
+      form.setValues({ hostKeyFingerprint: await fetchHostKeyFingerprint(api, { host, port }) });
+    } catch (error) {
+      const isUnreachable = error instanceof ApiError && error.code === 'gateway_unavailable';
+      throw isUnreachable ? new UserFacingError(t('gateway.failures.unreachable')) : error;
+    }
+  }, setErrorMessage);
+  return (
+    <>
+      <Row>
+        <Button
+          label={t('gateway.fetchFingerprint')}
+          variant="secondary"
+          onPress={lookup.run}
+          isBusy={lookup.isRunning}
+        />
+      </Row>
+      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+    </>
   );
 }

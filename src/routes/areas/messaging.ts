@@ -6,6 +6,7 @@ import type { Area } from '../../contexts/AreasContext';
 import { useInboxBadgeCount } from '../../queries/messages';
 import { AlertSettingsCard } from '../../screens/Inbox/components/AlertSettingsCard';
 import { EmailReviewActions } from '../../screens/Inbox/components/EmailReviewActions';
+import { MailboxCard } from '../../screens/Inbox/components/MailboxCard';
 import { InboxScreen } from '../../screens/Inbox/InboxScreen';
 import { ReviewItemScreen } from '../../screens/Inbox/ReviewItemScreen';
 import { MessageAttachmentScreen } from '../../screens/Messages/MessageAttachmentScreen';
@@ -42,6 +43,6 @@ export const MESSAGING_AREA: Area = {
     workspaceTasks: [MessageAlerts],
     background: [UrgentBanner],
     reviewItemActions: [EmailReviewActions],
-    settingsSections: [AlertSettingsCard],
+    settingsSections: [AlertSettingsCard, MailboxCard],
   },
 };

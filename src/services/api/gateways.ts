@@ -2,35 +2,35 @@ import type { Schemas } from '../../domain/records';
 import type { ApiClient } from './client';
 
 export type SftpConnectionName = 'labs' | 'claims';
-export type SftpConnection = Schemas['SftpConnection'];
+export type ConnectionStatus = Pick<Schemas['SftpConnection'], 'checkedAt' | 'failure'>;
 
-export async function fetchSftpConnection(
+/** A stored connection, without its secrets. `options` is absent until it is set up. */
+export type Connection<Options> = ConnectionStatus & { options?: Options | null };
+
+export async function fetchConnection<Options>(
   client: ApiClient,
-  name: SftpConnectionName,
-): Promise<SftpConnection> {
-  return (await client.get(`/gateways/sftp/${name}`)).data;
+  path: string,
+): Promise<Connection<Options>> {
+  return (await client.get(path)).data;
 }
 
-export async function saveSftpConnection(
+export async function saveConnection<Options>(
   client: ApiClient,
-  name: SftpConnectionName,
-  settings: Schemas['SftpSettings'],
-): Promise<SftpConnection> {
-  return (await client.put(`/gateways/sftp/${name}`, settings)).data;
+  path: string,
+  settings: Options,
+): Promise<Connection<Options>> {
+  return (await client.put(path, settings)).data;
 }
 
-export async function checkSftpConnection(
+export async function checkConnection<Options>(
   client: ApiClient,
-  name: SftpConnectionName,
-): Promise<SftpConnection> {
-  return (await client.post(`/gateways/sftp/${name}/check`)).data;
+  path: string,
+): Promise<Connection<Options>> {
+  return (await client.post(`${path}/check`)).data;
 }
 
-export async function deleteSftpConnection(
-  client: ApiClient,
-  name: SftpConnectionName,
-): Promise<void> {
-  await client.delete(`/gateways/sftp/${name}`);
+export async function deleteConnection(client: ApiClient, path: string): Promise<void> {
+  await client.delete(path);
 }
 
 export async function fetchHostKeyFingerprint(
