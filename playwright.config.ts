@@ -37,7 +37,7 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     },
     {
-      command: `vite build ${VITE_ARGUMENTS} && vite preview ${VITE_ARGUMENTS} --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      command: `vite build --config portal/vite.config.mts --logLevel warn && vite build ${VITE_ARGUMENTS} && vite preview ${VITE_ARGUMENTS} --host 127.0.0.1 --port ${PREVIEW_PORT}`,
       env: { VITE_SERVER_URL: API_URL },
       url: PREVIEW_URL,
       timeout: 180_000,

@@ -7,20 +7,25 @@ import { CoveredContext } from '../contexts/CoveredContext';
 import { useServices } from '../contexts/ServicesContext';
 import { SignInFlow } from '../screens/SignIn/SignInFlow';
 import { UnlockScreen } from '../screens/SignIn/UnlockScreen';
+import { loadKiosk } from '../services/session/kiosk';
 import { loadProfiles } from '../services/session/profiles';
-import { selectIsLocked, setProfiles } from '../shared/redux/sessionSlice';
+import { restoreSession, selectIsLocked } from '../shared/redux/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../shared/redux/store';
 import { WorkspaceRoot } from './WorkspaceRoot';
 
 /** Chooses between sign-in, the lock screen and the workspace. */
 export function SessionGate(): ReactElement {
-  const { secureStorage } = useServices();
+  const services = useServices();
   const dispatch = useAppDispatch();
   const { profiles, activeProfile, signInRequest } = useAppSelector(state => state.session);
   const isCovered = useAppSelector(selectIsLocked) || signInRequest !== null;
   const loading = useQuery({
     queryKey: ['profiles'],
-    queryFn: async () => dispatch(setProfiles(await loadProfiles(secureStorage))),
+    async queryFn() {
+      const stored = await loadProfiles(services.secureStorage);
+      const storedKiosk = await loadKiosk(services, stored);
+      return dispatch(restoreSession({ profiles: stored, storedKiosk }));
+    },
     staleTime: Infinity,
   });
   useEffect(() => {

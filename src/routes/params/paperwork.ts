@@ -1,3 +1,11 @@
-export const PAPERWORK_ROUTES = {} as const;
+export const PAPERWORK_ROUTES = {
+  templates: 'Templates',
+  templateEditor: 'TemplateEditor',
+  signedDocument: 'SignedDocument',
+} as const;
 
-export type PaperworkStackParams = {};
+export type PaperworkStackParams = {
+  Templates: undefined;
+  TemplateEditor: { templateId: string };
+  SignedDocument: { clientId: string; documentId: string };
+};

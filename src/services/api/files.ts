@@ -4,7 +4,7 @@ import type { Schemas } from '../../domain/records';
 import type { ApiClient } from './client';
 
 /** Allows 25 MB at about 250 kbit/s. */
-const TRANSFER_TIMEOUT_MS = 15 * MINUTE_MS;
+export const TRANSFER_TIMEOUT_MS = 15 * MINUTE_MS;
 
 export async function uploadFile(
   client: ApiClient,

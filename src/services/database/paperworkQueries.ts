@@ -35,3 +35,12 @@ export async function readOutstandingDocuments(
     }),
   );
 }
+
+export async function isTemplateInUse(reader: SqlReader, templateId: string): Promise<boolean> {
+  const rows = await reader.query(
+    `SELECT 1 FROM records WHERE collection IN ('signedDocuments', 'documentRequests')
+       AND is_deleted = 0 AND document ->> 'templateId' = ? LIMIT 1`,
+    [templateId],
+  );
+  return rows.length > 0;
+}

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Kiosk, StoredKiosk } from '../../services/session/kiosk';
 import type { Profile } from '../../services/session/profiles';
 
 interface SessionState {
@@ -11,6 +12,10 @@ interface SessionState {
   lockDeferralCount: number;
   /** Shows the password form, to add a user, reset a PIN or renew a session. */
   signInRequest: { email?: string } | null;
+  /** While set, a lock that falls due pauses the kiosk instead of showing the lock screen. */
+  kiosk: Kiosk | null;
+  /** The client whose record opens after the kiosk ends. */
+  returnClientId: string | null;
 }
 
 const initialState: SessionState = {
@@ -19,6 +24,8 @@ const initialState: SessionState = {
   isLockDue: true,
   lockDeferralCount: 0,
   signInRequest: null,
+  kiosk: null,
+  returnClientId: null,
 };
 
 export const sessionSlice = createSlice({
@@ -29,7 +36,36 @@ export const sessionSlice = createSlice({
       state.profiles = profiles;
       if (!profiles.some(profile => profile.id === state.activeProfile?.id)) {
         state.activeProfile = null;
+        state.kiosk = null;
       }
+    },
+    restoreSession(
+      state,
+      { payload }: PayloadAction<{ profiles: Profile[]; storedKiosk: StoredKiosk | null }>,
+    ) {
+      const { profiles, storedKiosk } = payload;
+      const profile = profiles.find(({ id }) => id === storedKiosk?.kiosk.profileId);
+      state.profiles = profiles;
+      if (storedKiosk && profile) {
+        state.activeProfile = profile;
+        state.kiosk = storedKiosk.kiosk;
+        state.isLockDue = storedKiosk.isPaused;
+      }
+    },
+    startKiosk(state, { payload: kiosk }: PayloadAction<Kiosk>) {
+      state.kiosk = kiosk;
+      state.isLockDue = false;
+    },
+    resumeKiosk(state) {
+      state.isLockDue = false;
+    },
+    endKiosk(state, { payload: { isUnlocked } }: PayloadAction<{ isUnlocked: boolean }>) {
+      state.returnClientId = isUnlocked ? (state.kiosk?.clientId ?? null) : null;
+      state.kiosk = null;
+      state.isLockDue = !isUnlocked;
+    },
+    clearReturnClient(state) {
+      state.returnClientId = null;
     },
     unlockProfile(state, { payload: profile }: PayloadAction<Profile>) {
       const active = state.activeProfile;
@@ -51,12 +87,17 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectIsLocked: state =>
-      !state.activeProfile || (state.isLockDue && state.lockDeferralCount === 0),
+      !state.activeProfile || (state.isLockDue && state.lockDeferralCount === 0 && !state.kiosk),
   },
 });
 
 export const {
   setProfiles,
+  restoreSession,
+  startKiosk,
+  resumeKiosk,
+  endKiosk,
+  clearReturnClient,
   unlockProfile,
   requestLock,
   changeLockDeferralCount,

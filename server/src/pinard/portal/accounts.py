@@ -3,14 +3,39 @@
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
+from pinard.accounts.passwords import verify_password
 from pinard.accounts.service import normalize_email
-from pinard.portal.authentication import PortalClient
+from pinard.context import AppContext
+from pinard.portal.authentication import PortalClient, select_valid_accounts
 from pinard.portal.models import PortalAccount, PortalSession
 from pinard.roles import Role
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import RecordKey
 from pinard.sync.mutation import Mutation
 from pinard.sync.service import apply_mutation
+
+
+def list_accounts(session: Session, email: str, *, is_locked: bool = False) -> list[PortalAccount]:
+    statement = (
+        select_valid_accounts()
+        .where(PortalAccount.email == normalize_email(email))
+        .order_by(PortalAccount.practice_id, PortalAccount.client_id)
+    )
+    if is_locked:
+        statement = statement.with_for_update(read=True, of=PortalAccount)
+    return list(session.scalars(statement))
+
+
+def verify_portal_password(
+    context: AppContext, *, email: str, password: str
+) -> list[PortalAccount]:
+    """Return the accounts that `email` and `password` open."""
+    with context.sessions.begin() as session:
+        accounts = list_accounts(session, email)
+    if not accounts:
+        # Takes as long as a real check, which hides whether the address has an account.
+        verify_password(password, None)
+    return [account for account in accounts if verify_password(password, account.password_hash)]
 
 
 def end_portal_sessions(session: Session, account: PortalAccount) -> None:

@@ -26,6 +26,8 @@ class PortalAccount(Base):
     email: Mapped[str] = mapped_column(index=True)
     # Null until the invite is accepted.
     password_hash: Mapped[str | None]
+    # The step of the health history at which she resumes.
+    history_step_index: Mapped[int | None]
 
 
 class PortalSession(Base):

@@ -1385,6 +1385,7 @@ def upgrade() -> None:
         sa.Column("client_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("history_step_index", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["practice_id", "client_id"],
             ["clients.practice_id", "clients.id"],

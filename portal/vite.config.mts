@@ -1,0 +1,11 @@
+import { defineConfig, mergeConfig } from 'vite';
+import { createWebConfig } from './webBuild.mts';
+
+export default defineConfig(({ mode }) =>
+  mergeConfig(createWebConfig(mode), {
+    root: import.meta.dirname,
+    base: '/portal/',
+    cacheDir: '../.cache/vite-portal',
+    build: { outDir: '../dist/portal', emptyOutDir: true, chunkSizeWarningLimit: 2500 },
+  }),
+);
