@@ -11,6 +11,9 @@ export const CREATE_AUDIT_TABLE = [
   )`,
   'CREATE INDEX audit_events_by_client ON audit_events (client_id, version)',
   "CREATE INDEX audit_events_in_conflict ON audit_events (version) WHERE status = 'conflict'",
+  'CREATE INDEX audit_events_by_time ON audit_events (at)',
+  "CREATE INDEX audit_events_by_user ON audit_events (document ->> 'userId', at)",
+  "CREATE INDEX audit_events_by_device ON audit_events (document ->> 'deviceId', at)",
   ...['UPDATE', 'DELETE'].map(
     operation => `CREATE TRIGGER audit_events_no_${operation} BEFORE ${operation} ON audit_events
       BEGIN SELECT RAISE(ABORT, 'audit_events is append-only'); END`,
