@@ -61,17 +61,20 @@ function EpisodeRow({ birth }: { birth: BirthChart }): ReactElement {
   const formatter = useFormatter();
   const { chart, episode, newborns } = birth;
   const name = getFullName(chart.client);
+  const outcome = joinParts(
+    episode.outcome && t(`episode.fields.outcomeOptions.${episode.outcome}`),
+    episode.outcomeDate && formatter.formatDate(episode.outcomeDate),
+    findOpenTransfer(birth.transfers)?.reason,
+  );
+  const weights = newborns.flatMap(({ weightG }) =>
+    weightG == null ? [] : formatter.formatBabyWeight(weightG),
+  );
   return (
     <Card paddingY="none">
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={joinParts(
-          episode.outcome && t(`episode.fields.outcomeOptions.${episode.outcome}`),
-          episode.outcomeDate && formatter.formatDate(episode.outcomeDate),
-          findOpenTransfer(birth.transfers)?.reason,
-          ...newborns.map(({ weightG }) => weightG != null && formatter.formatBabyWeight(weightG)),
-        )}
+        subtitle={[outcome, ...weights].join('\n')}
         onPress={() =>
           navigation.navigate(ROUTES.clientRecord, {
             clientId: episode.clientId,

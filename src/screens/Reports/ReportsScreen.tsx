@@ -26,6 +26,8 @@ import { BreakdownCard } from './components/BreakdownCard';
 import { RangeSheet } from './components/RangeSheet';
 import { NO_RATE, formatRange, formatShare } from './labels';
 
+const CARD_BASIS = { transfers: 240, outcomes: 280 };
+
 type RangeSelection = RangePreset | DateRange;
 
 export function ReportsScreen(): ReactElement | null {
@@ -112,7 +114,12 @@ function ReportSections({
     report[name]
       .filter(({ total }) => total > 0)
       .map(breakdown => (
-        <BreakdownCard key={breakdown.name} breakdown={breakdown} onSelect={onSelect} />
+        <BreakdownCard
+          key={breakdown.name}
+          breakdown={breakdown}
+          basis={CARD_BASIS[name]}
+          onSelect={onSelect}
+        />
       ));
   const sections = [
     {

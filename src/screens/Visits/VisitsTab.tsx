@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CriticalEventsCard } from '../../components/Chart/CriticalEventsCard';
 import { Card } from '../../components/common/Card';
 import { ScrollContent } from '../../components/common/Screen';
-import { EmptyState } from '../../components/common/States';
+import { EmptyState, LoadingState } from '../../components/common/States';
 import { listAmendedRecords, listRecords, type Chart } from '../../domain/chart';
 import { useBirthFacts } from '../../queries/birthFacts';
 import { CareList } from './components/CareList';
@@ -17,6 +17,9 @@ export function VisitsTab({ chart }: { chart: Chart }): ReactElement {
   const birth = useBirthFacts(chart);
   const visits = listAmendedRecords(chart, 'visits');
   const notes = listAmendedRecords(chart, 'careNotes');
+  if (chart.client.motherClientId && birth.isLoading) {
+    return <LoadingState />;
+  }
   return (
     <ScrollContent>
       <NewVisitButtons chart={chart} />

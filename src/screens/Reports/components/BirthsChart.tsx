@@ -5,10 +5,9 @@ import { Card } from '../../../components/common/Card';
 import { Column, Divider } from '../../../components/common/Layout';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
-import { useFormatter } from '../../../contexts/RegionalContext';
 import type { Breakdown } from '../../../domain/reports/report';
 import { RADIUS } from '../../../styles/theme';
-import { formatFigureTitle, formatPeriod } from '../labels';
+import { formatPeriod } from '../labels';
 
 const MAX_BAR_HEIGHT = 110;
 
@@ -18,9 +17,8 @@ interface Props {
 }
 
 /** Each column is a touch target, so a narrow window scrolls them, starting from the latest. */
-export function BirthsChart({ breakdown: { figures, total }, onSelect }: Props): ReactElement {
+export function BirthsChart({ breakdown: { figures }, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const maxCount = Math.max(1, ...figures.map(({ count }) => count));
   const isMonthly = figures[0].key.includes('-');
@@ -39,11 +37,6 @@ export function BirthsChart({ breakdown: { figures, total }, onSelect }: Props):
           return (
             <Touchable
               key={key}
-              aria-label={t('reports.figureLabel', {
-                title: formatFigureTitle(formatter, key),
-                count,
-                total,
-              })}
               disabled={count === 0}
               onPress={() => onSelect(key)}
               style={styles.column}

@@ -8,36 +8,30 @@ import { Touchable } from '../../../components/common/Touchable';
 import { useFormatter } from '../../../contexts/RegionalContext';
 import { UNRECORDED, type Breakdown } from '../../../domain/reports/report';
 import { RADIUS } from '../../../styles/theme';
-import { formatCategory, formatFigureTitle, formatShare } from '../labels';
+import { formatCategory, formatShare } from '../labels';
 
 interface Props {
   breakdown: Breakdown;
+  /** The width below which the card moves to the next row. */
+  basis: number;
   onSelect(figureKey: string): void;
 }
 
 /** A bar for each category's share of the total. */
 export function BreakdownCard({
   breakdown: { name, total, figures },
+  basis,
   onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
-    <Card title={t(`reports.breakdowns.${name}.title`)} gap="none" basis={280}>
+    <Card title={t(`reports.breakdowns.${name}.title`)} gap="none" basis={basis}>
       <Text variant="label" color="textSecondary">
         {t(`reports.breakdowns.${name}.total`, { count: total })}
       </Text>
       {figures.map(({ key, count }) => (
-        <Touchable
-          key={key}
-          aria-label={t('reports.figureLabel', {
-            title: formatFigureTitle(formatter, key),
-            count,
-            total,
-          })}
-          disabled={count === 0}
-          onPress={() => onSelect(key)}
-        >
+        <Touchable key={key} disabled={count === 0} onPress={() => onSelect(key)}>
           <Row gap="sm">
             <Text variant="label" color={count > 0 ? 'text' : 'textSecondary'} grow>
               {formatCategory(formatter, key)}
