@@ -101,6 +101,9 @@ describe('columns', () => {
     ['Client’s surname', 'lastName'],
     ['Name (first)', 'firstName'],
     ['Food allergies', 'allergies'],
+    ['Policy #', 'memberId'],
+    ['Cell number', 'phone'],
+    ['Client #', null],
     ['Partner phone', null],
   ])('matches %s to %s', (heading, expected) => {
     expect(matchHeading(heading)).toBe(expected);

@@ -41,7 +41,7 @@ export const CLINICAL_COLUMNS: ImportColumn[] = ['edd', 'lmp', 'allergies', 'blo
 
 export type DateColumn = (typeof DATE_COLUMNS)[number];
 
-const OWNER_PREFIXES = [/^(client|patient)/, /^(client|patient)s/];
+const OPTIONAL_AFFIXES = [/^(client|patient)/, /^(client|patient)s/, /number$/];
 const COLUMNS_BY_HEADING = new Map(
   IMPORT_COLUMNS.flatMap(column =>
     HEADINGS[column].split(' ').map(heading => [heading, column] as const),
@@ -51,14 +51,17 @@ const COLUMNS_BY_HEADING = new Map(
 /** Reads "Patient D.O.B. (mm/dd/yyyy)" as `dob`. */
 export function matchHeading(heading: string): ImportColumn | null {
   const [fullKey, key] = [heading, heading.replace(/\(.*\)/, '')].map(text =>
-    normalizeText(text).replace(/[^a-z0-9]/g, ''),
+    normalizeText(text.replace('#', 'number')).replace(/[^a-z0-9]/g, ''),
   );
   // Every column about allergies is kept, because a dropped one can harm the client.
   if (key.includes('allerg') && !/reaction|severity|noknown|review|date/.test(key)) {
     return 'allergies';
   }
-  const keys = [fullKey, key, ...OWNER_PREFIXES.map(prefix => key.replace(prefix, ''))];
-  return keys.map(candidate => COLUMNS_BY_HEADING.get(candidate)).find(Boolean) ?? null;
+  const keys = [fullKey, key, ...OPTIONAL_AFFIXES.map(affix => key.replace(affix, ''))];
+  // "Client number" is an identifier from the old system, not a name.
+  return /^(client|patient)number$/.test(key)
+    ? null
+    : (keys.map(candidate => COLUMNS_BY_HEADING.get(candidate)).find(Boolean) ?? null);
 }
 
 /** Sets one file column. Only allergies can come from several, so any other previous one is cleared. */

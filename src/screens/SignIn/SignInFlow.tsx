@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Schemas } from '../../domain/records';
-import { STAFF_ROLES, hasAnyRole } from '../../domain/roles';
 import { UserFacingError } from '../../services/formatting/errors';
+import { explainApiErrors } from '../../services/formatting/explainApiErrors';
 import { setPin } from '../../services/session/pin';
 import { saveProfile } from '../../services/session/profiles';
 import {
@@ -31,20 +31,19 @@ export function SignInFlow(): ReactElement {
   const [signedIn, setSignedIn] = useState<SignedInProfile | null>(null);
 
   async function submitCredentials(credentials: Credentials): Promise<void> {
-    const checked = await checkCredentials(services, credentials);
-    const practices = checked.practices.filter(practice => hasAnyRole(practice.roles, STAFF_ROLES));
+    // Sign-in answers `forbidden` only to the password of a portal account.
+    const checked = await explainApiErrors(checkCredentials(services, credentials), {
+      forbidden: t('signIn.useThePortal', { url: `${credentials.serverUrl}/portal/` }),
+    });
+    const { practices } = checked;
     if (practices.length === 0) {
-      throw new UserFacingError(
-        checked.practices.length > 0
-          ? t('signIn.useThePortal', { url: credentials.serverUrl })
-          : t('signIn.noPractice'),
-      );
+      throw new UserFacingError(t('signIn.noPractice'));
     }
     dispatch(updatePreferences({ serverUrl: credentials.serverUrl }));
     if (practices.length === 1) {
       await choosePractice(checked, practices[0]);
     } else {
-      setLogin({ ...checked, practices });
+      setLogin(checked);
     }
   }
 

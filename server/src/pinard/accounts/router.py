@@ -22,6 +22,7 @@ from pinard.accounts.schemas import (
 )
 from pinard.context import Context
 from pinard.errors import ApiError, ErrorCode
+from pinard.portal.accounts import verify_portal_password
 from pinard.practices.models import User
 from pinard.sync.batch import open_write_batch
 
@@ -42,6 +43,10 @@ def log_in(body: LoginRequest, request: Request, context: Context) -> LoginRespo
         account = service.find_account(session, body.email)
     is_valid = verify_password(body.password, account.password_hash if account else None)
     if account is None or not is_valid:
+        if verify_portal_password(context, email=body.email, password=body.password):
+            raise ApiError(
+                ErrorCode.FORBIDDEN, "credentials belong to a portal account", field="portal"
+            )
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
     mark_attempt_successful(context, attempt_ids)
     with context.sessions.begin() as session:

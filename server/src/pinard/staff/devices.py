@@ -1,13 +1,11 @@
 """The devices on which staff have signed in."""
 
 from sqlalchemy import and_, distinct, func, select
-from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from pinard.accounts.models import AuthSession
 from pinard.errors import ApiError, ErrorCode
 from pinard.practices.models import Device, User
-from pinard.roles import STAFF_ROLES
 from pinard.schemas import format_instant
 from pinard.staff.schemas import StaffDevice
 from pinard.sync.batch import WriteBatch
@@ -17,7 +15,7 @@ from pinard.sync.service import apply_mutation
 
 
 def list_devices(session: Session, practice_id: str) -> list[StaffDevice]:
-    """Return staff devices, the most recently synced first. Clients' browsers are left out."""
+    """Return the devices that have a staff session, the most recently synced first."""
     last_sync_at = func.max(AuthSession.last_used_at)
     rows = session.execute(
         select(Device, last_sync_at, func.array_agg(distinct(User.name)))
@@ -26,7 +24,7 @@ def list_devices(session: Session, practice_id: str) -> list[StaffDevice]:
             and_(AuthSession.practice_id == Device.practice_id, AuthSession.device_id == Device.id),
         )
         .join(User, and_(User.practice_id == Device.practice_id, User.id == AuthSession.account_id))
-        .where(Device.practice_id == practice_id, User.roles.has_any(array(sorted(STAFF_ROLES))))
+        .where(Device.practice_id == practice_id)
         .group_by(Device.practice_id, Device.id)
         .order_by(last_sync_at.desc())
     )

@@ -15,13 +15,12 @@ from pinard.mail.models import OutgoingMail
 from pinard.mail.queue import parse_address, queue_mail
 from pinard.practices.models import Practice, User
 from pinard.practices.service import add_user
-from pinard.roles import STAFF_ROLES, Role
+from pinard.roles import Role
 from pinard.schemas import format_instant
 from pinard.settings import Settings
 from pinard.staff.schemas import Invitation, InvitationRequest
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import RecordKey
-from pinard.sync.documents import select_scoped
 from pinard.sync.mutation import Author
 
 INVITATION_PURPOSE = "staffInvitation"
@@ -68,11 +67,10 @@ def list_invitations(session: Session, practice_id: str) -> list[Invitation]:
     ]
 
 
-def find_active_roles(session: Session, practice_id: str, email: str) -> set[Role]:
-    user = session.scalar(
-        select_scoped(User, practice_id).where(User.email == email, User.deactivated_at.is_(None))
-    )
-    return set(map(Role, user.roles)) if user else set()
+def is_active_member(session: Session, practice_id: str, email: str) -> bool:
+    account = find_account(session, email)
+    user = account and session.get(User, (practice_id, account.id))
+    return user is not None and user.deactivated_at is None
 
 
 def send_invitation(
@@ -82,7 +80,7 @@ def send_invitation(
     session, practice_id = batch.session, batch.practice_id
     parse_address(request.email)
     email = normalize_email(request.email)
-    if find_active_roles(session, practice_id, email) & STAFF_ROLES:
+    if is_active_member(session, practice_id, email):
         raise ApiError(ErrorCode.ALREADY_EXISTS, "email belongs to active staff", field="email")
     mail_id = create_id()
     roles = sorted(set(request.roles))
@@ -135,9 +133,7 @@ def accept_invitation(batch: WriteBatch, token: str, password: str | None) -> No
         account = create_account(
             batch.session, name=link.details["name"], email=link.subject, password=password
         )
-    # A client of the practice who joins its staff keeps her portal.
-    roles = find_active_roles(batch.session, batch.practice_id, account.email)
-    roles.update(map(Role, link.details["roles"]))
+    roles = map(Role, link.details["roles"])
     add_user(batch, account=account, roles=roles, author=Author(account.id))
 
 

@@ -21,7 +21,7 @@ def update_member(batch: WriteBatch, user_id: str, patch: MemberPatch, *, author
     if patch.name is not None:
         payload["name"] = patch.name
     if patch.roles is not None:
-        payload["roles"] = sorted(set(user.roles) - STAFF_ROLES | set(patch.roles))
+        payload["roles"] = sorted(set(patch.roles))
     if patch.is_active is not None and patch.is_active != (user.deactivated_at is None):
         payload["deactivatedAt"] = None if patch.is_active else batch.received_at
         # Reactivation must not revive the tokens from before the deactivation.
