@@ -6,6 +6,7 @@ export const MAX_FILE_BYTES = 25 * MEGABYTE;
 export const PDF_TYPE = 'application/pdf';
 export const JPEG_TYPE = 'image/jpeg';
 export const CSV_TYPE = 'text/csv';
+const PDF_HEADER = '%PDF-';
 const MAX_FILE_NAME_LENGTH = 60;
 
 /**
@@ -33,6 +34,11 @@ export function buildNewFile(file: NamedFile, clientId: string | null): NewFile 
 
 export function isFileReference(field: Field): boolean {
   return field.type === 'reference' && field.collection === FILE_REFERENCE.collection;
+}
+
+export function isPdfContent(bytes: Uint8Array): boolean {
+  // Up to 1,024 other bytes can precede the header.
+  return String.fromCharCode(...bytes.subarray(0, 1024 + PDF_HEADER.length)).includes(PDF_HEADER);
 }
 
 /** A name that every file system accepts, within 255 bytes of UTF-8. */

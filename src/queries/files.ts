@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext';
 import { useWorkspace } from '../contexts/WorkspaceContext';
+import { COLLECTIONS } from '../domain/collections/registry';
+import type { CollectionName, SyncState } from '../domain/records';
+import { countRecordsByCollection } from '../services/database/exportQueries';
 import { readUploads } from '../services/database/fileRows';
 import { OUTBOX_TOPIC } from '../services/database/outbox';
-import type { SyncState } from '../domain/records';
 import { useLocalQuery } from './useLocalQuery';
 
 /** An `Image` source for a stored JPEG. */
@@ -14,6 +16,14 @@ export function useImageUri(fileId: string): UseQueryResult<string> {
     queryKey: ['imageUri', fileId],
     queryFn: async () => images.createJpegUri(await readFile(fileId)),
     staleTime: Infinity,
+  });
+}
+
+export function useRecordCounts(): UseQueryResult<Partial<Record<CollectionName, number>>> {
+  return useLocalQuery({
+    key: ['recordCounts'],
+    topics: COLLECTIONS.map(({ name }) => name),
+    read: countRecordsByCollection,
   });
 }
 

@@ -25,6 +25,8 @@ export type DocumentAction = (typeof DOCUMENT_ACTIONS)[number]['name'];
 interface Props {
   /** Names the file and the audit event, such as "Statement". The client's name is added. */
   title: string;
+  /** Follows the title in the audit event, such as the sections that the PDF holds. */
+  auditDetail?: string;
   clientId: string;
   /** Resolves to null when the user cancelled. */
   buildPdf(): Promise<Uint8Array | null>;
@@ -36,6 +38,7 @@ interface Props {
 /** Print, Email PDF and Export, each audited. Renders three buttons, for a wrapping row. */
 export function DocumentActions({
   title,
+  auditDetail,
   clientId,
   buildPdf,
   primaryAction,
@@ -47,6 +50,7 @@ export function DocumentActions({
   const isCompact = useLayoutClass() === 'compact';
   const [lastAction, setLastAction] = useState<DocumentAction>();
   const [emailFile, setEmailFile] = useState<NamedFile | null>(null);
+  const subject = auditDetail ? `${title} (${auditDetail})` : title;
 
   const output = useAction(async (action: DocumentAction) => {
     setLastAction(action);
@@ -61,7 +65,7 @@ export function DocumentActions({
       checkFileSize(bytes.length);
       setEmailFile(file);
     } else {
-      await shareFile(file, { action, clientId, subject: title });
+      await shareFile(file, { action, clientId, subject });
     }
   });
 
@@ -82,7 +86,7 @@ export function DocumentActions({
       {emailFile && (
         <EmailFileSheet
           file={emailFile}
-          title={title}
+          subject={subject}
           clientId={clientId}
           onClose={() => setEmailFile(null)}
         />

@@ -30,13 +30,14 @@ const FIELDS = defineFields('files.email.fields', {
 
 interface Props {
   file: NamedFile;
-  title: string;
+  /** What the audit log calls the file. */
+  subject: string;
   clientId: string;
   onClose(): void;
 }
 
 /** Confirms the recipient and queues the email, which waits for its file's upload. */
-export function EmailFileSheet({ file, title, clientId, onClose }: Props): ReactElement {
+export function EmailFileSheet({ file, subject, clientId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const showAlert = useShowAlert();
   const confirmDiscard = useConfirmDiscard();
@@ -71,13 +72,10 @@ export function EmailFileSheet({ file, title, clientId, onClose }: Props): React
       body: String(values.message ?? t('files.email.body', { practice: practice.name })),
       attachments: [{ fileId: newFile.id, name: file.name, contentType: file.contentType }],
     });
-    const subject = t('files.email.auditSubject', { title, recipient });
+    const auditSubject = t('files.email.auditSubject', { subject, recipient });
     await workspace.writeWithFiles(
       [newFile],
-      [
-        buildAccessEvent({ action: 'email', clientId, subject }),
-        { ...command, fileIds: [newFile.id] },
-      ],
+      [buildAccessEvent({ action: 'email', clientId, subject: auditSubject }), command],
     );
     setQueued({ commandId: command.id, recipient });
   });

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { EmptyState, QueryState } from '../../components/common/States';
 import { StatisticsCard } from '../../components/common/StatisticsCard';
 import { Text } from '../../components/common/Text';
+import { EpisodeExportButton } from '../../components/Files/EpisodeExportButton';
 import { SyncStrip } from '../../components/Shell/SyncStrip';
 import { useFormatter } from '../../contexts/RegionalContext';
 import {
@@ -58,7 +59,11 @@ function ReportView({
     navigation.navigate(ROUTES.reportEpisodes, { ...range, figureKey });
 
   const header = (
-    <BandHeader title={t('reports.title')} subtitle={formatRange(formatter, range)}>
+    <BandHeader
+      title={t('reports.title')}
+      subtitle={formatRange(formatter, range)}
+      actions={<EpisodeExportButton getRange={() => range} variant="onBand" />}
+    >
       <StatisticsCard
         statistics={[
           ...(['clientsDelivered', 'births'] as const).map(key => ({

@@ -48,6 +48,14 @@ test('repeats the header of a table on each page', async () => {
   expect(pages.map(page => page.startsWith('Finding word'))).toEqual([true, true]);
 });
 
+test('keeps the note of a row on the page of the row', async () => {
+  const rows = buildWords(90).map(word => ({ cells: [word], notes: ['first', 'second', 'third'] }));
+  const pages = await writePages(writer =>
+    writer.addTable({ columns: [{ label: 'Finding' }], rows }),
+  );
+  expect(pages.filter(page => !page.startsWith('Finding word'))).toEqual([]);
+});
+
 test('prints decomposed accents as composed characters', async () => {
   const [page] = await writePages(writer => writer.addParagraph('Trần Zoë'.normalize('NFD')));
   expect(page).toContain('Trần Zoë');

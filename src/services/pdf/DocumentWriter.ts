@@ -10,6 +10,7 @@ const HEADER_TOP = PAGE_HEIGHT - 28;
 const FOOTER_BOTTOM = 26;
 const FOOTER_LINE_HEIGHT = 9;
 const CELL_PADDING = 4;
+const NOTE_FRAME = { x: 4 * CELL_PADDING, width: CONTENT_WIDTH - 5 * CELL_PADDING };
 const LABEL_WIDTH = 122;
 const COLUMN_WIDTH = CONTENT_WIDTH / 2;
 /** The space that a heading needs, so that it never ends a page. */
@@ -19,12 +20,14 @@ const TEXT_STYLES = {
   title: ['bold', 17, 'text'],
   heading: ['bold', 12, 'primary'],
   subheading: ['bold', 9.5, 'text'],
+  band: ['bold', 9.5, 'primary'],
   body: ['regular', 9, 'text'],
   strong: ['bold', 9, 'text'],
   danger: ['bold', 9, 'danger'],
   label: ['regular', 8.5, 'secondary'],
   tableHeader: ['bold', 7.5, 'text'],
   table: ['regular', 8, 'text'],
+  tableNote: ['regular', 7.5, 'secondary'],
   tableDanger: ['bold', 8, 'danger'],
   footer: ['regular', 7, 'secondary'],
 } as const;
@@ -60,6 +63,8 @@ export interface Table {
 export class DocumentWriter {
   private readonly flow: PageFlow;
   private readonly footerLines: string[];
+  /** Each subject, by the index of its first page. */
+  private readonly subjects = new Map<number, string>();
 
   static async create(
     services: Pick<PdfServices, 'loadPdfFont'>,
@@ -78,14 +83,26 @@ export class DocumentWriter {
     private readonly fonts: Record<PdfFontName, DocumentFont>,
     private readonly options: DocumentOptions,
   ) {
-    const subjectLines = wrapSubject(options.subject, this.getStyle('strong'), CONTENT_WIDTH);
     const { font, size } = this.getStyle('footer');
     this.footerLines = font.wrapText(options.footer, size, CONTENT_WIDTH);
     this.flow = new PageFlow(
       document,
-      HEADER_TOP - subjectLines.length * LABEL_LINE_HEIGHT - 12,
+      HEADER_TOP,
       FOOTER_BOTTOM + this.footerLines.length * FOOTER_LINE_HEIGHT + 10,
     );
+    this.startSubject(options.subject);
+  }
+
+  /** Starts a new page. It and the following pages are labelled with `subject`. */
+  startSubject(subject: string): void {
+    const lineCount = wrapSubject(subject, this.getStyle('strong'), CONTENT_WIDTH).length;
+    this.subjects.set(this.document.getPageCount(), subject);
+    this.flow.top = HEADER_TOP - lineCount * LABEL_LINE_HEIGHT - 12;
+    this.flow.endPage();
+  }
+
+  addSpace(): void {
+    this.flow.addSpace(6);
   }
 
   addTitle(text: string): void {
@@ -103,6 +120,14 @@ export class DocumentWriter {
     this.flow.addSpace(6);
     this.flow.ensureSpace(HEADING_SPACE);
     this.flow.addRow([this.buildCell(text, 'subheading')], { padding: 2 });
+  }
+
+  /** A compact heading, for a document that should fit one page. */
+  addBand(text: string): void {
+    this.flow.addSpace(5);
+    this.flow.ensureSpace(HEADING_SPACE / 2);
+    this.flow.addRow([this.buildCell(text, 'band')], { hasRule: true });
+    this.flow.addSpace(2);
   }
 
   addParagraph(text: string, style: 'body' | 'strong' | 'label' | 'danger' = 'body'): void {
@@ -123,7 +148,7 @@ export class DocumentWriter {
   }
 
   /** Label and value pairs: short ones two to a line, long ones across the page. */
-  addValues(items: readonly LabelledValue[]): void {
+  addValues(items: readonly LabelledValue[], { isSingleColumn = false } = {}): void {
     const isShort = (item: LabelledValue | undefined): item is LabelledValue =>
       item !== undefined &&
       this.buildPair(item, 0, COLUMN_WIDTH).every(
@@ -132,7 +157,7 @@ export class DocumentWriter {
       );
     for (let index = 0; index < items.length; index++) {
       const [item, next] = [items[index], items[index + 1]];
-      if (isShort(item) && isShort(next)) {
+      if (!isSingleColumn && isShort(item) && isShort(next)) {
         this.flow.addRow([
           ...this.buildPair(item, 0, COLUMN_WIDTH),
           ...this.buildPair(next, COLUMN_WIDTH, COLUMN_WIDTH),
@@ -163,18 +188,17 @@ export class DocumentWriter {
     addHeader();
     this.flow.onPageBreak = addHeader;
     for (const { cells, notes = [] } of rows) {
-      this.flow.ensureSpace(notes.length > 0 ? 32 : 0);
+      const note = notes.length > 0 && this.buildCell(notes.join('\n'), 'tableNote', NOTE_FRAME);
       this.flow.addRow(
         cells.map((cell, index) =>
           typeof cell === 'string'
             ? this.buildCell(cell, 'table', frames[index])
             : this.buildCell(cell.text, cell.isFlagged ? 'tableDanger' : 'table', frames[index]),
         ),
-        { padding: 2.5, hasRule: notes.length === 0 },
+        { padding: 2.5, hasRule: !note, keptHeight: note ? this.flow.measureStart(note) : 0 },
       );
-      if (notes.length > 0) {
-        const frame = { x: 4 * CELL_PADDING, width: CONTENT_WIDTH - 5 * CELL_PADDING };
-        this.flow.addRow([this.buildCell(notes.join('\n'), 'table', frame)], { hasRule: true });
+      if (note) {
+        this.flow.addRow([note], { hasRule: true });
       }
     }
     this.flow.onPageBreak = null;
@@ -202,14 +226,16 @@ export class DocumentWriter {
 
   /** Labels the pages and returns the file. */
   async save(): Promise<Uint8Array> {
-    const { t, subject } = this.options;
+    const { t } = this.options;
     if (Object.values(this.fonts).some(font => font.hasSubstitutions)) {
       this.flow.addSpace(8);
       this.addParagraph(t('pdf.substitutionNote'), 'label');
     }
     const canvases = new Map(this.flow.canvases.map(canvas => [canvas.page.ref, canvas]));
     const pages = this.document.getPages();
+    let subject = '';
     pages.forEach((page, index) => {
+      subject = this.subjects.get(index) ?? subject;
       const label = {
         subject,
         pageNumber: t('pdf.pageNumber', { pageNumber: index + 1, pageCount: pages.length }),

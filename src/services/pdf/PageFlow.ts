@@ -24,6 +24,8 @@ export interface RowOptions {
   padding?: number;
   background?: Color;
   hasRule?: boolean;
+  /** The height of what follows and must stay on the row's page. */
+  keptHeight?: number;
 }
 
 /** Places rows of wrapped text down the page, and continues on a new page when one is full. */
@@ -36,7 +38,8 @@ export class PageFlow {
 
   constructor(
     private readonly document: PDFDocument,
-    private readonly top: number,
+    /** Applies from the next page. */
+    public top: number,
     private readonly bottom: number,
   ) {}
 
@@ -75,7 +78,16 @@ export class PageFlow {
     return this.y;
   }
 
-  addRow(cells: readonly Cell[], { padding = 1, background, hasRule }: RowOptions = {}): void {
+  /** The height that a row of `cell` needs on its first page. */
+  measureStart({ text, style, width }: Cell): number {
+    const lineCount = style.font.wrapText(text, style.size, width).length;
+    return Math.min(lineCount * style.size * LINE_SPACING + 2, MAX_UNSPLIT_HEIGHT);
+  }
+
+  addRow(
+    cells: readonly Cell[],
+    { padding = 1, background, hasRule, keptHeight = 0 }: RowOptions = {},
+  ): void {
     const columns = cells.map(({ text, style, width }) =>
       style.font.wrapText(text, style.size, width),
     );
@@ -83,7 +95,7 @@ export class PageFlow {
     const lineHeight = size * LINE_SPACING;
     const lineCount = Math.max(...columns.map(lines => lines.length));
     const height = lineCount * lineHeight + 2 * padding;
-    this.ensureSpace(height > MAX_UNSPLIT_HEIGHT ? 3 * lineHeight : height);
+    this.ensureSpace(height > MAX_UNSPLIT_HEIGHT ? 3 * lineHeight : height + keptHeight);
     for (let index = 0; index < lineCount; index++) {
       const below = index === lineCount - 1 ? padding : 0;
       const bandHeight = (index === 0 ? padding : 0) + lineHeight + below;

@@ -5,6 +5,7 @@ import {
   type PDFPage,
 } from 'pdf-lib';
 import { PDF_COLORS, PageCanvas, type TextStyle } from './PageCanvas';
+import { getVisibleBounds } from './pageGeometry';
 
 export const LABEL_LINE_HEIGHT = 12;
 const STRIP_PADDING = 10;
@@ -66,15 +67,4 @@ export function addLabelStrip(page: PDFPage, label: PageLabel): void {
   canvas.fillRectangle(0, 0, width / scale, 0.5, PDF_COLORS.rule);
   drawPageLabel(canvas, label, { x: STRIP_MARGIN, top: height - STRIP_PADDING, width: textWidth });
   page.pushOperators(popGraphicsState());
-}
-
-/** The intersection of CropBox and MediaBox, whose corners can be stored in either order. */
-function getVisibleBounds(page: PDFPage): Record<'left' | 'bottom' | 'right' | 'top', number> {
-  const boxes = [page.getMediaBox(), page.getCropBox()];
-  return {
-    left: Math.max(...boxes.map(({ x, width }) => Math.min(x, x + width))),
-    right: Math.min(...boxes.map(({ x, width }) => Math.max(x, x + width))),
-    bottom: Math.max(...boxes.map(({ y, height }) => Math.min(y, y + height))),
-    top: Math.min(...boxes.map(({ y, height }) => Math.max(y, y + height))),
-  };
 }
