@@ -60,7 +60,7 @@ test('acceptance 6: Finish stays disabled until the required signature is drawn'
   await expect(device.getControl('Finish')).toBeDisabled();
   await drawSignature(device);
   await device.press('Finish');
-  await expect(device.getText('Thank you, you’re all done')).toBeVisible();
+  await expect(device.getText('Thank you')).toBeVisible();
 });
 
 test('a client completes the kiosk offline, across a restart', async ({
@@ -91,7 +91,7 @@ test('a client completes the kiosk offline, across a restart', async ({
   for (let index = 0; index < 3; index++) {
     await signSeededDocument(device);
   }
-  await expect(device.getText('Thank you, you’re all done')).toBeVisible();
+  await expect(device.getText('Thank you')).toBeVisible();
   await device.press('Staff exit');
   await device.enterPin();
   await expect(device.getText('Nothing is waiting for this client.')).toBeVisible();

@@ -75,7 +75,11 @@ def test_reads_batch_rejected_without_patient_level():
 def test_sums_claim_and_line_adjustments():
     claim, _ = read_replies(PAID_835)
 
-    assert (claim.paid_cents, claim.client_share_cents, claim.write_off_cents) == (45050, 24950, 5000)
+    assert (claim.paid_cents, claim.client_share_cents, claim.write_off_cents) == (
+        45050,
+        24950,
+        5000,
+    )
 
 
 def test_reads_provider_adjustment():

@@ -205,7 +205,9 @@ def test_push_cannot_change_submitted_claim(claim, sent, item):
 
 
 def test_push_cannot_set_status(claim):
-    assert claim.device.write("claims", claim.id, {"status": "paid"})["error"]["code"] == "forbidden"
+    assert (
+        claim.device.write("claims", claim.id, {"status": "paid"})["error"]["code"] == "forbidden"
+    )
 
 
 def test_posted_charge_cannot_be_deleted(claim):

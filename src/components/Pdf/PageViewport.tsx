@@ -120,8 +120,8 @@ export function PageViewport({
         />
       </Row>
       <Divider />
-      <View
-        testID="page-frame"
+      <Column
+        background="divider"
         style={grow ? styles.fill : { aspectRatio }}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
@@ -142,10 +142,7 @@ export function PageViewport({
             onScroll={({ nativeEvent }) => recordScroll({ x: nativeEvent.contentOffset.x })}
           >
             <GestureDetector gesture={pinch} touchAction="manipulation">
-              <View
-                testID="page"
-                style={[styles.page, displaySize, { transform: [{ scale: pinchScale }] }]}
-              >
+              <View style={[styles.page, displaySize, { transform: [{ scale: pinchScale }] }]}>
                 {frame.width > 0 && (
                   <>
                     <PageImage pdf={pdf} pageIndex={pageIndex} width={displaySize.width} />
@@ -156,7 +153,7 @@ export function PageViewport({
             </GestureDetector>
           </ScrollView>
         </ScrollView>
-      </View>
+      </Column>
     </Column>
   );
 }

@@ -34,7 +34,9 @@ def is_valid_npi(npi: str) -> bool:
     """Apply the Luhn check to the card issuer prefix and the ten digits."""
     if not re.fullmatch("[0-9]{10}", npi):
         return False
-    products = (int(digit) * (1 + index % 2) for index, digit in enumerate((NPI_PREFIX + npi)[::-1]))
+    products = (
+        int(digit) * (1 + index % 2) for index, digit in enumerate((NPI_PREFIX + npi)[::-1])
+    )
     return sum(product - 9 if product > 9 else product for product in products) % 10 == 0
 
 

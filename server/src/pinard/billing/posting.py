@@ -6,7 +6,6 @@ envelope, writes nothing.
 
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import replace
 
 from pinard.billing.claim_store import confirm_delivery, get_claim, update_claim
 from pinard.billing.collections import PAYMENTS

@@ -1,5 +1,6 @@
 """A client's forms, and her answers to the health history."""
 
+from datetime import UTC, datetime, timedelta
 from typing import Annotated, get_args
 
 from fastapi import APIRouter, Path
@@ -29,7 +30,7 @@ from pinard.portal.intake_schemas import (
 from pinard.portal.links import get_practice
 from pinard.portal.models import PortalAccount
 from pinard.registry import COLLECTIONS
-from pinard.schemas import RECORD_ID_PATTERN
+from pinard.schemas import RECORD_ID_PATTERN, format_instant
 from pinard.sync.batch import WriteBatch, open_write_batch
 from pinard.sync.definition import Document, RecordKey
 from pinard.sync.mutation import Mutation
@@ -40,6 +41,7 @@ TITLE_FIELDS = {"allergies": "substance", "medications": "name", "priorPregnanci
 NONE_FLAGS = {"allergies": "hasNoKnownAllergies", "priorPregnancies": "hasNoPriorPregnancies"}
 STAFF_ENTRY_FIELDS = frozenset({"clientId", "source", "isStopped", "deletedAt", "signedOff"})
 MAX_ENTRIES_PER_COLLECTION = 100
+REMOVAL_WINDOW = timedelta(hours=12)
 
 router = APIRouter()
 
@@ -173,18 +175,19 @@ def remove_portal_entry(
     principal: PortalPrincipal,
     context: Context,
 ) -> None:
-    """Remove an entry that she added, unless staff have since edited or reviewed it."""
+    """Remove an entry that she just added, unless staff have since edited or reviewed it."""
     with open_write_batch(context, principal.practice_id) as batch:
         state = batch.get_record(RecordKey(collection, entry_id))
         if state is None or state.document["clientId"] != principal.client_id:
             raise ApiError(ErrorCode.NOT_FOUND, f"entry_id={entry_id} is unknown")
         reviewed_at = records.load_history(batch.session, principal).get("reviewedAt") or ""
+        window_start = format_instant(datetime.now(UTC) - REMOVAL_WINDOW)
         if (
             state.created_by != principal.user_id
             or any(stamp.device_id for stamp in state.stamps.values())
-            or reviewed_at > state.created_at
+            or max(reviewed_at, window_start) > state.created_at
         ):
-            raise ApiError(ErrorCode.FORBIDDEN, f"staff recorded or confirmed entry_id={entry_id}")
+            raise ApiError(ErrorCode.FORBIDDEN, f"only staff can remove entry_id={entry_id}")
         apply_mutation(
             batch,
             Mutation(

@@ -136,6 +136,8 @@ def describe_remittance(remittance: ClaimRemittance) -> str:
     totals: dict[tuple[str, str], int] = {}
     for group, reason_code, cents in remittance.adjustments:
         totals[group, reason_code] = totals.get((group, reason_code), 0) + cents
-    summary = "The payer denied the claim." if remittance.is_denied else f"Paid {paid} of {charged}."
+    summary = (
+        "The payer denied the claim." if remittance.is_denied else f"Paid {paid} of {charged}."
+    )
     details = (describe_adjustment(Adjustment(*key, cents)) for key, cents in totals.items())
     return "\n".join([summary, *details])
