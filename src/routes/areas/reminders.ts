@@ -1,3 +1,28 @@
+import Bell from 'lucide-react-native/icons/bell';
 import type { Area } from '../../contexts/AreasContext';
+import { useDueReminderCount } from '../../queries/reminders';
+import { ClientRemindersCard } from '../../screens/Reminders/components/ClientRemindersCard';
+import { ReminderNotifications, ReminderNotificationLink } from '../../screens/Reminders/ReminderNotifications';
+import { RemindersScreen } from '../../screens/Reminders/RemindersScreen';
+import { ROUTES } from '../types';
 
-export const REMINDERS_AREA: Area = {};
+export const REMINDERS_AREA: Area = {
+  navigationItems: [
+    {
+      route: ROUTES.reminders,
+      labelKey: 'reminders.title',
+      icon: Bell,
+      component: RemindersScreen,
+      isPrimary: true,
+      useBadgeCount: useDueReminderCount,
+    },
+  ],
+  slots: {
+    workspaceTasks: [ReminderNotifications],
+    background: [ReminderNotificationLink],
+    episodeSections: [ClientRemindersCard],
+  },
+  recordOpeners: {
+    reminders: navigation => navigation.navigate(ROUTES.tabs, { screen: ROUTES.reminders }),
+  },
+};

@@ -1,5 +1,5 @@
-export const REMINDERS_ROUTES = {} as const;
+export const REMINDERS_ROUTES = { reminders: 'Reminders' } as const;
+
+export type RemindersTabParams = { Reminders: undefined };
 
 export type RemindersStackParams = {};
-
-export type RemindersTabParams = {};

@@ -4,6 +4,9 @@ import {
   type FormSection,
   type RecordRule,
 } from '../../fields/definition';
+import { FILE_REFERENCE } from '../../files';
+import { classifyTest } from '../../labs/analytes';
+import { needsReview } from '../../labs/results';
 import type { LabReport, OrderableTest } from '../../labs/types';
 import { CLINICAL_ROLES } from '../../roles';
 import { defineCollection, type CollectionDefinition } from '../definition';
@@ -83,7 +86,7 @@ function getReportStatus(report: LabReport): string {
   if (!report.clientId) {
     return 'unassigned';
   }
-  return (report.revision ?? 0) > (report.reviewedRevision ?? 0) ? 'unreviewed' : 'reviewed';
+  return needsReview(report) ? 'unreviewed' : 'reviewed';
 }
 
 export const LABS_COLLECTIONS: readonly CollectionDefinition[] = [
@@ -121,6 +124,7 @@ export const LABS_COLLECTIONS: readonly CollectionDefinition[] = [
         accession: { type: 'text' },
         notes: { type: 'multiline' },
         visitId: { type: 'reference', collection: 'visits' },
+        documentFileIds: FILE_REFERENCE,
         reviewedAt: { type: 'dateTime' },
         reviewedBy: { type: 'reference', collection: 'users' },
       }),
@@ -155,6 +159,7 @@ export const LABS_COLLECTIONS: readonly CollectionDefinition[] = [
     getIndexValues: result => ({
       clientId: result.clientId,
       parentId: result.reportId,
+      status: classifyTest(result),
       sortKey: result.collectedAt ?? result.receivedAt,
     }),
   }),

@@ -1,4 +1,5 @@
 import { defineFields, listFields, type FormSection } from '../../fields/definition';
+import type { RecordOf } from '../../records';
 import { STAFF_ROLES } from '../../roles';
 import { defineCollection, type CollectionDefinition } from '../definition';
 
@@ -11,6 +12,10 @@ export const REMINDER_SECTIONS: FormSection[] = [
     fields: defineFields(LABELS, {
       text: { type: 'text', isRequired: true, width: 'full' },
       dueAt: { type: 'dateTime', isRequired: true, allowsFuture: true },
+    }),
+  },
+  {
+    fields: defineFields(LABELS, {
       kind: {
         type: 'choice',
         options: ['visit', 'lab', 'document', 'rhImmuneGlobulin', 'other'],
@@ -19,6 +24,14 @@ export const REMINDER_SECTIONS: FormSection[] = [
     }),
   },
 ];
+
+/** An edited suggestion is listed only while the schedule still gives it. */
+function getStatus(reminder: RecordOf<'reminders'>): string {
+  if (reminder.done) {
+    return 'done';
+  }
+  return reminder.rule ? 'edited' : 'open';
+}
 
 export const REMINDERS_COLLECTIONS: readonly CollectionDefinition[] = [
   defineCollection({
@@ -39,7 +52,7 @@ export const REMINDERS_COLLECTIONS: readonly CollectionDefinition[] = [
     ],
     getIndexValues: reminder => ({
       clientId: reminder.clientId,
-      status: reminder.done ? 'done' : 'open',
+      status: getStatus(reminder),
       sortKey: reminder.done ? reminder.doneAt : reminder.dueAt,
     }),
   }),
