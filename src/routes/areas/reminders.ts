@@ -2,7 +2,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { Area } from '../../contexts/AreasContext';
 import { useDueReminderCount } from '../../queries/reminders';
 import { ClientRemindersCard } from '../../screens/Reminders/components/ClientRemindersCard';
-import { ReminderNotifications, ReminderNotificationLink } from '../../screens/Reminders/ReminderNotifications';
+import {
+  ReminderNotifications,
+  ReminderNotificationLink,
+} from '../../screens/Reminders/ReminderNotifications';
 import { RemindersScreen } from '../../screens/Reminders/RemindersScreen';
 import { ROUTES } from '../types';
 
@@ -23,6 +26,7 @@ export const REMINDERS_AREA: Area = {
     episodeSections: [ClientRemindersCard],
   },
   recordOpeners: {
-    reminders: navigation => navigation.navigate(ROUTES.tabs, { screen: ROUTES.reminders }),
+    reminders: navigation =>
+      navigation.navigate(ROUTES.tabs, { screen: ROUTES.reminders }, { pop: true }),
   },
 };

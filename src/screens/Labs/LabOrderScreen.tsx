@@ -18,6 +18,7 @@ import { StackHeader } from '../../components/Shell/StackHeader';
 import { useFormatter } from '../../contexts/RegionalContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { getBillingProviderId } from '../../domain/billing/types';
 import { findRecord, listRecords, type Chart } from '../../domain/chart';
 import { getCollection } from '../../domain/collections/registry';
 import { getLabClientId } from '../../domain/labs/commands';
@@ -69,7 +70,10 @@ function RequisitionActions({ chart: { client }, chart, order }: Props): ReactEl
   const practice = usePractice();
   const buildOptions = useDocumentOptions();
   const name = useUserName(order.createdBy);
-  const npi = useRecord('billingProviders', order.createdBy).data?.npi;
+  const npi = useRecord(
+    'billingProviders',
+    order.createdBy && getBillingProviderId(order.createdBy),
+  ).data?.npi;
   const title = t('requisition.title');
 
   async function buildPdf(): Promise<Uint8Array> {
@@ -82,7 +86,9 @@ function RequisitionActions({ chart: { client }, chart, order }: Props): ReactEl
       gestationalAge: findGestationalAge(chart, order.orderedAt, formatter.settings.timezone),
     });
   }
-  return <DocumentActions title={title} clientId={client.id} buildPdf={buildPdf} primaryAction="print" />;
+  return (
+    <DocumentActions title={title} clientId={client.id} buildPdf={buildPdf} primaryAction="print" />
+  );
 }
 
 function LoadedOrder({ chart, order }: Props): ReactElement {
@@ -118,7 +124,11 @@ function LoadedOrder({ chart, order }: Props): ReactElement {
         <Card title={t('labOrder.details')} action={editButton}>
           <FieldValues
             fields={ORDER_FIELDS}
-            record={{ ...order, isFasting: order.isFasting || null, isUrgent: order.isUrgent || null }}
+            record={{
+              ...order,
+              isFasting: order.isFasting || null,
+              isUrgent: order.isUrgent || null,
+            }}
           />
         </Card>
         <Card title={t('requisition.title')}>
@@ -138,17 +148,35 @@ function LoadedOrder({ chart, order }: Props): ReactElement {
         {canWrite &&
           (status === 'ordered' ? (
             <Row gap="sm" wrap>
-              <Button label={t('labs.enterResults')} variant="secondary" onPress={() => setOpenSheet('results')} />
-              <Button label={t('labOrder.markResulted')} variant="text" onPress={() => statusChange.run('resulted')} />
-              <Button label={t('labOrder.cancel')} variant="dangerText" onPress={() => statusChange.run('cancelled')} />
+              <Button
+                label={t('labs.enterResults')}
+                variant="secondary"
+                onPress={() => setOpenSheet('results')}
+              />
+              <Button
+                label={t('labOrder.markResulted')}
+                variant="text"
+                onPress={() => statusChange.run('resulted')}
+              />
+              <Button
+                label={t('labOrder.cancel')}
+                variant="dangerText"
+                onPress={() => statusChange.run('cancelled')}
+              />
             </Row>
           ) : (
             <Row>
-              <Button label={t('labOrder.reopen')} variant="secondary" onPress={() => statusChange.run('ordered')} />
+              <Button
+                label={t('labOrder.reopen')}
+                variant="secondary"
+                onPress={() => statusChange.run('ordered')}
+              />
             </Row>
           ))}
       </ScrollContent>
-      {openSheet === 'order' && <LabOrderSheet chart={chart} orderId={order.id} onClose={closeSheet} />}
+      {openSheet === 'order' && (
+        <LabOrderSheet chart={chart} orderId={order.id} onClose={closeSheet} />
+      )}
       {openSheet === 'results' && (
         <ManualReportSheet clientId={chart.client.id} order={order} onClose={closeSheet} />
       )}

@@ -33,15 +33,13 @@ export function ReminderNotifications(): null {
     for (const dueAt of dueTimes.split(',').filter(Boolean)) {
       counts.set(dueAt, (counts.get(dueAt) ?? 0) + 1);
     }
-    const schedule = [...counts].map(
-      ([at, count]): ScheduledNotification => ({
-        id: ID_PREFIX + at,
-        at,
-        channel: isInQuietHours(at, { timezone, quietStart, quietEnd }) ? 'silent' : 'reminders',
-        title: t('reminders.notificationTitle', { count }),
-        body: t('reminders.notificationBody'),
-      }),
-    );
+    const schedule = [...counts].map(([at, count]): ScheduledNotification => ({
+      id: ID_PREFIX + at,
+      at,
+      channel: isInQuietHours(at, { timezone, quietStart, quietEnd }) ? 'silent' : 'reminders',
+      title: t('reminders.notificationTitle', { count }),
+      body: t('reminders.notificationBody'),
+    }));
     notifications.replaceSchedule(schedule).catch(crashReporter.report);
   }, [crashReporter, dueTimes, notifications, permission, quietEnd, quietStart, t, timezone]);
   return null;
@@ -55,7 +53,7 @@ export function ReminderNotificationLink(): null {
     () =>
       notifications.subscribeToPresses(id => {
         if (id.startsWith(ID_PREFIX)) {
-          navigation.navigate(ROUTES.tabs, { screen: ROUTES.reminders });
+          navigation.navigate(ROUTES.tabs, { screen: ROUTES.reminders }, { pop: true });
         }
       }),
     [navigation, notifications],

@@ -43,7 +43,7 @@ async function readScheduledClientIds(reader: SqlReader, today: string): Promise
        FROM records WHERE collection = 'episodes' AND is_deleted = 0
      )
      SELECT client_id FROM pregnancies
-     WHERE status = 'active' OR ended_on >= ?1 OR (
+     WHERE status = 'active' OR ended_on >= ? OR (
        date(ended_on, '+5 days') >= created_at
        AND (SELECT coalesce(document ->> 'bloodType', '') FROM records
             WHERE collection = 'clients' AND id = pregnancies.client_id) NOT LIKE '%+'
@@ -53,7 +53,7 @@ async function readScheduledClientIds(reader: SqlReader, today: string): Promise
            AND collection IN ('reminders', 'visitDoses', 'laborEntries')
            AND CASE collection
              WHEN 'reminders' THEN status = 'done' AND document ->> 'sourceId' = pregnancies.id
-               AND document ->> 'rule' IN (SELECT value FROM json_each(?2))
+               AND document ->> 'rule' IN (SELECT value FROM json_each(?))
              ELSE sort_key >= ended_on
                AND coalesce(document ->> 'drug', document ->> '$.details.drug') LIKE 'rh%globulin'
            END
@@ -64,7 +64,7 @@ async function readScheduledClientIds(reader: SqlReader, today: string): Promise
      UNION SELECT client_id FROM records
        WHERE collection = 'labReports' AND status = 'unreviewed' AND is_deleted = 0
      UNION SELECT client_id FROM records
-       WHERE collection = 'documentRequests' AND is_deleted = 0 AND sort_key >= ?3`,
+       WHERE collection = 'documentRequests' AND is_deleted = 0 AND sort_key >= ?`,
     [
       // The birth can be some weeks after the outcome date of a transfer.
       addDays(today, -2 * POSTPARTUM_DAYS),
@@ -76,17 +76,20 @@ async function readScheduledClientIds(reader: SqlReader, today: string): Promise
 }
 
 /** Charts with only the records that the schedule reads. */
-async function readScheduleCharts(reader: SqlReader, clientIds: readonly string[]): Promise<Chart[]> {
+async function readScheduleCharts(
+  reader: SqlReader,
+  clientIds: readonly string[],
+): Promise<Chart[]> {
   const rows = await reader.query<DocumentRow & { client_id: string; collection: CollectionName }>(
     `WITH own AS MATERIALIZED (
        SELECT client_id, id, collection, sort_key, document, sync_state
        FROM records INDEXED BY records_by_client
-       WHERE client_id IN (SELECT value FROM json_each(?1)) AND client_id IS NOT NULL
-         AND collection IN (SELECT value FROM json_each(?2)) AND is_deleted = 0
+       WHERE client_id IN (SELECT value FROM json_each(?)) AND client_id IS NOT NULL
+         AND collection IN (SELECT value FROM json_each(?)) AND is_deleted = 0
          AND CASE collection
            WHEN 'laborEntries' THEN document ->> '$.details.drug' IS NOT NULL
            WHEN 'labReports' THEN status = 'unreviewed'
-           WHEN 'labResults' THEN status IN (SELECT value FROM json_each(?3))
+           WHEN 'labResults' THEN status IN (SELECT value FROM json_each(?))
            ELSE 1
          END
      )

@@ -2,7 +2,6 @@ import { ADDRESS_FIELDS } from '../../domain/collections/address';
 import { findField } from '../../domain/collections/registry';
 import { getLabClientId } from '../../domain/labs/commands';
 import type { LabOrder } from '../../domain/labs/types';
-import { getFullName } from '../../domain/names';
 import { flattenDocument } from '../../domain/paths';
 import type { Client, CollectionName, Practice } from '../../domain/records';
 import type { Formatter } from '../formatting/formatter';
@@ -31,7 +30,12 @@ function describeFields(
   return paths.flatMap(path => {
     const field = findField(collection, path);
     return field && values[path]
-      ? [{ label: formatter.t(field.labelKey), value: formatter.formatFieldValue(field, values[path]) }]
+      ? [
+          {
+            label: formatter.t(field.labelKey),
+            value: formatter.formatFieldValue(field, values[path]),
+          },
+        ]
       : [];
   });
 }
@@ -39,7 +43,9 @@ function describeFields(
 function describeAddress(formatter: Formatter, record: Client | Practice): LabelledValue[] {
   const values = flattenDocument(record);
   const parts = ADDRESS_FIELDS.map(field => values[field.path]).filter(Boolean);
-  return parts.length > 0 ? [{ label: formatter.t('requisition.address'), value: parts.join(', ') }] : [];
+  return parts.length > 0
+    ? [{ label: formatter.t('requisition.address'), value: parts.join(', ') }]
+    : [];
 }
 
 export async function buildRequisitionPdf(
@@ -59,7 +65,13 @@ export async function buildRequisitionPdf(
 
   writer.addHeading(t('requisition.patient'));
   writer.addValues([
-    ...describeFields(formatter, 'clients', client, ['lastName', 'firstName', 'dob', 'sex', 'phone']),
+    ...describeFields(formatter, 'clients', client, [
+      'lastName',
+      'firstName',
+      'dob',
+      'sex',
+      'phone',
+    ]),
     ...(gestationalAge === null
       ? []
       : [{ label: t('requisition.gestation'), value: formatter.formatGestation(gestationalAge) }]),

@@ -6,7 +6,7 @@ from hashlib import sha256
 
 import orjson
 
-from pinard.identifiers import create_id, derive_id
+from pinard.identifiers import derive_id
 from pinard.labs.collections import LAB_REPORTS, LAB_RESULTS
 from pinard.labs.hl7.types import Observation, Report
 from pinard.labs.matching import ClientIndex, Unmatched, normalize_text
@@ -103,7 +103,12 @@ class ReportFiler:
         self.unassigned_report_ids: set[str] = set()
         batch.flush()
         accessions = LabReport.accession.in_({shorten(report.accession) for report in reports})
-        stored_reports = find_documents(batch.session, LAB_REPORTS, batch.practice_id, accessions)
+        keys = {get_report_key(describe_identity(report)) for report in reports}
+        stored_reports = [
+            report
+            for report in find_documents(batch.session, LAB_REPORTS, batch.practice_id, accessions)
+            if get_report_key(report) in keys
+        ]
         stored_results = find_documents(
             batch.session,
             LAB_RESULTS,
@@ -182,7 +187,7 @@ class ReportFiler:
         if isinstance(match, str):
             visit_ids = (order["visitId"] for order in self._list_orders(report, match))
             values |= {"clientId": match, "visitId": next(visit_ids, None)}
-        report_id = create_id()
+        report_id = self._batch.create_record_id("labReports")
         save_record(self._batch, "labReports", report_id, values)
         known_ids.append(report_id)
         return report_id, None if isinstance(match, str) else match
@@ -220,7 +225,7 @@ class ReportFiler:
                 "isSuperseded": None if is_current else True,
                 "attachmentPath": attachment_path,
             }
-            self._result_ids[report_id].append(create_id())
+            self._result_ids[report_id].append(self._batch.create_record_id("labResults"))
             save_record(self._batch, "labResults", self._result_ids[report_id][-1], incoming)
             self.result_count += 1
             has_changed = has_changed or is_current

@@ -25,7 +25,12 @@ def save_record(
     payload = {key: value for key, value in values.items() if stored.get(key) != value}
     if payload:
         mutation = Mutation(
-            collection=collection, record_id=record_id, is_new=True, payload=payload, author=author
+            id=batch.create_event_id(),
+            collection=collection,
+            record_id=record_id,
+            is_new=True,
+            payload=payload,
+            author=author,
         )
         apply_mutation(batch, mutation)
     return bool(payload)

@@ -7,7 +7,7 @@ from datetime import tzinfo
 from hashlib import sha256
 
 from pinard.labs.hl7.framing import decode_message, split_messages
-from pinard.labs.hl7.segments import Segment, parse_segments, pick_component
+from pinard.labs.hl7.segments import EMPTY_SEGMENT, Segment, parse_segments, pick_component
 from pinard.labs.hl7.types import (
     Observation,
     Patient,
@@ -17,7 +17,6 @@ from pinard.labs.hl7.types import (
 )
 from pinard.labs.hl7.values import STATUSES, read_documents, read_flag, read_unit, read_value
 
-EMPTY_SEGMENT = Segment([""])
 MAX_IDENTIFIER_COUNT = 20
 
 

@@ -11,6 +11,7 @@ from pinard.schemas import check_year, format_instant
 # \H\ and \N\ switch highlighting, which plain text lacks.
 ESCAPES = {"H": "", "N": ""}
 EXPLICIT_NULL = '""'
+DELIMITERS_END = len("MSH|^~\\&")
 DATE_LENGTH = len("YYYYMMDD")
 
 # The library logs parts of malformed messages.
@@ -18,16 +19,27 @@ logging.getLogger("hl7").setLevel(logging.CRITICAL)
 
 
 class Segment:
-    def __init__(self, fields: Any) -> None:
-        self._fields = fields
-        self.name = str(fields[0])
+    """Splits a field only when it is read, since most fields never are."""
 
-    def _decode(self, node: object) -> str:
-        text: str = hl7.util.unescape(self._fields, str(node), ESCAPES)
+    def __init__(self, text: str, delimiters: Any) -> None:
+        """`delimiters` is a message from `hl7.parse`, which supplies separators and escapes."""
+        self._delimiters = delimiters
+        _, field_separator, self._repetition_separator, self._component_separator, _ = (
+            delimiters.separators
+        )
+        self._fields = text.split(field_separator)
+        self.name = self._fields[0]
+        if self.name == "MSH":
+            # MSH-1 is the field separator itself.
+            self._fields.insert(1, field_separator)
+
+    def _decode(self, raw_text: str) -> str:
+        text: str = hl7.util.unescape(self._delimiters, raw_text, ESCAPES)
         return "" if text == EXPLICIT_NULL else text.replace("\r", "\n").replace("\x00", "").strip()
 
-    def _list_repetitions(self, index: int) -> list[Any]:
-        return list(self._fields[index]) if index < len(self._fields) else []
+    def _list_repetitions(self, index: int) -> list[str]:
+        is_present = index < len(self._fields)
+        return self._fields[index].split(self._repetition_separator) if is_present else []
 
     def get_text(self, index: int) -> str:
         """Return the whole field, a line per repetition. Unescaped `^` and `&` stay in the text."""
@@ -36,8 +48,8 @@ class Segment:
     def list_components(self, index: int) -> list[list[str]]:
         """Return the components of each repetition."""
         return [
-            [self._decode(item) for item in ([node] if isinstance(node, str) else node)]
-            for node in self._list_repetitions(index)
+            [self._decode(component) for component in repetition.split(self._component_separator)]
+            for repetition in self._list_repetitions(index)
         ]
 
     def get_component(self, index: int, component_number: int = 1) -> str:
@@ -62,7 +74,11 @@ class Segment:
 
 
 def parse_segments(text: str) -> list[Segment]:
-    return [Segment(fields) for fields in hl7.parse(text)]
+    delimiters = hl7.parse(text[:DELIMITERS_END])
+    return [Segment(line, delimiters) for line in text.split("\r")]
+
+
+EMPTY_SEGMENT = Segment("", hl7.parse("MSH|^~\\&"))
 
 
 def pick_component(components: list[str], *component_numbers: int) -> str:
