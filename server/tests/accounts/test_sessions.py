@@ -7,6 +7,7 @@ from pinard.sync.batch import open_write_batch
 from pinard.sync.mutation import Mutation
 from pinard.sync.service import apply_mutation
 from tests.devices import get_instant, log_in, sign_in_device
+from tests.portal_clients import PORTAL_PASSWORD, sign_in_client
 
 
 def update_record(context, practice, collection, record_id, payload):
@@ -31,6 +32,14 @@ def test_unknown_email_and_wrong_password_get_the_same_response(http, practice):
     unknown_email = log_in(http, "unknown@example.com", "incorrect")
 
     assert (wrong_password.status_code, wrong_password.json()) == (401, unknown_email.json())
+
+
+def test_portal_password_gets_no_staff_session(http, context, practice, client_id):
+    email = sign_in_client(context, practice.id, client_id).email
+
+    response = log_in(http, email, PORTAL_PASSWORD)
+
+    assert (response.status_code, response.json()["error"]["field"]) == (403, "portal")
 
 
 def test_login_is_rate_limited_after_ten_failures(http, practice):

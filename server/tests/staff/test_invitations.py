@@ -8,6 +8,7 @@ from pinard.mail.smtp import DeliveryError
 from pinard.mail.tasks import send_due_mail
 from tests.devices import log_in, sign_in_device
 from tests.links import expire_token, extract_token, get_error
+from tests.portal_clients import sign_in_client
 
 PASSWORD = "a new long password"
 
@@ -74,6 +75,16 @@ def test_deactivated_member_returns_with_only_the_invited_roles(http, practice, 
 
     user = device.get_record("users", admin.user_id)
     assert (user["roles"], user["deactivatedAt"]) == (["assistant"], None)
+
+
+def test_portal_client_of_the_practice_can_join_its_staff(
+    http, context, practice, client_id, invite
+):
+    email = sign_in_client(context, practice.id, client_id).email
+
+    accept(http, invite(email))
+
+    assert log_in(http, email, PASSWORD).json()["practices"][0]["roles"] == ["assistant"]
 
 
 def test_used_link_is_refused(http, invite, new_email):

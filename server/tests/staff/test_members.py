@@ -5,6 +5,7 @@ import pytest
 from pinard.identifiers import create_id
 from tests.devices import log_in, sign_in_device
 from tests.links import get_error
+from tests.portal_clients import sign_in_client
 
 
 def patch_member(device, user_id, **patch):
@@ -94,6 +95,13 @@ def test_other_practice_cannot_change_a_member(http, other_device, create_practi
     response = patch_member(outsider, other_device.user_id, isActive=False)
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_portal_client_cannot_be_given_a_role(context, practice, device, client_id):
+    sign_in_client(context, practice.id, client_id)
+    [user] = [user for user in device.pull("users") if user["roles"] == ["client"]]
+
+    assert get_error(patch_member(device, user["id"], roles=["admin"])) == (404, "not_found")
 
 
 def test_role_change_is_audited_with_its_author(device, other_device):

@@ -23,6 +23,9 @@ export interface Table {
 
 export type TableResult = { table: Table; problem?: undefined } | { problem: Problem };
 
+/** Names the column that a heading stands for, if it is a known one. */
+export type HeadingMatcher = (heading: string) => string | null | undefined;
+
 interface Layout {
   delimiter: string;
   headerIndex: number;
@@ -57,7 +60,7 @@ function cleanCell(cell: string): string {
 }
 
 /** The header is the first row with the most known headings, or else with the most filled cells. */
-function findLayout(text: string): Layout {
+function findLayout(text: string, recognizeHeading: HeadingMatcher): Layout {
   const candidates = DELIMITERS.flatMap(delimiter =>
     Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_CHARACTER_COUNT), {
       delimiter,
@@ -66,7 +69,7 @@ function findLayout(text: string): Layout {
     }).data.map((cells, headerIndex) => ({
       delimiter,
       headerIndex,
-      recognizedCount: new Set(cells.map(matchHeading).filter(Boolean)).size,
+      recognizedCount: new Set(cells.map(cell => recognizeHeading(cell)).filter(Boolean)).size,
       filledCount: cells.filter(cell => cell.trim() !== '').length,
     })),
   );
@@ -79,7 +82,10 @@ function findLayout(text: string): Layout {
 }
 
 /** Reads a CSV file with any common delimiter, skipping title rows, empty rows and repeated headers. */
-export function readTable(bytes: Uint8Array): TableResult {
+export function readTable(
+  bytes: Uint8Array,
+  recognizeHeading: HeadingMatcher = matchHeading,
+): TableResult {
   const text = decodeText(bytes)?.replace(/\r\n?/g, '\n');
   if (text === undefined || text.includes('\0')) {
     return refuse('notUtf8');
@@ -87,7 +93,7 @@ export function readTable(bytes: Uint8Array): TableResult {
   if (text.trim() === '') {
     return refuse('noRows');
   }
-  const { delimiter, headerIndex, recognizedCount } = findLayout(text);
+  const { delimiter, headerIndex, recognizedCount } = findLayout(text, recognizeHeading);
   // People type a space after the delimiter, which would hide the quote that follows from papaparse.
   const { data, errors } = Papa.parse<string[]>(
     text.replace(new RegExp(`([${delimiter}]) +(?="[^"\\n]*" *([${delimiter}]|$))`, 'gm'), '$1'),

@@ -1,5 +1,6 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { DeactivationGuard } from '../../components/Session/DeactivationGuard';
+import { ProfileNameUpdater } from '../../components/Session/ProfileNameUpdater';
 import { UnlockRecorder } from '../../components/Audit/UnlockRecorder';
 import type { Area } from '../../contexts/AreasContext';
 import { AuditLogScreen } from '../../screens/AuditLog/AuditLogScreen';
@@ -29,7 +30,7 @@ export const PRACTICE_AREA: Area = {
   ],
   slots: {
     emptyClientListActions: [SetupActions],
-    workspaceTasks: [DeactivationGuard, UnlockRecorder],
+    workspaceTasks: [DeactivationGuard, ProfileNameUpdater, UnlockRecorder],
   },
   recordOpeners: { practices: navigation => navigation.navigate(ROUTES.practiceSettings) },
 };

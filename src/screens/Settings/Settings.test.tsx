@@ -49,6 +49,16 @@ describe('practice details', () => {
     );
   });
 
+  test('the lock screen shows a changed practice name', async () => {
+    await openSettingsRow(/^Practice details/);
+
+    await fill('Practice name', 'Harbor Birth');
+    await press('Save settings');
+    await press('Lock or switch user');
+
+    expect(await screen.findByText('Enter your PIN to open Harbor Birth')).toBeOnTheScreen();
+  });
+
   test('refuses quiet hours without an end', async () => {
     await openSettingsRow(/^Practice details/);
 

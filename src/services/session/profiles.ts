@@ -1,9 +1,13 @@
 import { deriveId } from '../../domain/ids';
 import type { Role } from '../../domain/records';
 import type { CoreServices, SecureStorage } from '../platform/types';
+import { TaskQueue } from '../TaskQueue';
 
 const PROFILES_KEY = 'profiles';
 const SECRET_BYTE_COUNT = 32;
+
+/** The list is one keychain item, so an overlapping update could restore a removed profile. */
+const updateQueue = new TaskQueue();
 
 /** One user's sign-in to one practice on this device. */
 export interface Profile {
@@ -32,16 +36,37 @@ export async function loadProfiles(storage: SecureStorage): Promise<Profile[]> {
   return JSON.parse((await storage.getItem(PROFILES_KEY)) ?? '[]');
 }
 
+function updateProfiles(
+  storage: SecureStorage,
+  update: (profiles: Profile[]) => Profile[],
+): Promise<Profile[]> {
+  return updateQueue.run(async () => {
+    const profiles = update(await loadProfiles(storage));
+    await storage.setItem(PROFILES_KEY, JSON.stringify(profiles));
+    return profiles;
+  });
+}
+
 export async function saveProfile(
   storage: SecureStorage,
   profile: Profile,
   token: string,
 ): Promise<Profile[]> {
-  const others = (await loadProfiles(storage)).filter(({ id }) => id !== profile.id);
-  const profiles = [profile, ...others];
   await storage.setItem(`token.${profile.id}`, token);
-  await storage.setItem(PROFILES_KEY, JSON.stringify(profiles));
-  return profiles;
+  return updateProfiles(storage, profiles => [
+    profile,
+    ...profiles.filter(({ id }) => id !== profile.id),
+  ]);
+}
+
+export function renameProfile(
+  storage: SecureStorage,
+  profileId: string,
+  names: Pick<Profile, 'practiceName' | 'userName'>,
+): Promise<Profile[]> {
+  return updateProfiles(storage, profiles =>
+    profiles.map(profile => (profile.id === profileId ? { ...profile, ...names } : profile)),
+  );
 }
 
 /** Removes tokens and PINs. The practice's database, with its outbox, stays on the device. */
@@ -49,10 +74,11 @@ export async function removeProfiles(
   storage: SecureStorage,
   isRemoved: (profile: Profile) => boolean,
 ): Promise<Profile[]> {
-  const profiles = await loadProfiles(storage);
-  const remaining = profiles.filter(profile => !isRemoved(profile));
-  await storage.setItem(PROFILES_KEY, JSON.stringify(remaining));
-  for (const profile of profiles.filter(isRemoved)) {
+  const removed = (await loadProfiles(storage)).filter(isRemoved);
+  const remaining = await updateProfiles(storage, profiles =>
+    profiles.filter(profile => !isRemoved(profile)),
+  );
+  for (const profile of removed) {
     await storage.removeItem(`token.${profile.id}`);
     await storage.removeItem(`pin.${profile.id}`);
   }
