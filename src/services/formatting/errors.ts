@@ -17,6 +17,6 @@ export function describeError(t: TFunction, error: unknown): string {
   if (error instanceof ApiError) {
     return describeErrorCode(t, error.code);
   }
-  const isDiskFull = error instanceof Error && /disk is full|ENOSPC/i.test(error.message);
+  const isDiskFull = /disk is full|ENOSPC/i.test(String(error));
   return t(isDiskFull ? 'errors.device_storage' : 'errors.unknown');
 }

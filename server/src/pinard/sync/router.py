@@ -28,7 +28,9 @@ PageSize = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
 
 
 def build_json_response(content: dict[str, Any]) -> Response:
-    return Response(orjson.dumps(content), media_type="application/json")
+    return Response(
+        orjson.dumps(content), media_type="application/json", headers={"Cache-Control": "no-store"}
+    )
 
 
 @router.post("/push", response_model_exclude_none=True)
