@@ -1,9 +1,24 @@
 import { listRecords, listAmendedRecords, type Amended } from '../chart';
 import { MINUTE_MS, type Instant } from '../dates';
 import type { RecordOf } from '../records';
-import { compareByTime, listEpisodeRecords, type BirthChart, type LaborChart } from './birthChart';
-import { getDoseKey } from './timers';
-import type { AmendedEntry, EmergencyType, Labor, LaborEntry, Newborn, Transfer } from './types';
+import {
+  compareByTime,
+  countBabies,
+  listEpisodeRecords,
+  type BirthChart,
+  type LaborChart,
+} from './birthChart';
+import { getDoseKey, listUnbornBabies } from './timers';
+import {
+  getBabyLetter,
+  type AmendedEntry,
+  type BabyLetter,
+  type EmergencyType,
+  type Labor,
+  type LaborEntry,
+  type Newborn,
+  type Transfer,
+} from './types';
 
 const LATE_ENTRY_MS = 30 * MINUTE_MS;
 const DUPLICATE_WINDOW_MS = 10 * MINUTE_MS;
@@ -103,6 +118,8 @@ export function buildTimeline(birth: LaborChart): TimelineItem[] {
 
 export interface EmergencyLog {
   type: EmergencyType;
+  /** Set when the pregnancy has several babies and the emergency is one baby's. */
+  baby: BabyLetter | null;
   startedAt: Instant;
   isEnded: boolean;
   /** Oldest first, including the start and the end. */
@@ -117,13 +134,30 @@ export function listEmergencyLogs(entries: readonly AmendedEntry[]): EmergencyLo
     if (!type) {
       continue;
     }
-    const latest = logs.filter(log => log.type === type).at(-1);
+    const baby = entry.baby ?? null;
+    const latest = logs.filter(log => log.type === type && log.baby === baby).at(-1);
     if (!latest || (latest.isEnded && step === 'started')) {
-      logs.push({ type, startedAt: entry.at, isEnded: step === 'ended', entries: [entry] });
+      logs.push({ type, baby, startedAt: entry.at, isEnded: step === 'ended', entries: [entry] });
     } else {
       latest.entries.push(entry);
       latest.isEnded ||= step === 'ended';
     }
   }
   return logs;
+}
+
+export type EmergencySubject = Pick<EmergencyLog, 'type' | 'baby'>;
+
+/** The logs that can be started. Among twins, each baby has its own. */
+export function listEmergencySubjects(birth: BirthChart): EmergencySubject[] {
+  const isMultiple = countBabies(birth) > 1;
+  const bornBabies = isMultiple ? birth.attendedNewborns.map(getBabyLetter) : [];
+  const nextBaby = isMultiple ? (listUnbornBabies(birth)[0] ?? null) : null;
+  return [
+    { type: 'hemorrhage', baby: null },
+    { type: 'shoulderDystocia', baby: nextBaby },
+    ...(bornBabies.length > 0 ? bornBabies : [nextBaby]).map(
+      baby => ({ type: 'resuscitation', baby }) as const,
+    ),
+  ];
 }

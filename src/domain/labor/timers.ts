@@ -10,24 +10,27 @@ import {
   type LaborChart,
 } from './birthChart';
 import { getCurrentStage } from './stages';
-import { BABY_LETTERS, type AmendedEntry, type BabyLetter, type LaborEntry } from './types';
+import {
+  BABY_LETTERS,
+  getBabyLetter,
+  type AmendedEntry,
+  type BabyLetter,
+  type LaborEntry,
+} from './types';
 
 const DEFAULT_ACTIVE_INTERVAL_MINUTES = 30;
 const DEFAULT_PUSHING_INTERVAL_MINUTES = 5;
 const CARE_TIMEOUT_MS = 6 * HOUR_MS;
 
-/** True in labor, and until 6 hours after the last birth, transfer or observation. */
+/** True in labor and for 6 hours after the last observation, until the mother reaches hospital. */
 export function isCareOngoing(birth: LaborChart, now: Instant): boolean {
   const { labor, entries, attendedNewborns, transfers } = birth;
   const status = getLaborStatus(labor);
-  if (labor.signedOff || status === 'stopped') {
+  const transfer = findOpenTransfer(transfers);
+  if (labor.signedOff || status === 'stopped' || transfer?.arrivedAt) {
     return false;
   }
-  const activityTimes = [
-    entries.at(-1)?.at,
-    attendedNewborns.at(-1)?.birthAt,
-    findOpenTransfer(transfers)?.decidedAt,
-  ];
+  const activityTimes = [entries.at(-1)?.at, attendedNewborns.at(-1)?.birthAt, transfer?.decidedAt];
   return (
     status === 'active' ||
     activityTimes.some(at => at && Date.parse(now) - Date.parse(at) < CARE_TIMEOUT_MS)
@@ -35,7 +38,11 @@ export function isCareOngoing(birth: LaborChart, now: Instant): boolean {
 }
 
 export function listUnbornBabies(birth: BirthChart): BabyLetter[] {
-  return BABY_LETTERS.slice(birth.newborns.length, countBabies(birth));
+  const bornBabies = birth.newborns.map(getBabyLetter);
+  return BABY_LETTERS.filter(baby => !bornBabies.includes(baby)).slice(
+    0,
+    countBabies(birth) - bornBabies.length,
+  );
 }
 
 /** The entries that hold a rate or "not heard". An entry that names no baby is the first's. */

@@ -11,19 +11,28 @@ import { Text } from '../../components/common/Text';
 import { StackHeader } from '../../components/Shell/StackHeader';
 import { useFormatter } from '../../contexts/RegionalContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
-import { EMERGENCY_STEPS } from '../../domain/collections/labor/laborEntries';
 import { hasUnbornBaby, type LaborChart } from '../../domain/labor/birthChart';
 import { buildEntryValues } from '../../domain/labor/mutations';
 import { sumBloodLoss } from '../../domain/labor/summary';
-import { listEmergencyLogs } from '../../domain/labor/timeline';
-import type { EmergencyType, EntryDetails } from '../../domain/labor/types';
+import {
+  listEmergencyLogs,
+  listEmergencySubjects,
+  type EmergencySubject,
+} from '../../domain/labor/timeline';
+import { getBabyLetter, type EntryDetails } from '../../domain/labor/types';
 import { buildCreate } from '../../domain/mutations';
 import { getFullName } from '../../domain/names';
 import { usePractice } from '../../queries/practice';
 import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
-import { describeBirthAddress, formatBloodLoss } from '../../services/formatting/labor';
+import {
+  describeBirthAddress,
+  formatBabyLabel,
+  formatBloodLoss,
+  formatEmergencyTitle,
+} from '../../services/formatting/labor';
 import { SIZE } from '../../styles/theme';
+import { useTransferSheet } from '../Transfers/useTransferSheet';
 import { LaborLoader } from './components/BirthLoader';
 import { EmergencyLogCard } from './components/EmergencyLogCard';
 import { ENTRY_ICONS } from './components/entryIcons';
@@ -31,8 +40,6 @@ import { OfflineCaveat } from './components/OfflineCaveat';
 import { useEntrySheets } from './useEntrySheets';
 import { useStageActions } from './useStageActions';
 import { useTimedAction } from './useTimedAction';
-
-const EMERGENCY_TYPES = Object.keys(EMERGENCY_STEPS) as EmergencyType[];
 
 export function EmergencyScreen({ route }: ScreenProps<'Emergency'>): ReactElement {
   return <LaborLoader {...route.params}>{birth => <EmergencyLogs birth={birth} />}</LaborLoader>;
@@ -47,17 +54,30 @@ function EmergencyLogs({ birth }: { birth: LaborChart }): ReactElement {
   const { chart, episode } = birth;
   const logs = listEmergencyLogs(birth.entries).reverse();
   const runningLogs = logs.filter(log => !log.isEnded);
+  const idleSubjects = listEmergencySubjects(birth).filter(
+    ({ type, baby }) => !runningLogs.some(log => log.type === type && log.baby === baby),
+  );
+  const transferSheet = useTransferSheet(birth);
   const bloodLossMl = sumBloodLoss(birth.entries);
-  const recording = useTimedAction((at, details: EntryDetails) =>
-    workspace.write([
-      buildCreate('laborEntries', buildEntryValues(birth, { kind: 'emergency', at, details })),
-    ]),
+  const recording = useTimedAction(
+    (at, { type, baby }: EmergencySubject, step: EntryDetails['step']) =>
+      workspace.write([
+        buildCreate(
+          'laborEntries',
+          buildEntryValues(birth, {
+            kind: 'emergency',
+            at,
+            baby,
+            details: { emergency: type, step },
+          }),
+        ),
+      ]),
   );
   const renderLog = (log: (typeof logs)[number]): ReactElement => (
     <EmergencyLogCard
       key={log.entries[0].id}
       log={log}
-      onStep={step => recording.run({ emergency: log.type, step })}
+      onStep={step => recording.run(log, step)}
       onOpenEntry={sheets.openEntry}
     />
   );
@@ -85,6 +105,9 @@ function EmergencyLogs({ birth }: { birth: LaborChart }): ReactElement {
         <StackHeader
           title={t('laborEntry.fields.kindOptions.emergency')}
           subtitle={getFullName(chart.client)}
+          actions={
+            <Button label={t('transfer.action')} variant="danger" onPress={transferSheet.open} />
+          }
         >
           <SafetyBanner chart={chart} episode={episode} />
         </StackHeader>
@@ -102,6 +125,12 @@ function EmergencyLogs({ birth }: { birth: LaborChart }): ReactElement {
               <Text variant="label" color="textSecondary">
                 {joinParts(
                   t('emergency.addressCaption'),
+                  ...birth.attendedNewborns.map(newborn =>
+                    t('emergency.bornAt', {
+                      baby: formatBabyLabel(formatter, birth, getBabyLetter(newborn)),
+                      time: formatter.formatTime(newborn.birthAt),
+                    }),
+                  ),
                   bloodLossMl !== null &&
                     t('emergency.bloodLoss', { amount: formatBloodLoss(formatter, bloodLossMl) }),
                 )}
@@ -112,20 +141,21 @@ function EmergencyLogs({ birth }: { birth: LaborChart }): ReactElement {
         </Card>
         {runningLogs.map(renderLog)}
         <Card title={t(runningLogs.length > 0 ? 'emergency.startAnother' : 'emergency.start')}>
-          {EMERGENCY_TYPES.filter(type => !runningLogs.some(log => log.type === type)).map(type => (
+          {idleSubjects.map(subject => (
             <Button
-              key={type}
-              label={t(`laborEntry.fields.emergencyOptions.${type}`)}
+              key={`${subject.type}:${subject.baby}`}
+              label={formatEmergencyTitle(formatter, subject)}
               icon={ENTRY_ICONS.emergency}
               variant={runningLogs.length > 0 ? 'danger' : 'dangerFilled'}
               isLarge
-              onPress={() => recording.run({ emergency: type, step: 'started' })}
+              onPress={() => recording.run(subject, 'started')}
             />
           ))}
         </Card>
         {logs.filter(log => log.isEnded).map(renderLog)}
       </ScrollContent>
       {sheets.element}
+      {transferSheet.element}
     </Screen>
   );
 }

@@ -119,7 +119,6 @@ export function EpisodeBirthCard({
         title={formatNewbornName(formatter, birth, newborn)}
         subtitle={joinParts(
           formatter.formatDateTime(newborn.birthAt),
-          newborn.weightG != null && formatter.formatBabyWeight(newborn.weightG),
           (newborn.outcome ?? 'live') !== 'live' &&
             t(`newborn.fields.outcomeOptions.${newborn.outcome}`),
         )}

@@ -12,12 +12,16 @@ import {
   listUnusedBirthOrders,
 } from '../../domain/labor/mutations';
 import type { Stage, UndoTarget } from '../../domain/labor/stages';
-import { buildCreate, buildUpdate } from '../../domain/mutations';
+import { buildCreate, buildUpdate, type Mutation } from '../../domain/mutations';
 import { useAction } from '../../hooks/useAction';
 import { UserFacingError } from '../../services/formatting/errors';
 import { useTimedAction } from './useTimedAction';
 
+/** The next stage's button appears under the finger, so it is inactive for this long. */
+const DOUBLE_TAP_MS = 400;
+
 export interface StageActions {
+  isAdvancing: boolean;
   startStage(stage: Exclude<Stage, 'birth'>): void;
   recordBirth(): void;
   undo(target: UndoTarget): void;
@@ -32,10 +36,13 @@ export function useStageActions(birth: LaborChart): StageActions {
   const formatter = useFormatter();
   const { timezone } = formatter.settings;
 
+  async function writeStep(mutations: Mutation[]): Promise<void> {
+    await workspace.write(mutations);
+    await new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
+  }
+
   const starting = useTimedAction((at, stage: Stage) =>
-    workspace.write([
-      buildCreate('laborEntries', buildEntryValues(birth, { kind: 'stage', stage, at })),
-    ]),
+    writeStep([buildCreate('laborEntries', buildEntryValues(birth, { kind: 'stage', stage, at }))]),
   );
 
   const recording = useTimedAction(async birthAt => {
@@ -55,7 +62,7 @@ export function useStageActions(birth: LaborChart): StageActions {
         confirmLabel: t('labor.anotherBabyConfirm'),
       }));
     if (isConfirmed) {
-      await workspace.write(buildBirth(birth, { birthOrder, birthAt }, timezone));
+      await writeStep(buildBirth(birth, { birthOrder, birthAt }, timezone));
     }
   });
 
@@ -80,6 +87,7 @@ export function useStageActions(birth: LaborChart): StageActions {
   });
 
   return {
+    isAdvancing: starting.isRunning || recording.isRunning,
     startStage: starting.run,
     recordBirth: recording.run,
     undo: undoing.run,

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafetyBanner } from '../../components/Chart/SafetyBanner';
+import { Row } from '../../components/common/Layout';
+import { Text } from '../../components/common/Text';
 import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
 import { useFormatter } from '../../contexts/RegionalContext';
 import type { Amended } from '../../domain/chart';
@@ -9,6 +11,7 @@ import type { BirthChart } from '../../domain/labor/birthChart';
 import { buildBirthChangeUpdates } from '../../domain/labor/mutations';
 import { listNewbornRules } from '../../domain/labor/rules';
 import type { Newborn } from '../../domain/labor/types';
+import { getFullName } from '../../domain/names';
 import { useAppNavigation, type ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import { formatNewbornName } from '../../services/formatting/labor';
@@ -63,7 +66,16 @@ function NewbornForm({ birth, newborn, initialStep = 'birth' }: Props): ReactEle
           time: formatter.formatTime(newborn.birthAt),
         }),
       )}
-      banner={<SafetyBanner chart={birth.chart} episode={birth.episode} />}
+      banner={
+        <>
+          <Row paddingX="lg">
+            <Text variant="labelStrong" color="textSecondary">
+              {t('newborn.motherBanner', { name: getFullName(birth.chart.client) })}
+            </Text>
+          </Row>
+          <SafetyBanner chart={birth.chart} episode={birth.episode} />
+        </>
+      }
       sections={NEWBORN_SECTIONS}
       renderFields={form => (
         <NewbornSteps

@@ -12,6 +12,7 @@ import {
   type Transfer,
 } from '../../domain/labor/types';
 import { assessOximetryScreen } from '../../domain/labor/oximetry';
+import type { EmergencySubject } from '../../domain/labor/timeline';
 import { flattenDocument } from '../../domain/paths';
 import type { CollectionName, Practice } from '../../domain/records';
 import { joinParts, type Formatter } from './formatter';
@@ -146,7 +147,7 @@ export function describeEntry(
       formatRecordValue(formatter, 'laborEntries', entry, path) ?? '';
     return {
       title: formatValue('details.emergency'),
-      detail: joinParts(formatValue('details.step'), notes),
+      detail: joinParts(formatValue('baby'), formatValue('details.step'), notes),
     };
   }
   const parts = listEntryParts(formatter, entry);
@@ -188,5 +189,12 @@ export function describeChecklistItem(formatter: Formatter, item: ChecklistItem)
   return joinParts(
     t(`checklist.fields.statusOptions.${item.status}`),
     result && t(`checklist.oximetryResults.${result}`),
+  );
+}
+
+export function formatEmergencyTitle({ t }: Formatter, { type, baby }: EmergencySubject): string {
+  return joinParts(
+    t(`laborEntry.fields.emergencyOptions.${type}`),
+    baby && t(`laborEntry.fields.babyOptions.${baby}`),
   );
 }

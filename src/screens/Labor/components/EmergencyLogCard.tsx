@@ -13,7 +13,11 @@ import { formatInstant } from '../../../domain/dates';
 import type { EmergencyLog } from '../../../domain/labor/timeline';
 import type { AmendedEntry, EntryDetails } from '../../../domain/labor/types';
 import { joinParts } from '../../../services/formatting/formatter';
-import { formatElapsed, formatRecordValue } from '../../../services/formatting/labor';
+import {
+  formatElapsed,
+  formatEmergencyTitle,
+  formatRecordValue,
+} from '../../../services/formatting/labor';
 import { ButtonGrid } from './ButtonGrid';
 import { ElapsedClock } from './ElapsedClock';
 
@@ -30,7 +34,7 @@ export function EmergencyLogCard({ log, onStep, onOpenEntry }: Props): ReactElem
   const recordedSteps = new Set(log.entries.map(entry => entry.details?.step));
   return (
     <Card
-      title={t(`laborEntry.fields.emergencyOptions.${log.type}`)}
+      title={formatEmergencyTitle(formatter, log)}
       action={
         !log.isEnded && <ElapsedClock since={log.startedAt} variant="display" color="danger" />
       }

@@ -13,10 +13,11 @@ import { countBabies, type LaborChart } from '../../../domain/labor/birthChart';
 import type { EntryValues } from '../../../domain/labor/mutations';
 import { listEntryRules } from '../../../domain/labor/rules';
 import { sumBloodLoss } from '../../../domain/labor/summary';
-import { BABY_LETTERS, type BabyLetter } from '../../../domain/labor/types';
+import { listUnbornBabies } from '../../../domain/labor/timers';
+import { BABY_LETTERS, getBabyLetter, type BabyLetter } from '../../../domain/labor/types';
 import type { PathValues } from '../../../domain/paths';
 import { getFullName } from '../../../domain/names';
-import { joinParts } from '../../../services/formatting/formatter';
+import { joinParts, type Formatter } from '../../../services/formatting/formatter';
 import { formatBabyLabel, formatBloodLoss } from '../../../services/formatting/labor';
 import { ContractionTimer } from './ContractionTimer';
 import { OfflineCaveat } from './OfflineCaveat';
@@ -39,22 +40,33 @@ const KINDS_WITH_READING: readonly EntryValues['kind'][] = [
   'babyVitals',
 ];
 
-function listBabyFields(birth: LaborChart, kind: EntryValues['kind']): Field[] {
-  const isMultiple = countBabies(birth) > 1;
+function listBabyFields(
+  formatter: Formatter,
+  birth: LaborChart,
+  kind: EntryValues['kind'],
+): Field[] {
   const [field] = pickEntryFields('baby');
-  const babyCount = kind === 'heartTones' ? countBabies(birth) : birth.newborns.length;
-  const choice = { ...field, type: 'choice', options: BABY_LETTERS.slice(0, babyCount) } as const;
-  if (kind === 'medication' && babyCount > 0) {
-    const optionsKey = isMultiple ? 'laborEntry.fields.babyOptions' : 'laborEntry.onlyBaby';
-    return [{ ...choice, labelKey: 'laborEntry.givenToBaby', optionsKey }];
+  const bornBabies = birth.newborns.map(getBabyLetter);
+  const options = kind === 'heartTones' ? [...bornBabies, ...listUnbornBabies(birth)] : bornBabies;
+  const optionLabels = Object.fromEntries(
+    options.map(baby => [baby, formatBabyLabel(formatter, birth, baby)]),
+  );
+  const choice = { ...field, type: 'choice', options, optionLabels } as const;
+  if (kind === 'medication' && options.length > 0) {
+    return [{ ...choice, labelKey: 'laborEntry.givenToBaby' }];
   }
-  return isMultiple && (kind === 'heartTones' || kind === 'babyVitals')
+  return options.length > 1 && (kind === 'heartTones' || kind === 'babyVitals')
     ? [{ ...choice, isRequired: true }]
     : [];
 }
 
 /** The readings come first, so that the keyboard opens on them. */
-function buildSections(birth: LaborChart, { kind }: EntryValues, isNew: boolean): FormSection[] {
+function buildSections(
+  formatter: Formatter,
+  birth: LaborChart,
+  { kind }: EntryValues,
+  isNew: boolean,
+): FormSection[] {
   const readings = listKindFields(kind).filter(
     field => birth.attendedNewborns.length > 0 || !POSTPARTUM_PATHS.includes(field.path),
   );
@@ -64,7 +76,7 @@ function buildSections(birth: LaborChart, { kind }: EntryValues, isNew: boolean)
     { fields: readings.filter(field => field.path !== 'details.drug') },
     {
       fields: [
-        ...listBabyFields(birth, kind),
+        ...listBabyFields(formatter, birth, kind),
         ...pickEntryFields('at', ...(needsReason ? ['details.correctionReason'] : []), 'notes'),
       ],
     },
@@ -85,7 +97,7 @@ export function EntrySheet({ birth, entryId, values: entry, onClose }: Props): R
   const formatter = useFormatter();
   const { kind, baby } = entry;
   const { chart, episode, labor } = birth;
-  const sections = buildSections(birth, entry, !entryId);
+  const sections = buildSections(formatter, birth, entry, !entryId);
   const isReadOnly = labor.signedOff === true;
   const otherBloodLossMl = sumBloodLoss(birth.entries.filter(({ id }) => id !== entryId)) ?? 0;
   const getTotalMl = (values: PathValues): number =>

@@ -19,7 +19,11 @@ import { useCanWrite, useUserName } from '../../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
 import { describeCriticalEvent } from '../../../services/formatting/criticalEvents';
 import { joinParts } from '../../../services/formatting/formatter';
-import { formatBabyLabel, formatTransferTitle } from '../../../services/formatting/labor';
+import {
+  formatBabyLabel,
+  formatEmergencyTitle,
+  formatTransferTitle,
+} from '../../../services/formatting/labor';
 import { BABY_LETTERS } from '../../../domain/labor/types';
 import { ENTRY_ICONS } from './entryIcons';
 
@@ -96,14 +100,14 @@ function CurrentFindings({ birth }: { birth: LaborChart }): ReactElement {
   const runningLogs = listEmergencyLogs(birth.entries).filter(log => !log.isEnded);
   return (
     <>
-      {runningLogs.map(({ type, startedAt }) => (
+      {runningLogs.map(log => (
         <Notice
-          key={type}
+          key={log.entries[0].id}
           tone="danger"
           icon={ENTRY_ICONS.emergency}
           message={joinParts(
-            t(`laborEntry.fields.emergencyOptions.${type}`),
-            t('labor.since', { time: formatter.formatTime(startedAt) }),
+            formatEmergencyTitle(formatter, log),
+            t('labor.since', { time: formatter.formatTime(log.startedAt) }),
           )}
           action={
             <Button

@@ -14,12 +14,12 @@ import { BEATS_PER_MINUTE, CENTIMETERS } from '../../../domain/units';
 import { joinParts, type Formatter } from '../../../services/formatting/formatter';
 import { formatBabyLabel } from '../../../services/formatting/labor';
 
-const MAX_INTERVAL_COUNT = 4;
+const MAX_INTERVAL_COUNT = 5;
 const CHART_HEIGHT = 130;
 const HEART_RATE_TICKS = [FETAL.lowHeartRate, 135, FETAL.highHeartRate];
 const DILATION_TICKS = [4, 6, 8, 10];
 
-/** Whole hours that cover `points`, at most five of them. */
+/** Whole hours that cover `points`, at most six of them. */
 function buildHourTicks(formatter: Formatter, points: readonly ChartPoint[]): ChartTick[] {
   if (points.length === 0) {
     return [];

@@ -122,6 +122,7 @@ export function StageCard({ birth, canChart, actions, sheets }: Props): ReactEle
               <Button
                 label={t(`labor.startStage.${nextStage}`)}
                 icon={ArrowRight}
+                isBusy={actions.isAdvancing}
                 isLarge
                 grow
                 onPress={() => actions.startStage(nextStage)}

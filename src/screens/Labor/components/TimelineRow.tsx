@@ -1,6 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { Icon, type IconComponent } from '../../../components/common/Icon';
 import { Column, Row } from '../../../components/common/Layout';
@@ -63,7 +64,7 @@ export function TimelineRow({
   return (
     <Touchable aria-label={label} onPress={onPress}>
       <Row gap="md" paddingY="sm">
-        <Text variant="label" color="textSecondary" style={{ flexShrink: 0 }}>
+        <Text variant="label" color="textSecondary" style={styles.fixed}>
           {time}
         </Text>
         <Icon icon={icon} color={isUrgent ? 'danger' : 'primary'} size={20} />
@@ -92,10 +93,12 @@ export function TimelineRow({
           )}
         </Column>
         {syncState === 'pending' && <Icon icon={CloudUpload} color="warning" size={16} />}
-        <Text variant="caption" color="textSecondary" style={{ flexShrink: 0 }}>
+        <Text variant="caption" color="textSecondary" style={styles.fixed}>
           {authorName && getInitials(authorName)}
         </Text>
       </Row>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ fixed: { flexShrink: 0 } });

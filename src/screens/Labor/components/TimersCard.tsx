@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { Column, Row } from '../../../components/common/Layout';
 import type { Statistic } from '../../../components/common/StatisticsCard';
@@ -130,7 +131,9 @@ export function TimersCard({
   if (summary.bloodLossMl !== null || birth.attendedNewborns.length > 0) {
     const [finding] = assessBloodLoss(summary.bloodLossMl);
     statistics.push({
-      label: formatter.t('labor.totalBloodLoss'),
+      label: formatter.t(
+        finding && !isOngoing ? `findings.${finding.name}` : 'labor.totalBloodLoss',
+      ),
       value: summary.bloodLossMl ? formatBloodLoss(formatter, summary.bloodLossMl) : NOT_RECORDED,
       color: finding && getSeverityTone(finding.severity),
     });
@@ -140,7 +143,7 @@ export function TimersCard({
   }
   return (
     <Card paddingX="sm" paddingY="sm" gap="xs" align="center">
-      <Row gap="sm" wrap align="flex-start" style={{ alignSelf: 'stretch' }}>
+      <Row gap="sm" wrap align="flex-start" style={styles.stretched}>
         {statistics.map(({ label, value, color }) => (
           <Column key={label} basis={130} accessible>
             <Text variant={isCompact ? 'heading' : 'title'} color={color} align="center">
@@ -156,3 +159,5 @@ export function TimersCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ stretched: { alignSelf: 'stretch' } });

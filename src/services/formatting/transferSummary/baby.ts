@@ -33,6 +33,7 @@ import {
   type SummaryContext,
   type TransferSummary,
 } from './sections';
+import { buildLatestVisitLine, buildVisitDoseLines, listValidVisits } from './visits';
 
 const LATEST_READING_COUNT = 4;
 const LABELS = 'transfer.summary.labels';
@@ -65,6 +66,8 @@ export function buildBabySummary(
     newborn.exam?.findings,
   );
   const entries = birth.entries.filter(entry => entry.baby === baby);
+  const vitals = entries.filter(({ kind }) => kind === 'babyVitals');
+  const visits = childChart ? listValidVisits(childChart) : [];
   const items = listRecords(birth.chart, 'newbornChecklistItems').filter(
     item => item.newbornId === newborn.id,
   );
@@ -94,14 +97,10 @@ export function buildBabySummary(
         ['resuscitation', 'shoulderDystocia'],
         childChart,
       ),
-      ...buildSection(
-        formatter,
-        'readings',
-        buildEntryLines(
-          context,
-          entries.filter(({ kind }) => kind === 'babyVitals').slice(-LATEST_READING_COUNT),
-        ),
-      ),
+      ...buildSection(formatter, 'readings', [
+        ...buildEntryLines(context, vitals.slice(-LATEST_READING_COUNT)),
+        buildLatestVisitLine(formatter, visits, vitals.at(-1)?.at),
+      ]),
       ...buildSection(formatter, 'prophylaxis', [
         ...CHECKLIST_ITEMS.map(name => {
           const item = items.find(candidate => candidate.item === name);
@@ -118,6 +117,7 @@ export function buildBabySummary(
           context,
           entries.filter(({ kind }) => kind === 'medication'),
         ),
+        ...(childChart ? buildVisitDoseLines(formatter, childChart, visits) : []),
       ]),
       ...buildSection(formatter, 'mother', [
         buildLine(formatter, `${LABELS}.name`, getFullName(mother)),

@@ -1,6 +1,5 @@
 import { assessBloodLoss } from '../../../domain/alerts/labor';
-import { listAmendedRecords, listRecords } from '../../../domain/chart';
-import { VITALS_FIELDS } from '../../../domain/collections/vitals';
+import { listRecords } from '../../../domain/chart';
 import { countMinutesBetween, toCalendarDate } from '../../../domain/dates';
 import { calculateGestationalAge } from '../../../domain/dating';
 import { calculateGtpal, formatGtpal } from '../../../domain/gtpal';
@@ -10,7 +9,6 @@ import { summarizeLabor } from '../../../domain/labor/summary';
 import { listHeartTones, listNextDoses, listUnbornBabies } from '../../../domain/labor/timers';
 import type { EntryKind } from '../../../domain/labor/types';
 import { getFullName } from '../../../domain/names';
-import { flattenDocument } from '../../../domain/paths';
 import { listRiskFlags } from '../../../domain/riskFlags';
 import { joinParts } from '../formatter';
 import { formatBloodLoss, formatRecordValue } from '../labor';
@@ -27,6 +25,7 @@ import {
   type SummarySection,
   type TransferSummary,
 } from './sections';
+import { buildLatestVisitLine, buildVisitDoseLines, listValidVisits } from './visits';
 
 const LATEST_READING_COUNT = 3;
 const LABELS = 'transfer.summary.labels';
@@ -180,36 +179,6 @@ function buildLaborSection(context: SummaryContext): SummarySection[] {
   ]);
 }
 
-/** The latest visit's readings, when it is more recent than the labor's own vitals. */
-function buildVisitLine({ formatter, birth }: SummaryContext): SummaryLine | null {
-  const { t } = formatter;
-  const visit = listAmendedRecords(birth.chart, 'visits')
-    .filter(other => other.episodeId === birth.episode.id && !other.isEnteredInError)
-    .filter(other => VITALS_FIELDS.some(({ path }) => flattenDocument(other)[path] != null))
-    .at(-1);
-  if (!visit || birth.entries.some(entry => entry.kind === 'vitals' && entry.at > visit.date)) {
-    return null;
-  }
-  const { bpSys, bpDia } = visit.vitals ?? {};
-  const readings = [
-    ['vitals.pulse', 'vitals.pulse'],
-    ['vitals.tempC', 'vitals.tempC'],
-    ['fields.fhr', 'visit.fields.fhr'],
-    ['fields.presentation', 'visit.fields.presentation'],
-  ].map(([path, labelKey]) => {
-    const value = formatRecordValue(formatter, 'visits', visit, path);
-    return value && `${t(labelKey)} ${value}`;
-  });
-  return {
-    label: formatMoment(formatter, visit.date),
-    value: joinParts(
-      t(`visit.fields.kindOptions.${visit.kind}`),
-      bpSys != null && formatter.formatBloodPressure(bpSys, bpDia),
-      ...readings,
-    ),
-  };
-}
-
 export function buildMotherSummary(context: SummaryContext): TransferSummary {
   const { formatter, birth } = context;
   const { chart, episode } = birth;
@@ -217,6 +186,7 @@ export function buildMotherSummary(context: SummaryContext): TransferSummary {
   const listLatest = (kind: EntryKind, count: number) =>
     entries.filter(entry => entry.kind === kind).slice(-count);
   const doses = entries.filter(entry => entry.kind === 'medication' && !entry.baby);
+  const visits = listValidVisits(chart).filter(visit => visit.episodeId === episode.id);
   const readings = [
     ...listLatest('exam', 1),
     ...listLatest('contractions', 1),
@@ -236,9 +206,10 @@ export function buildMotherSummary(context: SummaryContext): TransferSummary {
       ...buildLaborSection(context),
       ...buildSection(formatter, 'readings', [
         ...buildEntryLines(context, readings),
-        buildVisitLine(context),
+        buildLatestVisitLine(formatter, visits, listLatest('vitals', 1)[0]?.at),
       ]),
       ...buildSection(formatter, 'medications', [
+        ...buildVisitDoseLines(formatter, chart, visits),
         ...buildEntryLines(context, doses),
         ...(hasUnbornBaby(birth) ? listNextDoses(doses) : []).map(({ entry, at }) =>
           buildLine(

@@ -1,12 +1,17 @@
 import { assessEntry } from '../../../domain/alerts/labor';
-import { listRecords, type Chart } from '../../../domain/chart';
+import { listAmendedRecords, type Chart } from '../../../domain/chart';
 import type { BirthChart } from '../../../domain/labor/birthChart';
 import {
   findDuplicateIds,
   listCriticalEvents,
   listEmergencyLogs,
 } from '../../../domain/labor/timeline';
-import type { AmendedEntry, EmergencyType, Transfer } from '../../../domain/labor/types';
+import {
+  BABY_LETTERS,
+  type AmendedEntry,
+  type EmergencyType,
+  type Transfer,
+} from '../../../domain/labor/types';
 import { formatResultValue, getResultTime, listKeyLabResults } from '../../../domain/labs/results';
 import { flattenDocument } from '../../../domain/paths';
 import type { Client, Episode } from '../../../domain/records';
@@ -122,7 +127,9 @@ export function buildEmergencySection(
 ): SummarySection[] {
   const events = [
     ...listCriticalEvents(birth).filter(event => (event.birthOrder ?? null) === birthOrder),
-    ...(childChart ? listRecords(childChart, 'criticalEvents') : []),
+    ...(childChart ? listAmendedRecords(childChart, 'criticalEvents') : []).filter(
+      event => !event.isEnteredInError,
+    ),
   ];
   return buildSection(formatter, 'emergencies', [
     ...events.map(event => ({
@@ -132,6 +139,7 @@ export function buildEmergencySection(
     })),
     ...listEmergencyLogs(birth.entries)
       .filter(log => types.includes(log.type))
+      .filter(log => !birthOrder || !log.baby || log.baby === BABY_LETTERS[birthOrder - 1])
       .map(log => ({
         label: formatter.t(`laborEntry.fields.emergencyOptions.${log.type}`),
         value: joinParts(
