@@ -63,7 +63,7 @@ export function useAnswerAutosave(form: FieldForm, actions: IntakeActions): Answ
     const appState = AppState.addEventListener('change', saveInBackground);
     return () => {
       unsubscribe();
-      appState?.remove();
+      appState.remove();
       clearTimeout(timer);
       saveInBackground();
     };

@@ -105,9 +105,11 @@ export function buildSignedDocument(
 /** The id is derived, so that two devices that ask for the same signature make one request. */
 export function buildDocumentRequest(chart: Chart, templateId: string): Mutation {
   const clientId = chart.client.id;
-  const index = listRecords(chart, 'documentRequests').filter(
-    request => request.templateId === templateId,
-  ).length;
-  const requestId = deriveId(clientId, `documentRequest:${templateId}:${index}`);
-  return buildCreate('documentRequests', { clientId, templateId }, requestId);
+  const getId = (requestIndex: number): string =>
+    deriveId(clientId, `documentRequest:${templateId}:${requestIndex}`);
+  let index = 0;
+  while (findRecord(chart, 'documentRequests', getId(index))) {
+    index += 1;
+  }
+  return buildCreate('documentRequests', { clientId, templateId }, getId(index));
 }

@@ -2,10 +2,12 @@ import {
   AnnotationFlags,
   PDFArray,
   PDFDict,
+  PDFDropdown,
   PDFName,
   PDFNumber,
   PDFRef,
   PDFStream,
+  PDFTextField,
   concatTransformationMatrix,
   drawObject,
   popGraphicsState,
@@ -75,18 +77,43 @@ function drawAnnotation(page: PDFPage, annotation: PDFDict): void {
   );
 }
 
+function listAnnotations(page: PDFPage): PDFDict[] {
+  return (page.node.Annots()?.asArray() ?? [])
+    .map(entry => page.doc.context.lookup(entry))
+    .filter(annotation => annotation instanceof PDFDict);
+}
+
+function hasUndrawnValue(annotation: PDFDict): boolean {
+  const field = annotation.lookupMaybe(PDFName.of('Parent'), PDFDict);
+  const key = PDFName.of('V');
+  return !annotation.has(PDFName.of('AP')) && (annotation.has(key) || field?.has(key) === true);
+}
+
+/** Some producers store a field's value and leave its drawing to the viewer. */
+function addMissingAppearances(document: PDFDocument): void {
+  const acroForm = document.catalog.getAcroForm();
+  // pdf-lib's form API throws on irregular fields, so it is used only where it is needed.
+  if (!acroForm || !document.getPages().flatMap(listAnnotations).some(hasUndrawnValue)) {
+    return;
+  }
+  acroForm.dict.delete(PDFName.of('XFA'));
+  const form = document.getForm();
+  for (const field of form.getFields()) {
+    const isText = field instanceof PDFTextField || field instanceof PDFDropdown;
+    if (isText && field.acroField.V() && field.needsAppearancesUpdate()) {
+      field.defaultUpdateAppearances(form.getDefaultFont());
+    }
+  }
+}
+
 /**
  * Turns form fields and annotations into page content, and removes scripts and actions.
  * pdf-lib's `flatten` ignores an appearance's matrix and leaves dangling references.
  */
 export function flattenAnnotations(document: PDFDocument): void {
+  addMissingAppearances(document);
   for (const page of document.getPages()) {
-    for (const entry of page.node.Annots()?.asArray() ?? []) {
-      const annotation = document.context.lookup(entry);
-      if (annotation instanceof PDFDict) {
-        drawAnnotation(page, annotation);
-      }
-    }
+    listAnnotations(page).forEach(annotation => drawAnnotation(page, annotation));
     page.node.delete(PDFName.Annots);
     page.node.delete(PDFName.of('AA'));
   }

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { PDFDocument, degrees } from 'pdf-lib';
+import { PDFDocument, PDFName, degrees } from 'pdf-lib';
 import { FakeApi, FakeRefusal } from '../../../dev/fakes/FakeApi';
 import { nodePdfServices } from '../../../dev/fakes/fileServices';
 import { readPdfPages } from '../../../dev/testing/readPdfPages';
@@ -74,6 +74,14 @@ test('keeps the value of an existing form field and removes the field', async ()
   const bytes = await signPdf(await buildPdf(addFormFields));
   expect(readPdfPages(bytes)[0]).toContain('Riverbend');
   expect((await PDFDocument.load(bytes)).getForm().getFields()).toEqual([]);
+});
+
+test('keeps the value of a form field that has no appearance', async () => {
+  const document = await PDFDocument.load(await buildPdf(addFormFields));
+  const [widget] = document.getForm().getField('clinic').acroField.getWidgets();
+  widget.dict.delete(PDFName.of('AP'));
+  const template = await document.save({ updateFieldAppearances: false });
+  expect(readPdfPages(await signPdf(template))[0]).toContain('Riverbend');
 });
 
 test('writes a file that passes qpdf --check', async () => {

@@ -1,5 +1,6 @@
 """Reads uploaded PDFs. pypdf raises many exception types for damaged input."""
 
+import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BytesIO
@@ -9,6 +10,9 @@ from pypdf import PasswordType, PdfReader, PdfWriter
 from pinard.errors import ApiError, ErrorCode
 
 PDF_CONTENT_TYPE = "application/pdf"
+
+# Its warnings quote the content of the file.
+logging.getLogger("pypdf").setLevel(logging.CRITICAL)
 
 
 @contextmanager

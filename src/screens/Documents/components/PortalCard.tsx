@@ -14,6 +14,7 @@ import type { Client } from '../../../domain/records';
 import { useAction } from '../../../hooks/useAction';
 import { useQueuedCommands } from '../../../queries/sync';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
+import { discardItems } from '../../../services/database/outboxResults';
 
 const PATHS = { invite: '/portal/invite', revoke: '/portal/revoke' };
 
@@ -28,7 +29,8 @@ export function PortalCard({ client }: { client: Client }): ReactElement {
     command => command.clientId === clientId,
   );
   const isPending = commands.some(command => command.state === 'pending');
-  const failure = commands.find(command => command.state === 'failed');
+  const failures = commands.filter(command => command.state === 'failed');
+  const failure = failures.at(-1);
 
   const sending = useAction(async (action: keyof typeof PATHS) => {
     const labels = `portalAccess.${action}`;
@@ -40,9 +42,14 @@ export function PortalCard({ client }: { client: Client }): ReactElement {
     });
     if (isConfirmed) {
       const body = action === 'invite' ? { clientId, email } : { clientId };
-      await workspace.write([
-        buildCommand({ path: PATHS[action], labelKey: `${labels}.name`, body, clientId }),
-      ]);
+      const command = buildCommand({
+        path: PATHS[action],
+        labelKey: `${labels}.name`,
+        body,
+        clientId,
+      });
+      // It replaces earlier attempts, so that a retry of one cannot undo it.
+      await workspace.write([command], transaction => discardItems(transaction, failures));
     }
   });
 
