@@ -29,24 +29,18 @@ export function NavigationButton({
   onPress,
 }: Props): ReactElement {
   const badgeCount = useBadgeCount();
+  const badgeText = badgeCount > 99 ? '99+' : String(badgeCount);
   const contentColor = color ?? (isSelected ? 'primary' : 'textSecondary');
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={[label, detail, badgeCount].filter(Boolean).join(' ')}
+      aria-label={[label, detail, badgeCount > 0 && badgeText].filter(Boolean).join(' ')}
       onPress={onPress}
       style={styles.button}
     >
       <Pill $isSelected={isSelected}>
         <Icon icon={icon} color={contentColor} />
-        {badgeCount > 0 && (
-          <Badge>
-            <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1}>
-              {badgeCount > 99 ? '99+' : badgeCount}
-            </Text>
-          </Badge>
-        )}
       </Pill>
       <Text
         variant="caption"
@@ -56,6 +50,13 @@ export function NavigationButton({
       >
         {detail ? `${label}\n${detail}` : label}
       </Text>
+      {badgeCount > 0 && (
+        <Badge>
+          <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1}>
+            {badgeText}
+          </Text>
+        </Badge>
+      )}
     </Touchable>
   );
 }
@@ -71,8 +72,9 @@ const Pill = styled.View<{ $isSelected: boolean }>`
 
 const Badge = styled.View`
   position: absolute;
-  top: -2px;
-  left: 30px;
+  top: 2px;
+  left: 50%;
+  margin-left: 4px;
   min-width: 18px;
   padding: 0px 4px;
   border-radius: 9px;

@@ -3,12 +3,13 @@
 from datetime import UTC, datetime
 from typing import NamedTuple
 
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, func, select, update
 
 from pinard.accounts.models import AuthSession, LinkToken
 from pinard.billing.restore import advance_control_numbers, hold_unsent_claims
 from pinard.context import AppContext
 from pinard.mail.models import MailStatus, OutgoingMail
+from pinard.portal.models import PortalSession
 from pinard.sync.batch import WriteBatch
 from pinard.sync.models import PracticeCounter
 
@@ -32,6 +33,7 @@ def finish_restore(context: AppContext) -> RestoreSummary:
         )
         for model in (AuthSession, LinkToken):
             session.execute(update(model).where(model.ended_at.is_(None)).values(ended_at=now))
+        session.execute(delete(PortalSession))
         # Queued mail and claims may have been sent after the backup was taken.
         held_mail_ids = session.scalars(
             update(OutgoingMail)
