@@ -2,6 +2,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../contexts/RegionalContext';
+import { isLateEntry } from '../../domain/labor/timeline';
 import type { RecordOf } from '../../domain/records';
 import { useUserName } from '../../queries/practice';
 import { describeCriticalEvent } from '../../services/formatting/criticalEvents';
@@ -43,6 +44,7 @@ function EventRow({ event, onPress }: { event: CriticalEvent; onPress(): void })
         t('criticalEvent.urgent'),
         event.birthOrder != null && t('criticalEvent.baby', { birthOrder: event.birthOrder }),
         formatter.formatDateTime(event.at),
+        isLateEntry(event.at, event.createdAt) && t('criticalEvent.lateEntry'),
         useUserName(event.createdBy),
       )}
       trailing={<SyncStateChip syncState={event.syncState} />}

@@ -18,10 +18,19 @@ import {
   compareUltrasoundWithLmp,
   type Dating,
 } from '../../domain/dating';
+import { buildUpdate, type Mutation } from '../../domain/mutations';
 import { getFullName } from '../../domain/names';
+import type { Client } from '../../domain/records';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
+
+/** A new pregnancy puts a primary care or inactive client on the prenatal list. */
+function buildPrenatalEnrollment(client: Client): Mutation[] {
+  return client.type === 'prenatal' && !client.isInactive
+    ? []
+    : [buildUpdate('clients', client, { type: 'prenatal', isInactive: null })];
+}
 
 export function EpisodeFormScreen({ route }: ScreenProps<'EpisodeForm'>): ReactElement {
   const { clientId, episodeId } = route.params;
@@ -39,6 +48,7 @@ export function EpisodeFormScreen({ route }: ScreenProps<'EpisodeForm'>): ReactE
           sections={EPISODE_SECTIONS}
           getRules={baseValues => [createDatingReasonRule(baseValues)]}
           deriveValues={deriveDatingValues}
+          getRelatedMutations={() => (episodeId ? [] : buildPrenatalEnrollment(chart.client))}
           renderSectionFooter={(section, values) =>
             section === DATING_SECTION && <DatingResult dating={values} />
           }

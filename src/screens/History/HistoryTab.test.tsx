@@ -73,3 +73,21 @@ test('a loss ends prenatal visits and still allows follow-up', async () => {
   expect(await screen.findByRole('button', { name: 'Postpartum visit' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Prenatal visit' })).toBeNull();
 });
+
+test('a new pregnancy returns an inactive primary care client to the prenatal list', async () => {
+  const api = new FakeApi();
+  api.store.save('clients', { type: 'primary', lastName: 'Brandt', isInactive: true });
+  await renderSignedInApp(api);
+  await press('Inactive clients');
+  await press(/Brandt/);
+  await press('Pregnancy episodes', 'tab');
+
+  await press('Open a pregnancy');
+  await press('Save pregnancy');
+
+  await waitFor(() =>
+    expect(api.store.listRecords('clients')).toMatchObject([
+      { type: 'prenatal', isInactive: null },
+    ]),
+  );
+});

@@ -146,3 +146,14 @@ test('a postpartum visit totals the ten EPDS items', async () => {
 
   expect(await screen.findByText('EPDS 11 of 30')).toBeOnTheScreen();
 });
+
+test('refuses a postpartum visit dated before the birth', async () => {
+  await renderAfterBirth();
+  await press(/Clara Castellan/);
+  await press('Postpartum visit');
+
+  await fill('Date of visit', '01/01/2020');
+  await press('Save visit');
+
+  expect(await screen.findByText('Can’t be before the birth')).toBeOnTheScreen();
+});

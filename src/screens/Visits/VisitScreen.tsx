@@ -6,12 +6,7 @@ import { LoadingState } from '../../components/common/States';
 import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
 import { Slot } from '../../contexts/AreasContext';
 import { useFormatter } from '../../contexts/RegionalContext';
-import {
-  assessVisit,
-  getAgeDays,
-  getGestationDays,
-  type VisitContext,
-} from '../../domain/alerts/visits';
+import { assessVisit, getGestationDays, type VisitContext } from '../../domain/alerts/visits';
 import { findRecord, type Chart } from '../../domain/chart';
 import type { RecordRule } from '../../domain/fields/definition';
 import { getFullName } from '../../domain/names';
@@ -21,10 +16,11 @@ import { useNow, useToday } from '../../hooks/useNow';
 import { useBirthFacts } from '../../queries/birthFacts';
 import type { RootStackParamList, ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
+import { VisitLabsCard } from '../Labs/components/VisitLabsCard';
 import { VisitDosesCard } from './components/VisitDosesCard';
 import { VisitSectionFooter } from './components/VisitSectionFooter';
 import { buildPreviousValueHints } from './previousValueHints';
-import { describeVisitTiming } from './visitHints';
+import { countDaysSinceBirth, describeVisitTiming } from './visitHints';
 
 export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
   return (
@@ -74,7 +70,7 @@ function VisitForm({
   }
 
   const checkAfterBirth: RecordRule = (values): ReturnType<RecordRule> =>
-    (getAgeDays(values.date, context) ?? 0) < 0
+    (countDaysSinceBirth(chart, values, context) ?? 0) < 0
       ? { date: { messageKey: 'visit.beforeBirth' } }
       : {};
 
@@ -105,7 +101,11 @@ function VisitForm({
       renderExtra={form => (
         <>
           <VisitDosesCard chart={chart} form={form} />
-          {visit && <Slot name="visitSections" props={{ chart, visit }} />}
+          {visit ? (
+            <Slot name="visitSections" props={{ chart, visit }} />
+          ) : (
+            <VisitLabsCard chart={chart} visit={{ id: form.snapshot.recordId }} />
+          )}
         </>
       )}
       saveLabel={t('visit.save')}

@@ -7,6 +7,22 @@ import type { PathValues } from '../../domain/paths';
 import { roundTo } from '../../domain/units';
 import { joinParts, type Formatter } from '../../services/formatting/formatter';
 
+/** Since the client gave birth, in her postpartum visit; otherwise since she was born. */
+export function countDaysSinceBirth(
+  chart: Chart,
+  values: PathValues,
+  context: VisitContext,
+): number | null {
+  const { episode, timezone } = context;
+  if (values.kind !== 'postpartumMother') {
+    return getAgeDays(values.date, context);
+  }
+  const endDate = episode && findPregnancyEndDate(chart, episode, timezone);
+  return endDate && typeof values.date === 'string'
+    ? countDaysBetween(endDate, toCalendarDate(values.date, timezone))
+    : null;
+}
+
 /** Where the visit falls: "36w 0d", "6 days postpartum" or "6 days old". */
 export function describeVisitTiming(
   formatter: Formatter,
@@ -15,17 +31,11 @@ export function describeVisitTiming(
   context: VisitContext,
 ): string | undefined {
   const { t } = formatter;
-  const { episode, timezone } = context;
   if (values.kind === 'prenatal') {
     const gestationDays = getGestationDays(values, context);
     return gestationDays === null ? undefined : formatter.formatGestation(gestationDays);
   }
-  let dayCount = values.kind === 'postpartumInfant' ? getAgeDays(values.date, context) : null;
-  if (values.kind === 'postpartumMother' && episode && typeof values.date === 'string') {
-    const endDate = findPregnancyEndDate(chart, episode, timezone);
-    dayCount =
-      endDate === null ? null : countDaysBetween(endDate, toCalendarDate(values.date, timezone));
-  }
+  const dayCount = values.kind === 'primary' ? null : countDaysSinceBirth(chart, values, context);
   return dayCount === null || dayCount < 0
     ? undefined
     : t(values.kind === 'postpartumMother' ? 'banner.postpartum' : 'visit.daysOld', {

@@ -16,6 +16,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useCanWrite } from '../../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
 import { joinParts } from '../../../services/formatting/formatter';
+import { useLayoutClass } from '../../../styles/useLayoutClass';
 
 export function EpisodeSummaryCard({
   chart,
@@ -28,6 +29,7 @@ export function EpisodeSummaryCard({
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const canWrite = useCanWrite('visits');
+  const isCompact = useLayoutClass() === 'compact';
   const today = useToday();
   const status = episode.status ?? 'active';
   const visitKind = getNextVisitKind(chart, episode);
@@ -59,12 +61,13 @@ export function EpisodeSummaryCard({
               : t('episode.undated')}
           </Text>
         </Column>
-        <Row gap="sm" wrap style={styles.shrinking}>
+        <Row gap="sm" wrap basis={isCompact ? '100%' : undefined} style={styles.shrinking}>
           <Slot name="episodeActions" props={{ chart, episode }} />
           {canWrite && visitKind && (
             <Button
               label={t(`visit.fields.kindOptions.${visitKind}`)}
               icon={Plus}
+              grow={isCompact}
               onPress={() =>
                 navigation.navigate(ROUTES.visit, {
                   clientId: episode.clientId,
