@@ -2,7 +2,7 @@
 
 from dev.seed.writer import SeedWriter
 from pinard.messaging.review import file_review_item
-from pinard.sync.definition import Document
+from pinard.sync.definition import Document, RecordKey
 from pinard.sync.mutation import SERVER_AUTHOR
 
 DAY = 24 * 60
@@ -76,7 +76,8 @@ def seed_answered_urgent_message(writer: SeedWriter) -> None:
 
 
 def seed_emails(writer: SeedWriter) -> None:
-    thread = {"channel": "email", "emailAddress": "marisol.reyes@example.com"}
+    client = writer.batch.get_record(RecordKey("clients", writer.client_ids["Marisol Reyes"]))
+    thread = {"channel": "email", "emailAddress": client and client.document["email"]}
     handout = {
         "direction": "out",
         "subject": "Class dates",

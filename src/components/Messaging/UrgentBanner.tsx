@@ -8,7 +8,6 @@ import { useServices } from '../../contexts/ServicesContext';
 import { CLINICAL_ROLES } from '../../domain/roles';
 import { useUnansweredMessages } from '../../queries/messages';
 import { useHasRole } from '../../queries/practice';
-import { useRecord } from '../../queries/records';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { RADIUS, SHADOW, SPACING } from '../../styles/theme';
 import { Button, IconButton } from '../common/Button';
@@ -28,24 +27,23 @@ export function UrgentBanner(): ReactElement | null {
   const { notifications } = useServices();
   const isClinical = useHasRole(CLINICAL_ROLES);
   const [hiddenIds, setHiddenIds] = useState<string[]>([]);
-  const newest = useUnansweredMessages()
-    .filter(({ id, responseState }) => responseState === null && !hiddenIds.includes(id))
-    .at(-1);
-  const isUnread = useRecord('messages', newest?.id).data?.isRead !== true;
+  const unanswered = useUnansweredMessages().filter(message => message.responseState === null);
+  const alertClientId = unanswered.at(-1)?.clientId;
+  const newest = unanswered.filter(({ id, isRead }) => !isRead && !hiddenIds.includes(id)).at(-1);
 
   useEffect(
     () =>
       notifications.subscribeToPresses(id => {
-        if (id === URGENT_NOTIFICATION_ID && newest) {
-          navigation.navigate(ROUTES.messageThread, { clientId: newest.clientId });
+        if (id === URGENT_NOTIFICATION_ID && alertClientId) {
+          navigation.navigate(ROUTES.messageThread, { clientId: alertClientId });
         } else if (id === URGENT_NOTIFICATION_ID || id === UNREAD_NOTIFICATION_ID) {
           navigation.navigate(ROUTES.tabs, { screen: ROUTES.inbox }, { pop: true });
         }
       }),
-    [navigation, newest, notifications],
+    [alertClientId, navigation, notifications],
   );
 
-  if (!isClinical || !newest || !isUnread) {
+  if (!isClinical || !newest) {
     return null;
   }
   return (

@@ -22,12 +22,13 @@ export function createMailboxRule(stored: PathValues | null): RecordRule {
   return values => {
     const keepsPassword =
       stored !== null && PEER_PATHS.every(path => values[path] === stored[path]);
-    const hasAddress = values.address || String(values.username).includes('@');
+    const lacksAddress =
+      !values.address && typeof values.username === 'string' && !values.username.includes('@');
     return {
       ...(!isValidHost(values.host) && { host: { messageKey: 'mailbox.problems.host' } }),
       ...(!keepsPassword &&
         !values.password && { password: { messageKey: 'validation.required' } }),
-      ...(!hasAddress && { address: { messageKey: 'mailbox.problems.address' } }),
+      ...(lacksAddress && { address: { messageKey: 'mailbox.problems.address' } }),
     };
   };
 }

@@ -19,6 +19,7 @@ export interface ThreadSummary {
 export interface UnansweredMessage {
   id: string;
   clientId: string;
+  isRead: 0 | 1;
   /** The state of this device's "I'm responding", until the server's record shows it. */
   responseState: 'pending' | 'acknowledged' | null;
 }
@@ -112,7 +113,7 @@ export async function readThread(
 /** Urgent messages to which no provider has responded, oldest first. */
 export function readUnansweredMessages(reader: SqlReader): Promise<UnansweredMessage[]> {
   return reader.query<UnansweredMessage>(
-    `SELECT id, client_id AS clientId,
+    `SELECT id, client_id AS clientId, document ->> 'isRead' IS 1 AS isRead,
        (SELECT state FROM outbox, json_each(payload, '$.messageIds') AS answered
         WHERE outbox.client_id = records.client_id AND outbox.collection = ?
           AND state IN ('pending', 'acknowledged') AND answered.value = records.id) AS responseState
