@@ -1,3 +1,4 @@
+import type { Chart } from '../chart';
 import { deriveId } from '../ids';
 import type { RecordOf } from '../records';
 
@@ -25,6 +26,16 @@ export interface BillingSetup {
   payers: Payer[];
   fees: Fee[];
   users: RecordOf<'users'>[];
+}
+
+/** Everything that one client's ledger and claims are built from. */
+export interface BillingAccount {
+  chart: Chart;
+  /** Holds a newborn's birth record, and the policy or package that covers the baby. */
+  motherChart: Chart | null;
+  setup: BillingSetup;
+  /** The client's claims with their pending commands applied, oldest first. */
+  claims: Claim[];
 }
 
 export function getBillingProfileId(practiceId: string): string {

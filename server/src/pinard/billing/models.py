@@ -187,5 +187,3 @@ class InterchangeCounter(Base):
         ForeignKey("practice_counters.practice_id"), primary_key=True
     )
     last_control_number: Mapped[int]
-    # The time of the last restore. A submission that a device queued earlier is held.
-    restored_at: Mapped[datetime | None]

@@ -4,7 +4,6 @@ from datetime import UTC, datetime
 
 from pinard.billing.claim_store import update_claim
 from pinard.billing.models import ClaimTransmission, InterchangeCounter
-from pinard.schemas import format_instant
 from pinard.sync.batch import WriteBatch
 from pinard.sync.documents import select_scoped
 
@@ -28,8 +27,7 @@ def advance_control_numbers(batch: WriteBatch) -> None:
 
 
 def hold_unsent_claims(batch: WriteBatch) -> int:
-    """Hold the unsent claims, and those that devices will resend. Return the number held now."""
-    get_interchange_counter(batch).restored_at = datetime.now(UTC)
+    """Hold the unsent claims, which may have gone since the backup. Return their number."""
     statement = select_scoped(ClaimTransmission, batch.practice_id).where(
         ClaimTransmission.state.in_(("queued", "staged"))
     )
@@ -38,9 +36,3 @@ def hold_unsent_claims(batch: WriteBatch) -> int:
         transmission.state = "held"
         update_claim(batch, transmission.id, {"delivery": "held", "responseText": None})
     return len(transmissions)
-
-
-def predates_restore(batch: WriteBatch, created_at: str | None) -> bool:
-    """Whether a command may have run before a restore, after which devices resend commands."""
-    restored_at = get_interchange_counter(batch).restored_at
-    return restored_at is not None and batch.clamp_time(created_at) < format_instant(restored_at)

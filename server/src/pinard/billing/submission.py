@@ -11,7 +11,7 @@ from pinard.billing.claim_store import confirm_delivery, get_claim, move_transmi
 from pinard.billing.collections import CLAIMS
 from pinard.billing.commands import ClaimCommand, ClaimStatusCommand, SubmitClaimCommand
 from pinard.billing.models import Claim, ClaimTransmission
-from pinard.billing.restore import get_interchange_counter, predates_restore
+from pinard.billing.restore import get_interchange_counter
 from pinard.billing.x12.claim_writer import write_claim
 from pinard.billing.x12.envelope import Envelope
 from pinard.billing.x12.text import transliterate_text
@@ -116,7 +116,7 @@ def queue_transmission(batch: WriteBatch, command: SubmitClaimCommand) -> str:
             number=f"{envelope.control_number:09}", date=f"{envelope.created_at:%Y%m%d}"
         ),
         content=write_claim(command.content, get_claim_number(command.claim_id), envelope),
-        state="held" if predates_restore(batch, command.created_at) else "queued",
+        state="held" if batch.predates_restore(command.created_at) else "queued",
     )
     batch.session.add(transmission)
     return transmission.state
@@ -141,7 +141,7 @@ def record_claim_status(batch: WriteBatch, command: ClaimStatusCommand, author: 
 
 def release_claim(batch: WriteBatch, command: ClaimCommand, author: Author) -> None:
     get_claim(batch, command.claim_id)
-    if batch.get_event_status(command.id) or predates_restore(batch, command.created_at):
+    if batch.get_event_status(command.id) or batch.predates_restore(command.created_at):
         return
     if move_transmission(batch, command.claim_id, ("held",), "queued"):
         values = {"delivery": "queued"}

@@ -1,5 +1,5 @@
 import { createFormatRule } from '../../billing/codes';
-import { defineFields } from '../../fields/definition';
+import { defineFields, type Field, type FormSection } from '../../fields/definition';
 import type { PathValues } from '../../paths';
 import { ADMIN_ROLES, STAFF_ROLES } from '../../roles';
 import { ADDRESS_FIELDS } from '../address';
@@ -12,7 +12,7 @@ const PARTY = {
   optionsKey: 'billing.parties',
   isRequired: true,
 } as const;
-const VOID_FIELDS = defineFields('billing.void.fields', {
+export const VOID_FIELDS = defineFields('billing.void.fields', {
   voidedAt: { type: 'dateTime' },
   voidReason: { type: 'text', isRequired: true, width: 'full' },
 });
@@ -70,7 +70,7 @@ export const CHARGES = defineCollection({
       // Any well-formed code is accepted, and is its own label.
       diagnosisCodes: { type: 'multiChoice', options: [], optionLabels: {} },
       serviceKind: { type: 'choice', ...SERVICE_KIND_OPTIONS },
-      coveredServices: { type: 'multiChoice', ...SERVICE_KIND_OPTIONS },
+      coveredServices: { type: 'multiChoice', ...SERVICE_KIND_OPTIONS, isVisible: values => values.coveredServices != null },
     }),
     ...VOID_FIELDS,
   ],
@@ -83,13 +83,30 @@ export const CHARGES = defineCollection({
   }),
 });
 
-export const PAYMENTS = defineCollection({
-  name: 'payments',
-  labelKey: 'billing.payment.name',
-  writerRoles: ADMIN_ROLES,
-  isDeletable: false,
-  fields: [
-    ...defineFields('billing.payment.fields', {
+function pickChargeFields(...paths: string[]): Field[] {
+  return CHARGES.fields.filter(field => paths.includes(field.path));
+}
+
+/** The charge form. Its diagnoses are edited with a picker, apart from the other sections. */
+export function buildChargeSections(providers: readonly { id: string; name: string }[]): {
+  sections: FormSection[];
+  diagnosisSection: FormSection;
+} {
+  const providerFields = defineFields('billing.charge.fields', {
+    providerId: {
+      type: 'choice',
+      options: providers.map(provider => provider.id),
+      optionLabels: Object.fromEntries(providers.map(({ id, name }) => [id, name])),
+    },
+  });
+  const sections = [
+    { fields: pickChargeFields('serviceDate', 'description', 'code', 'modifiers', 'revenueCode', 'units', 'amountCents', 'coveredServices') },
+    { fields: [...pickChargeFields('party', 'placeOfService'), ...providerFields] },
+  ];
+  return { sections, diagnosisSection: { fields: pickChargeFields('diagnosisCodes') } };
+}
+
+export const PAYMENT_FIELDS = defineFields('billing.payment.fields', {
       kind: {
         type: 'choice',
         options: ['payment', 'refund', 'adjustment', 'transfer'],
@@ -107,7 +124,15 @@ export const PAYMENTS = defineCollection({
       at: { type: 'dateTime', isRequired: true },
       reference: { type: 'text' },
       note: { type: 'text' },
-    }),
+    });
+
+export const PAYMENTS = defineCollection({
+  name: 'payments',
+  labelKey: 'billing.payment.name',
+  writerRoles: ADMIN_ROLES,
+  isDeletable: false,
+  fields: [
+    ...PAYMENT_FIELDS,
     ...VOID_FIELDS,
   ],
   getIndexValues: payment => ({

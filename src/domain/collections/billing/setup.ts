@@ -128,6 +128,7 @@ export const FEES = defineCollection({
     coveredServices: {
       type: 'multiChoice',
       ...SERVICE_KIND_OPTIONS,
+      options: SERVICE_KINDS.filter(kind => kind !== 'primary'),
       isVisible: isPackage,
       isRequired: true,
     },

@@ -364,7 +364,6 @@ def upgrade() -> None:
         "interchange_counters",
         sa.Column("practice_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("last_control_number", sa.Integer(), nullable=False),
-        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["practice_id"],
             ["practice_counters.practice_id"],

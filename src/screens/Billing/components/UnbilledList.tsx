@@ -1,0 +1,64 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../../components/Billing/AmountRow';
+import { Card } from '../../../components/common/Card';
+import { Chip } from '../../../components/common/Chip';
+import { PAGE_SIZE, PagedList } from '../../../components/common/PagedList';
+import { EmptyState, QueryState } from '../../../components/common/States';
+import { useFormatter } from '../../../contexts/RegionalContext';
+import { ROUTES, useAppNavigation } from '../../../routes/types';
+import type { UnbilledClient } from '../../../services/database/billingQueries';
+import { joinParts } from '../../../services/formatting/formatter';
+
+export function UnbilledList({ query }: { query: UseQueryResult<UnbilledClient[]> }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+
+  function renderClient(item: UnbilledClient): ReactElement {
+    const { clientId, isInsured } = item;
+    return (
+      <Card paddingY="xs">
+        <AmountRow
+          title={item.name}
+          subtitle={joinParts(
+            t('billing.unbilled.count', { count: item.serviceCount }),
+            item.serviceKinds.map(kind => t(`billing.serviceKinds.${kind}`)).join(', '),
+            t('billing.unbilled.latest', { date: formatter.formatDay(item.latestAt) }),
+          )}
+          status={
+            <Chip
+              label={t(`client.fields.payerOptions.${isInsured ? 'insurance' : 'self'}`)}
+              tone={isInsured ? 'primary' : 'success'}
+            />
+          }
+          onPress={() => navigation.navigate(ROUTES.clientRecord, { clientId, tab: 'billing' })}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <QueryState query={query}>
+      {clients => (
+        <PagedList
+          items={clients.slice(0, limit)}
+          getKey={item => item.clientId}
+          renderItem={renderClient}
+          limit={limit}
+          onLimitChange={setLimit}
+          empty={
+            <EmptyState
+              icon={CircleCheck}
+              title={t('billing.unbilled.emptyTitle')}
+              message={t('billing.unbilled.emptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryState>
+  );
+}
