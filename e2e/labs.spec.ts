@@ -9,14 +9,14 @@ test('an order from a visit prints, and its results arrive after an offline chec
   const device = await openDevice();
   await device.signIn(await createPractice({ isPopulated: true }));
   await device.openClient('Lena Brandt');
-  await device.press(/36w 0d/);
+  await device.press(/36w 0d.*142\/88/);
   await device.press('Order labs');
   await device.press('GBS culture', 'checkbox');
   await device.press('Save order');
 
   const download = device.page.waitForEvent('download');
   await device.press('Print');
-  const [requisition] = await readPdfPages(await readFile(await (await download).path()));
+  const [requisition] = readPdfPages(await readFile(await (await download).path()));
   expect(requisition).toMatch(/Order number\s+[0-9A-F]{10}\s+Patient ID\s+[0-9A-F]{12}/);
 
   await device.press('Back');
@@ -38,7 +38,7 @@ test('an unmatched report is assigned, then reassigned', async ({ createPractice
   const device = await openDevice();
   await device.signIn(await createPractice({ isPopulated: true }));
   await device.openDestination('Inbox');
-  await device.press(/^Review/, 'radio');
+  await device.press('Review', 'radio');
   await device.press(/Sophia Sánchez/);
   await device.press('Assign to a client');
   await device.press(/Sofía Sánchez/);

@@ -24,6 +24,8 @@ defineScreenshots('lab results', async ({ createPractice, openDevice }) => {
   await device.press('Attach to a visit');
   await captureScreen(device, 'lab-report-visits');
   await device.press(/Prenatal visit$/);
+  await expect(device.getControl('Change')).toBeVisible();
+  await expect(device.getControl('Close')).toBeHidden();
   await device.getControl('Reassign').scrollIntoViewIfNeeded();
   await captureScreen(device, 'lab-report-details');
   await device.press('Open lab’s PDF');
@@ -65,7 +67,7 @@ defineScreenshots('lab review and connection', async ({ createPractice, openDevi
   const device = await openDevice();
   await device.signIn(await createPractice({ isPopulated: true }));
   await device.openDestination('Inbox');
-  await device.press(/^Review/, 'radio');
+  await device.press('Review', 'radio');
   await device.press(/Sophia Sánchez/);
   await expect(device.getControl('Assign to a client')).toBeVisible();
   await captureScreen(device, 'lab-review-unmatched');

@@ -7,11 +7,14 @@ defineScreenshots('reminders', async ({ createPractice, openDevice }) => {
   await device.openDestination('Reminders');
   await expect(device.getControl(/^Mark done/)).toBeVisible();
   await captureScreen(device, 'reminders-due');
-  await device.press(/^Mark done: Rh immune globulin at 28 weeks/);
-  await captureScreen(device, 'reminders-rh-outcome');
-  await device.press(/^Given/);
   await device.press('Upcoming', 'radio');
   await captureScreen(device, 'reminders-upcoming');
+  await device.press('Due', 'radio');
+  await device.press(/^Mark done: Rh immune globulin within/);
+  await captureScreen(device, 'reminders-rh-outcome');
+  await device.press(/^Given/);
+  await expect(device.getControl('Undo')).toBeVisible();
+  await device.press('Upcoming', 'radio');
   await device.page
     .getByRole('button', { name: /^\w+ \d+ Prenatal visit/ })
     .first()

@@ -20,6 +20,13 @@ COMPLETED_SUGGESTIONS = (
 ADDED_REMINDERS = (
     ("Nadia Okafor", "other", "Drop off the birth pool", -1, "16:00"),
     ("Lena Brandt", "visit", "Recheck blood pressure", 1, "10:30"),
+    (
+        "Hannah Yoder",
+        "rhImmuneGlobulin",
+        "Rh immune globulin within 72 hours of her fall",
+        0,
+        "12:00",
+    ),
     (None, "other", "Refill the oxygen tank", 0, "17:00"),
 )
 
@@ -39,7 +46,11 @@ def seed_reminders(writer: SeedWriter) -> None:
                 continue
             done_at = get_local_instant(writer, done_day - gestation_days)
             reminder = {"clientId": client_id, "sourceId": episode_id, "rule": rule, "kind": kind}
-            completion = {"done": True, "doneAt": done_at, "resolution": "given" if is_dose else None}
+            completion = {
+                "done": True,
+                "doneAt": done_at,
+                "resolution": "given" if is_dose else None,
+            }
             writer.save(
                 "reminders",
                 reminder | completion | {"text": text, "dueAt": done_at},
@@ -49,4 +60,6 @@ def seed_reminders(writer: SeedWriter) -> None:
     for client_name, kind, text, days_ahead, time in ADDED_REMINDERS:
         due_at = get_local_instant(writer, days_ahead, time)
         owner_id = writer.client_ids[client_name] if client_name else None
-        writer.save("reminders", {"clientId": owner_id, "kind": kind, "text": text, "dueAt": due_at})
+        writer.save(
+            "reminders", {"clientId": owner_id, "kind": kind, "text": text, "dueAt": due_at}
+        )

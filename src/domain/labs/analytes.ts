@@ -9,7 +9,7 @@ const PATTERNS = {
   hemoglobin: /^(ha?emoglobin|hgb|hb)\b(?![ ,]*(a1c|[a-z]\d?\b|solub|electro|fract|pattern))/i,
   hematocrit: /^(ha?ematocrit|hct)\b/i,
   platelets: /^(platelets?|plt)\b(?! (mean|dist))/i,
-  glucose: /glucose(?!.*(urine|phosph))|gestational diabetes/i,
+  glucose: /^(?!.*(urin|phosph)).*(glucose|gestational diabetes)/i,
   hepatitisB: /hbsag|hep(atitis)? b.*surface a(nti)?g/i,
   hepatitisC: /\bhcv\b|hep(atitis)? c\b/i,
   hiv: /\bhiv\b/i,

@@ -20,7 +20,10 @@ export interface ScheduleOptions {
   templates: readonly DocumentTemplate[];
 }
 
-function listSuggestions(context: ScheduleContext, templates: ScheduleOptions['templates']): Suggestion[] {
+function listSuggestions(
+  context: ScheduleContext,
+  templates: ScheduleOptions['templates'],
+): Suggestion[] {
   const { chart, timezone } = context;
   const episodes = listRecords(chart, 'episodes');
   const safetySuggestions = [
@@ -39,10 +42,14 @@ function listSuggestions(context: ScheduleContext, templates: ScheduleOptions['t
 }
 
 /** The chart's open suggestions, with what staff stored for them. `chart` includes `reminders`. */
-export function listSuggestedItems(chart: Chart, { templates, ...options }: ScheduleOptions): ReminderItem[] {
+export function listSuggestedItems(
+  chart: Chart,
+  { templates, ...options }: ScheduleOptions,
+): ReminderItem[] {
   const findStored = (sourceId: string, rule: string): StoredReminder | undefined =>
     listRecords(chart, 'reminders').find(item => item.sourceId === sourceId && item.rule === rule);
-  const isDone = (sourceId: string, rule: string): boolean => Boolean(findStored(sourceId, rule)?.done);
+  const isDone = (sourceId: string, rule: string): boolean =>
+    Boolean(findStored(sourceId, rule)?.done);
   return listSuggestions({ ...options, chart, isDone }, templates)
     .filter(({ sourceId, rule }) => !isDone(sourceId, rule))
     .map(suggestion => {
@@ -62,17 +69,21 @@ export function toStoredItem(stored: StoredReminder, client: ReminderItem['clien
   return { id: stored.id, kind: stored.kind ?? 'other', dueAt: stored.dueAt, client, stored };
 }
 
-/** Within each group, urgent reminders come first and then the earliest. */
+/** A critical lab result, or Rh immune globulin that has a deadline of hours. */
+export function isUrgent(item: ReminderItem): boolean {
+  return item.suggestion
+    ? Boolean(item.suggestion.isUrgent)
+    : item.kind === 'rhImmuneGlobulin' && !item.stored.rule;
+}
+
+/** Each group is in order of due time. */
 export function groupByDueDate(
   items: readonly ReminderItem[],
   today: CalendarDate,
   timezone: string,
 ): Record<DueGroup, ReminderItem[]> {
   const groups: Record<DueGroup, ReminderItem[]> = { overdue: [], today: [], upcoming: [] };
-  const getUrgency = (item: ReminderItem): number => Number(item.suggestion?.isUrgent ?? false);
-  const sorted = [...items].sort(
-    (first, second) => getUrgency(second) - getUrgency(first) || first.dueAt.localeCompare(second.dueAt),
-  );
+  const sorted = [...items].sort((first, second) => first.dueAt.localeCompare(second.dueAt));
   for (const item of sorted) {
     const date = toCalendarDate(item.dueAt, timezone);
     const laterGroup = date === today ? 'today' : 'upcoming';

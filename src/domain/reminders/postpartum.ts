@@ -26,7 +26,10 @@ const LOSS_WINDOWS: readonly VisitWindow[] = [
 const NEWBORN_SCREENS = ['bloodSpot', 'pulseOximetry', 'hearing'] as const;
 
 /** The time of the birth, or the morning of an outcome that has only a date. */
-export function findPregnancyEndTime({ chart, timezone }: ScheduleContext, episode: Episode): Instant | null {
+export function findPregnancyEndTime(
+  { chart, timezone }: ScheduleContext,
+  episode: Episode,
+): Instant | null {
   const endDate = findPregnancyEndDate(chart, episode, timezone);
   return listBirths(chart, episode)[0]?.birthAt ?? (endDate && getDueTime(endDate, timezone));
 }
@@ -49,8 +52,12 @@ function suggestVisits(context: ScheduleContext, episode: Episode, endedAt: Inst
     .filter(visit => visit.kind === 'postpartumMother' || (isLoss && visit.kind === 'primary'))
     .at(-1);
   const lastHour = lastVisit ? (Date.parse(lastVisit.date) - Date.parse(endedAt)) / HOUR_MS : -1;
-  return (isLoss ? LOSS_WINDOWS : POSTPARTUM_WINDOWS).flatMap(window => {
-    const dueAt = lastHour < window.countsFrom && fitHours(context, episode, endedAt, window);
+  const currentHour = (Date.parse(context.now) - Date.parse(endedAt)) / HOUR_MS;
+  return (isLoss ? LOSS_WINDOWS : POSTPARTUM_WINDOWS).flatMap((window, index, windows) => {
+    // A missed visit gives way to the next one once that is due.
+    const isOpen =
+      lastHour < window.countsFrom && currentHour < (windows[index + 1]?.start ?? Infinity);
+    const dueAt = isOpen && fitHours(context, episode, endedAt, window);
     return dueAt ? [{ sourceId: episode.id, rule: window.rule, kind: 'visit', dueAt }] : [];
   });
 }

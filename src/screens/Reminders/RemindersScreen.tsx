@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,16 +17,14 @@ import { StatisticsCard } from '../../components/common/StatisticsCard';
 import { Text } from '../../components/common/Text';
 import { NotificationPermissionNotice } from '../../components/Messaging/NotificationPermissionNotice';
 import { SyncStrip } from '../../components/Shell/SyncStrip';
-import { DUE_GROUPS, type DueGroup } from '../../domain/reminders/items';
+import { DUE_GROUPS, isUrgent, type DueGroup } from '../../domain/reminders/items';
 import type { ReminderItem } from '../../domain/reminders/types';
-import { useDoneReminders, useOpenReminders } from '../../queries/reminders';
+import { useDoneReminders, useOpenReminders, type ReminderGroups } from '../../queries/reminders';
 import { SIZE, SPACING } from '../../styles/theme';
-import { ReminderRow } from './components/ReminderRow';
+import { GROUP_TONES, ReminderRow } from './components/ReminderRow';
 import { useReminderActions, type ReminderActions } from './components/useReminderActions';
 
 const VIEWS = ['due', 'upcoming', 'done'] as const;
-const GROUPS_BY_VIEW = { due: ['overdue', 'today'], upcoming: ['upcoming'] } as const;
-const GROUP_COLORS = { overdue: 'danger', today: 'warning', upcoming: 'primary' } as const;
 
 type ListView = (typeof VIEWS)[number];
 
@@ -36,13 +35,33 @@ interface ListRow {
   heading?: string;
 }
 
+/** Urgent reminders come first, so that older overdue ones never push them out of view. */
+function listDueRows(t: TFunction, groups: ReminderGroups): ListRow[] {
+  const rows = (['overdue', 'today'] as const).flatMap(group =>
+    groups[group].map(item => ({ item, group })),
+  );
+  return (['urgent', 'overdue', 'today'] as const).flatMap(section =>
+    rows
+      .filter(({ item, group }) => (isUrgent(item) ? 'urgent' : group) === section)
+      .map((row, index) => ({
+        ...row,
+        heading: index === 0 ? t(`reminders.groups.${section}`) : undefined,
+      })),
+  );
+}
+
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useOpenReminders();
   const actions = useReminderActions();
   const [view, setView] = useState<ListView>('due');
   const addButton = (
-    <Button label={t('reminders.add')} icon={Plus} variant="onBand" onPress={() => actions.add(null)} />
+    <Button
+      label={t('reminders.add')}
+      icon={Plus}
+      variant="onBand"
+      onPress={() => actions.add(null)}
+    />
   );
   const header = (
     <BandHeader title={t('reminders.title')} actions={addButton}>
@@ -53,7 +72,7 @@ export function RemindersScreen(): ReactElement {
             return {
               label: t(`reminders.groups.${group}`),
               value: count,
-              color: count > 0 ? GROUP_COLORS[group] : 'primary',
+              color: count > 0 ? GROUP_TONES[group] : 'primary',
               onPress: () => setView(group === 'upcoming' ? 'upcoming' : 'due'),
             };
           })}
@@ -83,13 +102,11 @@ export function RemindersScreen(): ReactElement {
                 key={view}
                 view={view}
                 actions={actions}
-                rows={GROUPS_BY_VIEW[view].flatMap(group =>
-                  groups[group].map((item, index) => ({
-                    item,
-                    group,
-                    heading: view === 'due' && index === 0 ? t(`reminders.groups.${group}`) : undefined,
-                  })),
-                )}
+                rows={
+                  view === 'due'
+                    ? listDueRows(t, groups)
+                    : groups.upcoming.map(item => ({ item, group: 'upcoming' }))
+                }
               />
             )}
           </QueryState>
@@ -127,7 +144,13 @@ interface ListProps {
   onLimitChange?(limit: number): void;
 }
 
-function ReminderList({ view, rows, actions, limit = Infinity, onLimitChange }: ListProps): ReactElement {
+function ReminderList({
+  view,
+  rows,
+  actions,
+  limit = Infinity,
+  onLimitChange,
+}: ListProps): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList

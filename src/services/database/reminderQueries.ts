@@ -1,8 +1,12 @@
-import type { Chart, ChartRecords } from '../../domain/chart';
-import { addDays, toCalendarDate, type Instant } from '../../domain/dates';
+import type { ChartRecords } from '../../domain/chart';
+import { HOUR_MS, addDays, toCalendarDate, type Instant } from '../../domain/dates';
 import { POSTPARTUM_DAYS } from '../../domain/episodes';
 import type { Client, CollectionName } from '../../domain/records';
-import { listSuggestedItems, toStoredItem } from '../../domain/reminders/items';
+import {
+  listSuggestedItems,
+  toStoredItem,
+  type ScheduleOptions,
+} from '../../domain/reminders/items';
 import { SCHEDULE_ANALYTES } from '../../domain/reminders/prenatal';
 import { RH_OUTCOME_RULES } from '../../domain/reminders/rhImmuneGlobulin';
 import type { ReminderItem, StoredReminder } from '../../domain/reminders/types';
@@ -27,6 +31,16 @@ const SCHEDULE_COLLECTIONS: readonly CollectionName[] = [
 ];
 
 export const REMINDER_TOPICS = [...SCHEDULE_COLLECTIONS, 'addenda', 'documentTemplates'];
+
+type ScheduleRow = DocumentRow & { client_id: string; collection: CollectionName };
+
+interface ItemCache {
+  sharedInput: string;
+  clients: Map<string, { input: string; items: ReminderItem[] }>;
+}
+
+/** By database, so that a cache ends with its workspace. */
+const ITEM_CACHES = new WeakMap<SqlReader, ItemCache>();
 
 /** How long an unsigned request keeps a client who is not pregnant in the schedule. */
 const REQUEST_LIFETIME_DAYS = 180;
@@ -75,12 +89,12 @@ async function readScheduledClientIds(reader: SqlReader, today: string): Promise
   return rows.map(row => row.client_id);
 }
 
-/** Charts with only the records that the schedule reads. */
-async function readScheduleCharts(
+/** By client, only the records that the schedule reads. */
+async function readScheduleRows(
   reader: SqlReader,
   clientIds: readonly string[],
-): Promise<Chart[]> {
-  const rows = await reader.query<DocumentRow & { client_id: string; collection: CollectionName }>(
+): Promise<Record<string, ScheduleRow[]>> {
+  const rows = await reader.query<ScheduleRow>(
     `WITH own AS MATERIALIZED (
        SELECT client_id, id, collection, sort_key, document, sync_state
        FROM records INDEXED BY records_by_client
@@ -101,13 +115,50 @@ async function readScheduleCharts(
      ORDER BY sort_key, id`,
     [clientIds, SCHEDULE_COLLECTIONS, SCHEDULE_ANALYTES].map(values => JSON.stringify(values)),
   );
-  const recordsByClient: Record<string, Record<string, unknown[]>> = {};
+  const rowsByClient: Record<string, ScheduleRow[]> = {};
   for (const row of rows) {
-    ((recordsByClient[row.client_id] ??= {})[row.collection] ??= []).push(parseRecord(row));
+    (rowsByClient[row.client_id] ??= []).push(row);
   }
-  return Object.values(recordsByClient).flatMap((records: ChartRecords) =>
-    records.clients ? [{ client: records.clients[0], records }] : [],
+  return rowsByClient;
+}
+
+function computeItems(rows: readonly ScheduleRow[], options: ScheduleOptions): ReminderItem[] {
+  const lists: Record<string, unknown[]> = {};
+  for (const row of rows) {
+    (lists[row.collection] ??= []).push(parseRecord(row));
+  }
+  const records = lists as ChartRecords;
+  return records.clients
+    ? listSuggestedItems({ client: records.clients[0], records }, options)
+    : [];
+}
+
+/** Every save reruns this, so only the clients whose inputs changed are computed again. */
+async function readSuggestedItems(
+  reader: SqlReader,
+  options: ScheduleOptions,
+): Promise<ReminderItem[]> {
+  const clientIds = await readScheduledClientIds(
+    reader,
+    toCalendarDate(options.now, options.timezone),
   );
+  const sharedInput = JSON.stringify({
+    ...options,
+    now: Math.floor(Date.parse(options.now) / HOUR_MS),
+  });
+  const previous = ITEM_CACHES.get(reader);
+  const cache: ItemCache = { sharedInput, clients: new Map() };
+  for (const [clientId, rows] of Object.entries(await readScheduleRows(reader, clientIds))) {
+    const input = rows.map(row => row.sync_state + row.document).join();
+    const cached =
+      previous?.sharedInput === sharedInput ? previous.clients.get(clientId) : undefined;
+    cache.clients.set(
+      clientId,
+      cached?.input === input ? cached : { input, items: computeItems(rows, options) },
+    );
+  }
+  ITEM_CACHES.set(reader, cache);
+  return [...cache.clients.values()].flatMap(entry => entry.items);
 }
 
 async function attachClients(
@@ -131,11 +182,9 @@ export async function readOpenReminders(
   timezone: string,
 ): Promise<ReminderItem[]> {
   const templates = await readRecords(reader, 'documentTemplates', { statuses: ['active'] });
-  const clientIds = await readScheduledClientIds(reader, toCalendarDate(now, timezone));
-  const charts = await readScheduleCharts(reader, clientIds);
   const added = await readRecords(reader, 'reminders', { statuses: ['open'] });
   return [
-    ...charts.flatMap(chart => listSuggestedItems(chart, { now, timezone, templates })),
+    ...(await readSuggestedItems(reader, { now, timezone, templates })),
     ...(await attachClients(reader, added)),
   ];
 }

@@ -11,13 +11,12 @@ import { ROUTES, useAppNavigation } from '../../../routes/types';
 import { getFlagHints } from './flagHints';
 
 const SECTIONS: FormSection[] = [
-  ...LAB_RESULT_SECTIONS,
   {
-    titleKey: 'labs.specimen',
     fields: listFields(LAB_REPORT_SECTIONS).map(field =>
       field.path === 'title' ? { ...field, isRequired: false } : field,
     ),
   },
+  ...LAB_RESULT_SECTIONS,
 ];
 
 interface Props {

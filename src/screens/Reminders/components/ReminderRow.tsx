@@ -13,7 +13,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { useFormatter } from '../../../contexts/RegionalContext';
 import { formatInstant } from '../../../domain/dates';
 import { getFullName } from '../../../domain/names';
-import type { DueGroup } from '../../../domain/reminders/items';
+import { isUrgent, type DueGroup } from '../../../domain/reminders/items';
 import { DEFAULT_DUE_TIME } from '../../../domain/reminders/timing';
 import type { ReminderItem } from '../../../domain/reminders/types';
 import { joinParts } from '../../../services/formatting/formatter';
@@ -21,7 +21,7 @@ import { describeReminder } from '../../../services/formatting/reminders';
 import { RADIUS } from '../../../styles/theme';
 import type { ReminderActions } from './useReminderActions';
 
-const GROUP_TONES = { overdue: 'danger', today: 'warning', upcoming: 'primary' } as const;
+export const GROUP_TONES = { overdue: 'danger', today: 'warning', upcoming: 'primary' } as const;
 
 interface Props {
   item: ReminderItem;
@@ -67,13 +67,19 @@ export function ReminderRow({ item, group, actions, showsClient }: Props): React
                   {details}
                 </Text>
               )}
-              {suggestion?.isUrgent && <Chip label={t('reminders.urgent')} tone="danger" icon={TriangleAlert} />}
+              {group && isUrgent(item) && (
+                <Chip label={t('reminders.groups.urgent')} tone="danger" icon={TriangleAlert} />
+              )}
             </Row>
           </Column>
         </Row>
       </Touchable>
       {suggestion?.reportId ? (
-        <IconButton icon={ChevronRight} label={t('reminders.openNamed', { label })} onPress={() => actions.open(item)} />
+        <IconButton
+          icon={ChevronRight}
+          label={t('reminders.openNamed', { label })}
+          onPress={() => actions.open(item)}
+        />
       ) : (
         <IconButton
           icon={group ? Circle : CircleCheck}
