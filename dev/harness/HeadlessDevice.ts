@@ -31,7 +31,6 @@ interface ServerAddress {
 
 /** The app's database and sync code on a SQLite file, without screens. */
 export class HeadlessDevice {
-  readonly deviceKey = createId();
   intercept = PASS_THROUGH;
   isSocketSilent = false;
   clockSkewMs = 0;
@@ -54,14 +53,16 @@ export class HeadlessDevice {
   private constructor(
     private readonly server: ServerAddress,
     readonly practice: PracticeLogins,
+    readonly deviceKey: string,
   ) {}
 
   static async create(
     server: ServerAddress,
     practice: PracticeLogins,
     login: keyof PracticeLogins['emails'] = 'owner',
+    deviceKey: string = createId(),
   ): Promise<HeadlessDevice> {
-    const device = new HeadlessDevice(server, practice);
+    const device = new HeadlessDevice(server, practice, deviceKey);
     await device.open();
     await device.signIn(login);
     return device;

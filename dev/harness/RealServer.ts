@@ -27,8 +27,6 @@ async function runHarnessCommand(...parameters: string[]): Promise<string[]> {
 export class RealServer {
   readonly directory = mkdtempSync(join(tmpdir(), 'pinard-'));
   readonly url: string;
-  /** Applies from the next start. */
-  redisUrl = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
   private readonly databaseUrls: string[];
   private child: ChildProcess | null = null;
 
@@ -42,8 +40,16 @@ export class RealServer {
     this.databaseUrls = [databaseUrl];
   }
 
-  static async create({ practiceCount = 1, workerCount = 1 } = {}): Promise<RealServer> {
-    const [databaseUrl, ...lines] = await runHarnessCommand('create', String(practiceCount));
+  static async create({
+    practiceCount = 1,
+    workerCount = 1,
+    isPopulated = false,
+  } = {}): Promise<RealServer> {
+    const [databaseUrl, ...lines] = await runHarnessCommand(
+      'create',
+      String(practiceCount),
+      isPopulated ? '--populated' : '--no-populated',
+    );
     const server = new RealServer(
       await findFreePort(),
       databaseUrl,
@@ -54,7 +60,15 @@ export class RealServer {
     return server;
   }
 
-  /** An empty practice that no other caller gets. */
+  /** Loads the output of `dumpDatabase` and migrates it. */
+  static async createFromDump(dumpPath: string): Promise<RealServer> {
+    const [databaseUrl] = await runHarnessCommand('load', resolve(dumpPath));
+    const server = new RealServer(await findFreePort(), databaseUrl, [], 1);
+    await server.start();
+    return server;
+  }
+
+  /** A practice that no other caller gets. */
   takePractice(): PracticeLogins {
     const practice = this.unusedPractices.shift();
     if (!practice) {
@@ -81,18 +95,22 @@ export class RealServer {
     }
   }
 
-  /** Returns the backup's address. */
-  async backUp(): Promise<string> {
-    await this.kill();
-    const [backupUrl] = await runHarnessCommand('copy', this.databaseUrl);
-    this.databaseUrls.push(backupUrl);
-    await this.start();
-    return backupUrl;
+  async dumpDatabase(dumpPath: string): Promise<void> {
+    await promisify(execFile)('pg_dump', [
+      '--format',
+      'custom',
+      '--no-owner',
+      '--file',
+      dumpPath,
+      this.databaseUrl,
+    ]);
   }
 
-  async restore(backupUrl: string): Promise<void> {
+  /** Follows the restore steps of docs/operators.md. */
+  async restoreDatabase(dumpPath: string): Promise<void> {
     await this.kill();
-    this.databaseUrl = backupUrl;
+    [this.databaseUrl] = await runHarnessCommand('load', dumpPath);
+    this.databaseUrls.push(this.databaseUrl);
     await promisify(execFile)(PINARD_COMMAND, ['finish-restore'], {
       env: { ...process.env, ...this.getEnvironment() },
     });
@@ -108,7 +126,7 @@ export class RealServer {
   private getEnvironment(): Record<string, string> {
     return {
       DATABASE_URL: this.databaseUrl,
-      REDIS_URL: this.redisUrl,
+      REDIS_URL: process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0',
       SECRET_KEY: 'harness-only-secret-key-of-32-characters',
       FILE_STORAGE_DIR: join(this.directory, 'files'),
       PUBLIC_URL: this.url,

@@ -6,6 +6,11 @@ import { setTimeout as delay } from 'node:timers/promises';
 const POLL_INTERVAL_MS = 50;
 const DEFAULT_TIMEOUT_MS = 120_000;
 
+// A signal's default action skips the exit listeners that stop the child processes.
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => process.exit(1));
+}
+
 export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');

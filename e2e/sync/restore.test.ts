@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { readServerAudit } from '../../dev/harness/faults';
 import { buildCreate } from '../../src/domain/mutations';
@@ -19,13 +20,14 @@ async function createRestoredScenario() {
   const { server, first, second, clientId, visitId } = scenario;
   await editClient(first, clientId, { phone: 'before backup' });
   await syncAll(first, second);
-  const backup = await server.backUp();
+  const dumpPath = join(server.directory, 'backup.dump');
+  await server.dumpDatabase(dumpPath);
   const newClient = buildCreate('clients', CLIENT);
   await editClient(first, clientId, { phone: 'after backup' });
   await second.write(newClient);
   await editVisit(second, visitId, { vitals: { pulse: 99 } });
   await syncAll(first, second);
-  await server.restore(backup);
+  await server.restoreDatabase(dumpPath);
   return { ...scenario, newClientId: newClient.recordId };
 }
 

@@ -1,5 +1,6 @@
 """Database commands for the sync tests and benchmarks, which run the production server."""
 
+import subprocess
 from contextlib import closing
 
 import typer
@@ -29,28 +30,28 @@ def get_identifier(database_url: str) -> sql.Identifier:
 
 
 @cli.command("create")
-def create_database(practice_count: int) -> None:
-    """Print the URL of a new database, then one line of JSON per empty practice in it."""
+def create_database(practice_count: int, populated: bool = False) -> None:
+    """Print the URL of a new database, then one line of JSON per practice in it."""
     database_url = build_database_url()
     create_database_if_missing(database_url)
     upgrade_database(database_url)
     typer.echo(database_url)
     with closing(create_context(DevSettings(database_url=database_url))) as context:
         for index in range(practice_count):
-            practice = seed_practice(context, email_tag=f"+{index}", is_populated=False)
+            practice = seed_practice(context, email_tag=f"+{index}", is_populated=populated)
             typer.echo(practice.model_dump_json())
 
 
-@cli.command("copy")
-def copy_database(source_url: str) -> None:
-    """Print the URL of a copy of a database that has no connections."""
+@cli.command("load")
+def load_database(dump_path: str) -> None:
+    """Print the URL of a new database that holds a `pg_dump` archive, migrated."""
     database_url = build_database_url()
-    with connect_to_maintenance_database(source_url) as connection:
-        connection.execute(
-            sql.SQL("CREATE DATABASE {} TEMPLATE {}").format(
-                get_identifier(database_url), get_identifier(source_url)
-            )
-        )
+    create_database_if_missing(database_url)
+    subprocess.run(
+        ["pg_restore", "--no-owner", "--exit-on-error", "--dbname", database_url, dump_path],
+        check=True,
+    )
+    upgrade_database(database_url)
     typer.echo(database_url)
 
 
