@@ -61,7 +61,7 @@ defineScreenshots('labor and birth', async ({ createPractice, openDevice }) => {
   await expect(device.getControl('Create baby’s chart')).toBeVisible();
   await captureScreen(device, 'newborn-checklist');
   await captureSheet(device, /^Pulse oximetry/, 'newborn-oximetry');
-  await device.press('Birth');
+  await device.press(/^(1 )?Birth$/);
   await captureScreen(device, 'newborn-birth');
   await device.press('Back');
 
@@ -123,4 +123,12 @@ defineScreenshots('earlier births and a new labor', async ({ createPractice, ope
   await device.press('Start labor');
   await expect(device.getText('Since charting began')).toBeVisible();
   await captureScreen(device, 'labor-empty');
+
+  await device.press('Back');
+  await device.press('Edit pregnancy');
+  await device.fill({ 'Number of babies': '2' });
+  await device.press('Save pregnancy');
+  await device.press('Open labor');
+  await expect(device.getControl('Tones B')).toBeVisible();
+  await captureScreen(device, 'labor-twins');
 });

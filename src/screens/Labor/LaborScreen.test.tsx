@@ -154,3 +154,40 @@ test('stays usable past the lock timeout, and asks for the PIN on leaving', asyn
 
   expect(await screen.findByText('Forgot PIN')).toBeOnTheScreen();
 });
+
+test('puts a refused newborn temperature on the transfer summary as a critical event', async () => {
+  await startLabor();
+  await press('Baby born');
+  await press('Baby vitals');
+  await fill('Temperature', '92.3');
+  await press('Save');
+  await screen.findByText('Must be 93.2 to 109.4 °F');
+
+  await press('Record as a critical event');
+  await press('Save critical event');
+  await screen.findByText(/recorded.*92\.3 °F/i);
+  await press('Save');
+  await press('Transfer');
+  await press('Transfer baby');
+
+  await screen.findByText('Transfer summary: baby');
+  expect(screen.getByText('Temperature 92.3 °F')).toBeOnTheScreen();
+});
+
+test('a hospital outcome creates the newborn record', async () => {
+  const { api } = await startLabor();
+  await press('Transfer');
+  await press('Transfer mother');
+  await press('Record hospital outcome');
+  await screen.findByText('Birth in hospital');
+  await press('Now');
+  await press('Cesarean', 'radio');
+
+  await press('Save');
+
+  await waitFor(() =>
+    expect(api.store.listRecords('newborns')).toMatchObject([
+      { birthOrder: 1, birthMode: 'cesarean', isAttendedElsewhere: true },
+    ]),
+  );
+});

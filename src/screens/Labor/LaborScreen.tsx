@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Card } from '../../components/common/Card';
 import { Column, Row } from '../../components/common/Layout';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -16,6 +17,7 @@ import { SPACING } from '../../styles/theme';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 import { LaborLoader } from './components/BirthLoader';
 import { LaborAlerts } from './components/LaborAlerts';
+import { LaborBanner } from './components/LaborBanner';
 import { LaborCharts } from './components/LaborCharts';
 import { LaborDetailsCard } from './components/LaborDetailsCard';
 import { LaborHeader } from './components/LaborHeader';
@@ -30,6 +32,8 @@ import { useStageActions } from './useStageActions';
 
 const VIEWS = ['labor', 'postpartum'] as const;
 const FOOTER_WIDTH = 1400;
+/** In a shorter window, or with large text, a fixed banner would leave no room for the timeline. */
+const MIN_FIXED_BANNER_HEIGHT = 600;
 
 /** The labor flow. Once the last baby is born it becomes the immediate postpartum screen. */
 export function LaborScreen({ route }: ScreenProps<'Labor'>): ReactElement {
@@ -39,7 +43,10 @@ export function LaborScreen({ route }: ScreenProps<'Labor'>): ReactElement {
 function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
   const { t } = useTranslation();
   const { labor } = birth;
+  const { height, fontScale } = useWindowDimensions();
+  const isBannerFixed = height / fontScale >= MIN_FIXED_BANNER_HEIGHT;
   const isExpanded = useLayoutClass() === 'expanded';
+  const hasPanes = isExpanded && isBannerFixed;
   const isOngoing = isCareOngoing(birth, useNow());
   const canChart = useCanWrite('laborEntries') && !labor.signedOff;
   const stageActions = useStageActions(birth);
@@ -56,6 +63,7 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
       <TimersCard birth={birth} isOngoing={isOngoing} />
     </>
   );
+  const banner = <LaborBanner birth={birth} />;
   const alerts = <LaborAlerts birth={birth} isOngoing={isOngoing} />;
   const viewCards = (
     <>
@@ -96,6 +104,7 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
         <LaborHeader
           birth={birth}
           subtitle={t(`labor.views.${view}`)}
+          banner={isBannerFixed && banner}
           canChart={canChart}
           onBloodLoss={() => sheets.openNew({ kind: 'bloodLoss' })}
         />
@@ -103,7 +112,7 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
       footer={footer}
       footerWidth={FOOTER_WIDTH}
     >
-      {isExpanded ? (
+      {hasPanes ? (
         <Column grow gap="md" paddingX="lg" style={styles.expanded}>
           {overview}
           <Row grow gap="md" align="stretch">
@@ -119,6 +128,11 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
         </Column>
       ) : (
         <ScrollContent>
+          {!isBannerFixed && (
+            <Card padding="none" style={styles.bannerCard}>
+              {banner}
+            </Card>
+          )}
           {alerts}
           {overview}
           {view === 'labor' && timeline}
@@ -134,6 +148,7 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
 
 const styles = StyleSheet.create({
   expanded: { paddingTop: SPACING.md },
+  bannerCard: { paddingTop: SPACING.sm },
   pane: { flex: 1 },
   paneContent: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

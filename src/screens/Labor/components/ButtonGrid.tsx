@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Column, Row } from '../../../components/common/Layout';
 
-const CELL_WIDTH = 130;
+const CELL_WIDTH = 124;
 
 /** Buttons of equal width, in as many columns as fit. */
 export function ButtonGrid({ children }: { children: ReactNode }): ReactElement {

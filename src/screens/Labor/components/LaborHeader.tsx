@@ -1,20 +1,13 @@
 import Ambulance from 'lucide-react-native/icons/ambulance';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SafetyBanner } from '../../../components/Chart/SafetyBanner';
 import { Button } from '../../../components/common/Button';
-import { Icon } from '../../../components/common/Icon';
-import { Column, Row } from '../../../components/common/Layout';
-import { Text } from '../../../components/common/Text';
+import { Row } from '../../../components/common/Layout';
 import { StackHeader } from '../../../components/Shell/StackHeader';
-import { useFormatter } from '../../../contexts/RegionalContext';
 import type { LaborChart } from '../../../domain/labor/birthChart';
 import { getFullName } from '../../../domain/names';
-import { usePractice } from '../../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
-import { describeBirthAddress } from '../../../services/formatting/labor';
 import { SPACING } from '../../../styles/theme';
 import { useLayoutClass } from '../../../styles/useLayoutClass';
 import { useTransferSheet } from '../../Transfers/useTransferSheet';
@@ -24,18 +17,24 @@ import { ENTRY_ICONS } from './entryIcons';
 interface Props {
   birth: LaborChart;
   subtitle: string;
+  banner: ReactNode;
   canChart: boolean;
   onBloodLoss(): void;
 }
 
-/** Stays on screen, so that the emergency actions and the address never scroll away. */
-export function LaborHeader({ birth, subtitle, canChart, onBloodLoss }: Props): ReactElement {
+/** Stays on screen, so that the emergency actions never scroll away. */
+export function LaborHeader({
+  birth,
+  subtitle,
+  banner,
+  canChart,
+  onBloodLoss,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isExpanded = useLayoutClass() === 'expanded';
-  const address = describeBirthAddress(useFormatter(), birth, usePractice());
+  const isCompact = useLayoutClass() === 'compact';
   const transferSheet = useTransferSheet(birth);
-  const { chart, episode, labor } = birth;
+  const { chart, labor } = birth;
   const actions = [
     {
       label: t('laborEntry.fields.kindOptions.emergency'),
@@ -51,7 +50,7 @@ export function LaborHeader({ birth, subtitle, canChart, onBloodLoss }: Props): 
     { label: t('transfer.action'), icon: Ambulance, onPress: transferSheet.open },
   ];
   const buttons = (
-    <Row gap="sm">
+    <Row gap="sm" wrap style={styles.buttons}>
       {actions.map((action, index) => (
         <Button key={action.label} {...action} variant={index === 0 ? 'dangerFilled' : 'danger'} />
       ))}
@@ -61,20 +60,10 @@ export function LaborHeader({ birth, subtitle, canChart, onBloodLoss }: Props): 
     <StackHeader
       title={getFullName(chart.client)}
       subtitle={subtitle}
-      actions={canChart && isExpanded && buttons}
+      actions={canChart && !isCompact && buttons}
     >
-      <Row wrap justify="space-between">
-        <Column style={styles.shrinking}>
-          <SafetyBanner chart={chart} episode={episode} />
-        </Column>
-        <Row gap="xs" paddingX="lg" style={[styles.shrinking, styles.line]}>
-          <Icon icon={MapPin} color="textSecondary" size={16} />
-          <Text variant="labelMedium" selectable>
-            {address}
-          </Text>
-        </Row>
-      </Row>
-      {canChart && !isExpanded && (
+      {banner}
+      {canChart && isCompact && (
         <Row gap="xs" paddingX="md" wrap style={styles.line}>
           {actions.map(action => (
             <ActionTile key={action.label} {...action} color="danger" isInline />
@@ -87,6 +76,6 @@ export function LaborHeader({ birth, subtitle, canChart, onBloodLoss }: Props): 
 }
 
 const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1 },
+  buttons: { flexShrink: 1 },
   line: { paddingBottom: SPACING.sm },
 });

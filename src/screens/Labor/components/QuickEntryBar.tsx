@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { Column, Row } from '../../../components/common/Layout';
+import { Row } from '../../../components/common/Layout';
 import { countBabies, hasUnbornBaby, type LaborChart } from '../../../domain/labor/birthChart';
 import { listUnbornBabies } from '../../../domain/labor/timers';
 import { getBabyLetter, type BabyLetter, type EntryKind } from '../../../domain/labor/types';
@@ -9,6 +9,9 @@ import { useLayoutClass } from '../../../styles/useLayoutClass';
 import type { EntrySheets } from '../useEntrySheets';
 import { ActionTile } from './ActionTile';
 import { ENTRY_ICONS } from './entryIcons';
+
+/** The tiles and the main buttons share a row when both fit. */
+const GROUP_WIDTH = 340;
 
 interface QuickEntry {
   kind: EntryKind;
@@ -85,16 +88,16 @@ export function QuickEntryBar({ birth, view, sheets, onBirth }: Props): ReactEle
     );
   }
   return (
-    <Column grow gap="sm">
-      <Row gap="xs" wrap>
+    <Row grow gap="sm" wrap>
+      <Row gap="xs" wrap basis={GROUP_WIDTH}>
         {tiles}
       </Row>
-      <Row gap="sm" wrap>
+      <Row gap="sm" wrap basis={GROUP_WIDTH}>
         {offersBirth && (
           <Button label={t('labor.babyBorn')} variant="secondary" isLarge grow onPress={onBirth} />
         )}
         {mainButtons}
       </Row>
-    </Column>
+    </Row>
   );
 }

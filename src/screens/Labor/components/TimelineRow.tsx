@@ -51,18 +51,9 @@ export function TimelineRow({
     record.amendedPaths.length > 0 && t('record.amended'),
     isEnteredInError && t('addendum.fields.kindOptions.enteredInError'),
   );
-  const label = joinParts(
-    time,
-    title,
-    detail,
-    ...findings.map(finding => t(`findings.${finding.name}`)),
-    ...warnings,
-    remarks,
-    syncState !== 'synced' && t(`record.${syncState}`),
-    authorName,
-  );
+  const hint = joinParts(authorName, syncState === 'pending' && t('record.pending'));
   return (
-    <Touchable aria-label={label} onPress={onPress}>
+    <Touchable accessibilityHint={hint} onPress={onPress}>
       <Row gap="md" paddingY="sm">
         <Text variant="label" color="textSecondary" style={styles.fixed}>
           {time}
