@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '../../styles/theme';
 import { Icon } from './Icon';
@@ -67,17 +68,8 @@ export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): Reac
           </>
         );
         return (
-          <Column key={index} grow>
-            {onSelect ? (
-              <Touchable
-                aria-label={[step.label, step.caption].filter(Boolean).join(', ')}
-                onPress={() => onSelect(index)}
-              >
-                {content}
-              </Touchable>
-            ) : (
-              content
-            )}
+          <Column key={index} grow={!isDense} style={isDense && styles.contentSized}>
+            {onSelect ? <Touchable onPress={() => onSelect(index)}>{content}</Touchable> : content}
           </Column>
         );
       })}
@@ -101,3 +93,5 @@ const Marker = styled.View<{ $color: ColorName; $isFilled: boolean }>`
   border-color: ${({ theme, $color }) => theme.colors[$color]};
   background-color: ${({ theme, $isFilled }) => theme.colors[$isFilled ? 'primary' : 'surface']};
 `;
+
+const styles = StyleSheet.create({ contentSized: { flexGrow: 1, flexShrink: 1 } });
