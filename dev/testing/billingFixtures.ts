@@ -35,7 +35,7 @@ export function createBillingApi(clientValues: object = {}) {
     saveVisit: (date = '2026-09-10', values: object = {}) =>
       store.save('visits', {
         ...{ clientId, episodeId, kind: 'prenatal', date: `${date}T15:00:00.000Z` },
-        ...{ signedOff: true, signedBy: userId, ...values },
+        ...{ createdBy: userId, ...values },
       }),
     async openDevice() {
       const device = await createTestDevice(api);
