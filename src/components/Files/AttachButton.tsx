@@ -6,17 +6,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import type { NamedFile } from '../../domain/files';
 import { PermissionDeniedError } from '../../services/files/errors';
 import { prepareAttachment } from '../../services/files/prepareAttachment';
 import { Button } from '../common/Button';
+import { Row } from '../common/Layout';
 import { DividedList, ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { LoadingState } from '../common/States';
+import { FormSections } from '../Form/FormSections';
 import { CameraCapture } from './CameraCapture';
-import { NewAttachmentForm, type AttachmentTarget } from './NewAttachmentForm';
+import { FilePreview } from './FilePreview';
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { useNewAttachment, type AttachmentTarget } from './useNewAttachment';
 
 const SOURCES = [
   { name: 'camera', icon: Camera },
@@ -54,7 +56,7 @@ function AttachSheet({ title, target, onClose }: SheetProps): ReactElement {
   const { camera, filePicker, images, openSystemSettings } = useServices();
   const confirmDiscard = useConfirmDiscard();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [file, setFile] = useState<NamedFile | null>(null);
+  const { file, setFile, form, saving } = useNewAttachment(target, onClose);
   const [problem, setProblem] = useState<{ message: string; isDenied?: boolean } | null>(null);
 
   async function openSource(source: (typeof SOURCES)[number]['name']): Promise<void> {
@@ -92,13 +94,15 @@ function AttachSheet({ title, target, onClose }: SheetProps): ReactElement {
   function renderStep(): ReactElement {
     if (file) {
       return (
-        <NewAttachmentForm
-          {...target}
-          file={file}
-          onReplace={() => setFile(null)}
-          onUnreadable={showProblem}
-          onSaved={onClose}
-        />
+        <>
+          <FilePreview file={file} onUnreadable={showProblem} />
+          <FormSections
+            form={form}
+            sections={[{ fields: form.model.fields }]}
+            onSubmit={saving.run}
+            isPlain
+          />
+        </>
       );
     }
     if (isCameraOpen) {
@@ -121,8 +125,14 @@ function AttachSheet({ title, target, onClose }: SheetProps): ReactElement {
     );
   }
 
+  const footer = file && (
+    <Row gap="sm" wrap>
+      <Button label={t('attachment.replace')} variant="secondary" onPress={() => setFile(null)} />
+      <Button label={t('common.save')} onPress={saving.run} isBusy={saving.isRunning} grow />
+    </Row>
+  );
   return (
-    <Sheet title={title} onClose={closing.run}>
+    <Sheet title={title} onClose={closing.run} footer={footer}>
       {problem && (
         <Notice tone={problem.isDenied ? 'warning' : 'danger'} message={problem.message} />
       )}
