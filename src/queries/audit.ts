@@ -8,6 +8,7 @@ import {
   type AuditFilter,
 } from '../services/database/auditLog';
 import { OUTBOX_TOPIC } from '../services/database/outbox';
+import { getAuditSubjectId } from '../services/formatting/audit';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useClientAudit(clientId: string, limit: number): UseQueryResult<AuditEntry[]> {
@@ -20,18 +21,23 @@ export function useClientAudit(clientId: string, limit: number): UseQueryResult<
   });
 }
 
-export function useAuditLog(
-  filter: AuditFilter,
-  limit: number,
-): UseQueryResult<{ entries: AuditEntry[]; isPartial: boolean }> {
+interface AuditLogPage {
+  entries: AuditEntry[];
+  /** The names of the entries' subjects, by id. */
+  names: Map<string, string>;
+  isPartial: boolean;
+}
+
+export function useAuditLog(filter: AuditFilter, limit: number): UseQueryResult<AuditLogPage> {
   const localDeviceId = useWorkspace().profile.deviceId;
   return useLocalQuery({
     key: ['auditLog', filter, limit],
     topics: [AUDIT_TOPIC, OUTBOX_TOPIC],
-    read: async database => ({
-      entries: await readAuditLog(database, { filter, localDeviceId, limit }),
-      isPartial: await isAuditLogPartial(database),
-    }),
+    async read(database) {
+      const entries = await readAuditLog(database, { filter, localDeviceId, limit });
+      const names = await readAuditNames(database, entries.map(getAuditSubjectId));
+      return { entries, names, isPartial: await isAuditLogPartial(database) };
+    },
     keepsPreviousData: true,
   });
 }

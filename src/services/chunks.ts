@@ -1,3 +1,5 @@
+import { yieldToInterface } from './export/yieldToInterface';
+
 const CHUNK_SIZE = 500;
 
 /** Receives the completed share of the work, from 0 to 1. */
@@ -12,7 +14,7 @@ export async function processInChunks<Item, Result>(
   const results: Result[] = [];
   for (let start = 0; start < items.length; start += CHUNK_SIZE) {
     onProgress(start / items.length);
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await yieldToInterface();
     results.push(await process(items.slice(start, start + CHUNK_SIZE)));
   }
   return results;

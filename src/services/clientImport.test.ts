@@ -7,6 +7,7 @@ import { countRecords } from './database/recordQueries';
 const ROWS = Array.from({ length: 600 }, (_, index): ParsedRow => ({
   rowNumber: index + 2,
   client: { type: 'primary', lastName: `Client ${index}` },
+  episodes: [],
   allergies: [],
   problems: [],
 }));

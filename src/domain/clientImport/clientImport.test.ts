@@ -58,7 +58,7 @@ describe('files', () => {
         insurerName: 'Aetna',
         memberId: '00451',
       },
-      episode: { edd: '2025-10-08', status: 'active' },
+      episodes: [{ edd: '2025-10-08', status: 'active' }],
       allergies: [{ substance: 'Penicillin', reaction: 'hives' }, { substance: 'latex' }],
       problems: [],
     });
@@ -228,13 +228,31 @@ describe('rows', () => {
   });
 
   test('a pregnancy that ended long ago is closed', () => {
-    expect(planRows('Name,EDD\nAda Lane,2021-05-05')[0].episode?.status).toBe('closed');
+    expect(planRows('Name,EDD\nAda Lane,2021-05-05')[0].episodes[0].status).toBe('closed');
   });
 
   test('marks a duplicate of an existing client', () => {
     const rows = planRows(CLEAN_FILE, [{ firstName: 'Maria', lastName: 'LOPEZ', dob: null }]);
 
     expect(rows.map(row => row.duplicateOf?.name)).toEqual(['Maria LOPEZ', undefined]);
+  });
+
+  test('adds the pregnancy and allergies of a later row to the same client', () => {
+    const [row] = planRows(
+      'Name,DOB,EDD,Allergies\nJo Lee,1990-01-01,2021-05-05,NKA\nJo Lee,1990-01-01,2025-10-08,Latex',
+    );
+
+    expect(row).toMatchObject({
+      client: { hasNoKnownAllergies: undefined },
+      episodes: [{ status: 'closed' }, { status: 'active' }],
+      allergies: [{ substance: 'Latex' }],
+    });
+  });
+
+  test('does not give one twin the allergies of the other', () => {
+    const [row] = planRows('Name,DOB,Allergies\nJo Lee,2025-01-01,\nAl Lee,2025-01-01,Latex');
+
+    expect(row.allergies).toEqual([]);
   });
 
   test('marks a repeated row but not a namesake with another birth date', () => {

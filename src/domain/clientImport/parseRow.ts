@@ -38,10 +38,17 @@ export interface RowProblem {
   value?: string;
 }
 
+export interface ImportedEpisode {
+  edd: CalendarDate;
+  lmp?: CalendarDate;
+  status: 'active' | 'closed';
+}
+
 export interface ParsedRow {
   rowNumber: number;
   client: PatchOf<'clients'> & { lastName: string };
-  episode?: { edd: CalendarDate; lmp?: CalendarDate; status: 'active' | 'closed' };
+  /** One at most, until later rows of the same client are merged in. */
+  episodes: ImportedEpisode[];
   allergies: ImportedAllergy[];
   /** A row with any problem is not imported. */
   problems: RowProblem[];
@@ -127,7 +134,7 @@ function readName(reader: RowReader): { firstName?: string; lastName: string } {
   };
 }
 
-function readEpisode(reader: RowReader): ParsedRow['episode'] {
+function readEpisode(reader: RowReader): ImportedEpisode | undefined {
   const { today } = reader.options;
   const lmp = reader.readDate('lmp', today);
   const edd = reader.readDate('edd', addDays(today, TERM_DAYS)) ?? (lmp && addDays(lmp, TERM_DAYS));
@@ -200,5 +207,6 @@ export function parseRow({ rowNumber, cells }: TableRow, options: ImportOptions)
     hasNoKnownAllergies: hasNoKnownAllergies || undefined,
     ...readInsurance(reader),
   };
-  return { rowNumber, client, episode, allergies, problems: reader.problems };
+  const episodes = episode ? [episode] : [];
+  return { rowNumber, client, episodes, allergies, problems: reader.problems };
 }

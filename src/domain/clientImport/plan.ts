@@ -1,4 +1,4 @@
-import { addDays } from '../dates';
+import { addDays, countDaysBetween } from '../dates';
 import { TERM_DAYS } from '../dating';
 import { buildCreate, type RecordMutation } from '../mutations';
 import { getFullName } from '../names';
@@ -7,13 +7,49 @@ import { isLikelyDuplicate, normalizeText } from '../search';
 import { parseRow, type ImportOptions, type ParsedRow } from './parseRow';
 import type { TableRow } from './table';
 
+/** Two due dates that are closer than this belong to one pregnancy. */
+const MIN_DAYS_BETWEEN_PREGNANCIES = 90;
+
 export type KnownPerson = Pick<Client, 'firstName' | 'lastName' | 'dob'> & {
   /** Set for an earlier row of the file, and absent for a client of the practice. */
-  rowNumber?: number;
+  row?: ParsedRow;
 };
 
 export interface PlannedRow extends ParsedRow {
-  duplicateOf?: { name: string; rowNumber?: number };
+  duplicateOf?: { name: string; rowNumber?: number; isMerged: boolean };
+}
+
+function isSamePerson(first: KnownPerson, second: KnownPerson): boolean {
+  const hasSameFirstName =
+    normalizeText(first.firstName ?? '') === normalizeText(second.firstName ?? '');
+  return hasSameFirstName && Boolean(first.dob) && first.dob === second.dob;
+}
+
+/**
+ * Other systems export a row per pregnancy or allergy. Adds to `target` those that only `row`
+ * has, and returns whether there were any.
+ */
+function mergeRow(target: ParsedRow, row: ParsedRow): boolean {
+  const substances = target.allergies.map(({ substance }) => normalizeText(substance));
+  const allergies = row.allergies.filter(
+    ({ substance }) => !substances.includes(normalizeText(substance)),
+  );
+  const episodes = row.episodes.filter(episode =>
+    target.episodes.every(
+      other =>
+        Math.abs(countDaysBetween(other.edd, episode.edd)) >= MIN_DAYS_BETWEEN_PREGNANCIES &&
+        (other.status === 'closed' || episode.status === 'closed'),
+    ),
+  );
+  target.allergies.push(...allergies);
+  target.episodes.push(...episodes);
+  if (allergies.length > 0) {
+    target.client.hasNoKnownAllergies = undefined;
+  }
+  if (episodes.length > 0) {
+    target.client.type = row.client.type;
+  }
+  return allergies.length + episodes.length > 0;
 }
 
 /** Returns a function to call for each row in order. It remembers the rows that it has accepted. */
@@ -42,13 +78,15 @@ export function createRowPlanner(
       return row;
     }
     const { firstName, lastName, dob } = row.client;
-    const person = { firstName, lastName, dob, rowNumber: row.rowNumber };
+    const person = { firstName, lastName, dob, row };
     const groups = listCandidateGroups(person);
     const match = groups
       .flat()
       .find(other => (!dob || !other.dob || dob === other.dob) && isLikelyDuplicate(other, person));
     if (match) {
-      return { ...row, duplicateOf: { name: getFullName(match), rowNumber: match.rowNumber } };
+      const isMerged = !!match.row && isSamePerson(match, person) && mergeRow(match.row, row);
+      const name = getFullName(match);
+      return { ...row, duplicateOf: { name, rowNumber: match.row?.rowNumber, isMerged } };
     }
     groups.forEach(group => group.push(person));
     return row;
@@ -65,13 +103,13 @@ export function buildImportMutations(row: ParsedRow, datingReason: string): Reco
       buildCreate('allergies', { ...allergy, clientId, source: 'staff' }),
     ),
   ];
-  if (row.episode) {
-    const { edd, lmp } = row.episode;
+  for (const episode of row.episodes) {
+    const { edd, lmp } = episode;
     const dating =
       lmp && addDays(lmp, TERM_DAYS) === edd
         ? ({ datingMethod: 'lmp' } as const)
         : ({ datingMethod: 'manual', datingReason } as const);
-    mutations.push(buildCreate('episodes', { ...row.episode, ...dating, clientId }));
+    mutations.push(buildCreate('episodes', { ...episode, ...dating, clientId }));
   }
   return mutations;
 }

@@ -15,6 +15,8 @@ import { useRegionalSettings } from '../../contexts/RegionalContext';
 import { addDays, findInstants, type CalendarDate, type Instant } from '../../domain/dates';
 import { useAuditLog } from '../../queries/audit';
 import type { AuditFilter } from '../../services/database/auditLog';
+import { describeAuditAction, getAuditSubjectId } from '../../services/formatting/audit';
+import { joinParts } from '../../services/formatting/formatter';
 import { SIZE } from '../../styles/theme';
 import { AuditExportButton } from './components/AuditExportButton';
 import { AuditFilterBar } from './components/AuditFilterBar';
@@ -60,7 +62,7 @@ export function AuditLogScreen(): ReactElement {
     >
       <BoundedColumn $maxWidth={SIZE.formWidth} style={styles.list}>
         <QueryState query={query}>
-          {({ entries, isPartial }) => (
+          {({ entries, names, isPartial }) => (
             <PagedList
               items={entries}
               getKey={entry => entry.id}
@@ -74,7 +76,13 @@ export function AuditLogScreen(): ReactElement {
               }
               renderItem={entry => (
                 <Card paddingY="md">
-                  <AuditEntryView entry={entry} showsClient />
+                  <AuditEntryView
+                    entry={entry}
+                    title={joinParts(
+                      describeAuditAction(t, entry),
+                      names.get(getAuditSubjectId(entry) ?? ''),
+                    )}
+                  />
                 </Card>
               )}
               empty={empty}

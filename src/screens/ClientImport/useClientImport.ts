@@ -55,7 +55,8 @@ export function useClientImport(): ClientImport {
       datingReason: t('clientImport.datingReason'),
     };
     await writeImport(database, rows, context, setFraction);
-    setResult({ importedCount: rows.length, skippedCount: (plan?.length ?? 0) - rows.length });
+    const unmergedCount = plan?.filter(row => !row.duplicateOf?.isMerged).length ?? 0;
+    setResult({ importedCount: rows.length, skippedCount: unmergedCount - rows.length });
   });
 
   return {

@@ -69,7 +69,7 @@ def list_invitations(session: Session, practice_id: str) -> list[Invitation]:
 
 def is_active_member(session: Session, practice_id: str, email: str) -> bool:
     account = find_account(session, email)
-    user = account and session.get(User, (practice_id, account.id))
+    user = session.get(User, (practice_id, account.id)) if account else None
     return user is not None and user.deactivated_at is None
 
 

@@ -11,15 +11,16 @@ import { joinParts, type Formatter } from '../../../services/formatting/formatte
 
 const MAX_QUOTED_LENGTH = 40;
 
-function describeRow(formatter: Formatter, { client, episode, allergies }: PlannedRow): string[] {
+function describeRow(formatter: Formatter, { client, episodes, allergies }: PlannedRow): string[] {
   const { t } = formatter;
   const substances = allergies.map(allergy => allergy.substance).join(', ');
   return [
     joinParts(
       client.type && t(`client.fields.typeOptions.${client.type}`),
       client.dob && t('client.born', { date: formatter.formatDate(client.dob) }),
-      episode &&
+      ...episodes.map(episode =>
         t(`clientImport.episodes.${episode.status}`, { date: formatter.formatDate(episode.edd) }),
+      ),
     ),
     joinParts(
       substances && t('clientImport.allergicTo', { substances }),
@@ -70,7 +71,11 @@ export function ImportRowCard({ row, isKept, onKeptChange }: Props): ReactElemen
               row: duplicateOf.rowNumber,
             })}
           </Text>
-          <Checkbox label={t('clientImport.keep')} isChecked={isKept} onChange={onKeptChange} />
+          {duplicateOf.isMerged ? (
+            <Text variant="label">{t('clientImport.merged')}</Text>
+          ) : (
+            <Checkbox label={t('clientImport.keep')} isChecked={isKept} onChange={onKeptChange} />
+          )}
         </>
       )}
     </Card>

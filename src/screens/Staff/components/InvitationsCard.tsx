@@ -1,4 +1,3 @@
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
@@ -64,7 +63,6 @@ export function InvitationsCard({
           return (
             <ListRow
               key={invitation.id}
-              icon={Mail}
               title={invitation.name}
               subtitle={`${invitation.email}\n${t(`staff.stateDetails.${state}`, { date })}`}
               trailing={<Chip label={t(`staff.states.${state}`)} tone={STATE_TONES[state]} />}

@@ -1,5 +1,3 @@
-/* eslint-env browser */
-
 const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 256;
 const ROLE_NAMES = { provider: 'a provider', assistant: 'an assistant', admin: 'an admin' };
