@@ -108,11 +108,10 @@ export async function readClientList(
   request: ClientListRequest,
 ): Promise<ClientListEntry[]> {
   // One query per group, so that the large group reads its index in order and stops at the limit.
-  const laboring = await readClientEntries(reader, request, true);
-  if (request.filter === 'inLabor') {
-    return laboring;
-  }
-  const others = await readClientEntries(reader, request, false);
+  const [laboring, others] = await Promise.all([
+    readClientEntries(reader, request, true),
+    request.filter === 'inLabor' ? [] : readClientEntries(reader, request, false),
+  ]);
   return [
     ...laboring,
     ...others.filter(({ client }) => !laboring.some(entry => entry.client.id === client.id)),
