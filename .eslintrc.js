@@ -30,6 +30,7 @@ module.exports = {
     ],
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

@@ -15,6 +15,8 @@ interface LocalQueryOptions<Data> {
   read(database: Database): Promise<Data>;
   /** Keeps the last result on screen while a new key loads. Never use it across clients. */
   keepsPreviousData?: boolean;
+  /** Stops rerunning on commits, as for a screen that is out of view. It catches up on resuming. */
+  isPaused?: boolean;
 }
 
 /** A live query on the local database. */
@@ -23,6 +25,7 @@ export function useLocalQuery<Data>({
   topics,
   read,
   keepsPreviousData,
+  isPaused,
 }: LocalQueryOptions<Data>): UseQueryResult<Data> {
   const { database } = useWorkspace();
   return useQuery({
@@ -30,6 +33,7 @@ export function useLocalQuery<Data>({
     queryFn: () => read(database),
     meta: { topics },
     staleTime: Infinity,
+    enabled: !isPaused,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -73,7 +73,11 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
                 onPress={onClose}
               />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {footer ? (
