@@ -45,7 +45,7 @@ def plan_replies(claim: ReceivedClaim) -> list[tuple[int, str]]:
 
 
 class FakeClaimSession:
-    """Keeps its files on disk, which the API and the worker share. A reply's mtime is when it is due."""
+    """Keeps files on disk, which the API and the worker share. A reply is due at its mtime."""
 
     def __init__(self, directory: Path) -> None:
         self.staged_directory = directory / "staged"

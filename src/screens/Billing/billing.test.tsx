@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getFileControls } from '../../../dev/fakes/fileServices';
 import { createBillingApi } from '../../../dev/testing/billingFixtures';
 import { buildTestContent } from '../../../dev/testing/claimContent';
@@ -22,7 +22,9 @@ async function openBillingTab(practice: Practice) {
 }
 
 async function expectBalance(party: string, amount: string) {
-  expect(await within(await screen.findByTestId(`balance-${party}`)).findByText(amount)).toBeOnTheScreen();
+  expect(
+    await within(await screen.findByTestId(`balance-${party}`)).findByText(amount),
+  ).toBeOnTheScreen();
 }
 
 function createSentClaim(values: object) {
@@ -57,14 +59,16 @@ test('acceptance 10: submitting a claim without a member ID names it and sends n
   expect(commands).toEqual([]);
 });
 
-test('a claim that is submitted offline is pending, then is sent once as it stood', async () => {
+test('a claim that is submitted offline with a double tap is pending, then is sent once as it stood', async () => {
   const practice = createBillingApi();
   practice.saveVisit();
   const { commands } = await openBillingTab(practice);
   await press('Create claim');
   practice.api.setNetworkMode('offline');
 
-  await press('Submit electronically');
+  const button = await screen.findByRole('button', { name: 'Submit electronically' });
+  await fireEvent.press(button);
+  await fireEvent.press(button);
   await screen.findByText(/^Saved on this device/);
   expect(screen.queryByRole('button', { name: 'Submit electronically' })).toBeNull();
   practice.api.setNetworkMode('online');
@@ -161,7 +165,10 @@ test('a package that is chosen from the fee schedule covers the visits', async (
 });
 
 test.each([
-  [['Statement'], /Amount due \$1,100\.00 .*Visit \$1,500\.00 \$1,500\.00 .*-\$400\.00 \$1,100\.00/],
+  [
+    ['Statement'],
+    /Amount due \$1,100\.00 .*Visit \$1,500\.00 \$1,500\.00 .*-\$400\.00 \$1,100\.00/,
+  ],
   [['Superbill'], /1234567893.*99213 Z34\.03.*Total charges \$1,500\.00 Paid by client \$400\.00/],
   [[/^Client payment/, 'Receipt'], /Client payment \$400\.00 Paid on Sep 11, 2026/],
 ])('prints the document behind %j', async (buttons, expected) => {
@@ -192,7 +199,12 @@ test('exports the ledger as a spreadsheet', async () => {
 
 test('a baby takes the mother’s policy in one tap', async () => {
   const { api, clientId } = createBillingApi();
-  api.store.save('clients', { type: 'newborn', firstName: 'Emma', lastName: 'Doe', motherClientId: clientId });
+  api.store.save('clients', {
+    type: 'newborn',
+    firstName: 'Emma',
+    lastName: 'Doe',
+    motherClientId: clientId,
+  });
   await renderSignedInApp(api);
   await press(/Emma Doe/);
   await press('Financial', 'tab');

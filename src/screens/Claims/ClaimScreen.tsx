@@ -45,7 +45,7 @@ function ClaimView({ account, claim }: { account: BillingAccount; claim: Claim }
     claim,
     content,
     onEdit: setEditorTarget,
-    onBlocked: () => scrollRef.current?.scrollTo({ y: 0 }),
+    onBlocked: () => scrollRef.current?.scrollTo({ y: 0, animated: false }),
   });
   const onEdit = state === 'draft' ? setEditorTarget : undefined;
 

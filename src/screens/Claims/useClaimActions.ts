@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '../../components/common/Icon';
 import { useShowAlert } from '../../contexts/AlertContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { buildClaimContent } from '../../domain/billing/claimContent';
 import type { ClaimProblem } from '../../domain/billing/claimProblems';
 import {
   buildClaimCommand,
@@ -23,6 +24,7 @@ import type { BillingAccount, Claim, ClaimContent } from '../../domain/billing/t
 import { buildDelete } from '../../domain/mutations';
 import { useAction } from '../../hooks/useAction';
 import { ROUTES, useAppNavigation } from '../../routes/types';
+import { readBillingAccount } from '../../services/database/billingQueries';
 import type { ClaimEditorTarget } from './components/ClaimEditor';
 
 const ICONS = {
@@ -89,11 +91,18 @@ export function useClaimActions({ account, claim, content, onEdit, onBlocked }: 
   }
 
   async function submitClaim(isManual: boolean): Promise<void> {
-    if (findSubmissionProblems(account, claim, content, isManual).length > 0) {
+    // The screen can lag behind the latest write, which may be an edit or an earlier tap.
+    const storedAccount = await readBillingAccount(workspace.database, claim.clientId);
+    const draft = storedAccount?.claims.find(({ id }) => id === claim.id);
+    if (!storedAccount || !draft || draft.content) {
+      return;
+    }
+    const body = { content: buildClaimContent(storedAccount, draft), isManual };
+    if (findSubmissionProblems(storedAccount, draft, body.content, isManual).length > 0) {
       setHasTriedSubmit(true);
       onBlocked();
     } else if (!isManual || (await confirmAction('markSent'))) {
-      await workspace.write([buildClaimCommand('submit', claim, { content, isManual })]);
+      await workspace.write([buildClaimCommand('submit', draft, body)]);
     }
   }
 

@@ -1,21 +1,29 @@
 import { CLAIM_PATHS, applyQueuedCommands } from '../../domain/billing/claims';
 import { AGE_LIMIT_DAYS, ageBalance } from '../../domain/billing/ledger';
-import type { BillingAccount, BillingSetup, Claim, Party, ServiceKind } from '../../domain/billing/types';
+import type {
+  BillingAccount,
+  BillingSetup,
+  Claim,
+  Party,
+  ServiceKind,
+} from '../../domain/billing/types';
 import { listRecords } from '../../domain/chart';
 import { addDays, findInstants, type CalendarDate, type Instant } from '../../domain/dates';
 import { getFullName } from '../../domain/names';
+import type { Client } from '../../domain/records';
 import type { SqlReader } from './Database';
 import { readOutboxItems, type OutboxItem } from './outbox';
 import { parseRecord, readChart, readRecords, type DocumentRow } from './recordQueries';
 
 export async function readBillingSetup(reader: SqlReader): Promise<BillingSetup> {
-  return {
-    profile: (await readRecords(reader, 'billingProfiles'))[0],
-    providers: await readRecords(reader, 'billingProviders'),
-    payers: await readRecords(reader, 'payers'),
-    fees: await readRecords(reader, 'fees'),
-    users: await readRecords(reader, 'users'),
-  };
+  const [[profile], providers, payers, fees, users] = await Promise.all([
+    readRecords(reader, 'billingProfiles'),
+    readRecords(reader, 'billingProviders'),
+    readRecords(reader, 'payers'),
+    readRecords(reader, 'fees'),
+    readRecords(reader, 'users'),
+  ]);
+  return { profile, providers, payers, fees, users };
 }
 
 function readPendingCommands(reader: SqlReader): Promise<OutboxItem[]> {
@@ -26,15 +34,23 @@ function readPendingCommands(reader: SqlReader): Promise<OutboxItem[]> {
   );
 }
 
-export async function readBillingAccount(reader: SqlReader, clientId: string): Promise<BillingAccount | null> {
-  const chart = await readChart(reader, clientId);
+export async function readBillingAccount(
+  reader: SqlReader,
+  clientId: string,
+): Promise<BillingAccount | null> {
+  // Queued together, so that no commit falls between the claims and their pending commands.
+  const [chart, commands, setup] = await Promise.all([
+    readChart(reader, clientId),
+    readPendingCommands(reader),
+    readBillingSetup(reader),
+  ]);
   const motherId = chart?.client.motherClientId;
   return (
     chart && {
       chart,
       motherChart: motherId ? await readChart(reader, motherId) : null,
-      setup: await readBillingSetup(reader),
-      claims: applyQueuedCommands(listRecords(chart, 'claims'), await readPendingCommands(reader)),
+      setup,
+      claims: applyQueuedCommands(listRecords(chart, 'claims'), commands),
     }
   );
 }
@@ -62,7 +78,7 @@ function buildUncharged(statusCondition: string): string {
 export interface UnbilledClient {
   clientId: string;
   name: string;
-  isInsured: boolean;
+  payer: Client['payer'];
   serviceKinds: ServiceKind[];
   serviceCount: number;
   latestAt: Instant;
@@ -72,7 +88,7 @@ export interface UnbilledClient {
 export async function readUnbilledServices(reader: SqlReader): Promise<UnbilledClient[]> {
   const isAttended = "source.document ->> 'isAttendedElsewhere' IS NOT 1";
   const rows = await reader.query<
-    NameColumns & Omit<UnbilledClient, 'name' | 'isInsured' | 'serviceKinds'> & { payer: string | null; kinds: string }
+    NameColumns & Omit<UnbilledClient, 'name' | 'serviceKinds'> & { kinds: string }
   >(
     `WITH services AS MATERIALIZED (
        SELECT id, client_id, parent_id, sort_key, document ->> 'kind' AS kind FROM records AS source
@@ -107,7 +123,7 @@ export async function readUnbilledServices(reader: SqlReader): Promise<UnbilledC
   return rows.map(row => ({
     clientId: row.clientId,
     name: getFullName(row),
-    isInsured: row.payer === 'insurance',
+    payer: row.payer,
     serviceKinds: JSON.parse(row.kinds),
     serviceCount: row.serviceCount,
     latestAt: row.latestAt,
@@ -192,7 +208,10 @@ export async function readClaimList(
      ORDER BY claim.sort_key DESC LIMIT ?`,
     [status, limit],
   );
-  const claims = applyQueuedCommands(rows.map(parseRecord<'claims'>), await readPendingCommands(reader));
+  const claims = applyQueuedCommands(
+    rows.map(parseRecord<'claims'>),
+    await readPendingCommands(reader),
+  );
   return rows.map((row, index) => ({
     claim: claims[index],
     clientName: getFullName(row),

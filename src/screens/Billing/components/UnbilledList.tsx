@@ -19,7 +19,7 @@ export function UnbilledList({ query }: { query: UseQueryResult<UnbilledClient[]
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   function renderClient(item: UnbilledClient): ReactElement {
-    const { clientId, isInsured } = item;
+    const { clientId, payer } = item;
     return (
       <Card paddingY="xs">
         <AmountRow
@@ -30,10 +30,12 @@ export function UnbilledList({ query }: { query: UseQueryResult<UnbilledClient[]
             t('billing.unbilled.latest', { date: formatter.formatDay(item.latestAt) }),
           )}
           status={
-            <Chip
-              label={t(`client.fields.payerOptions.${isInsured ? 'insurance' : 'self'}`)}
-              tone={isInsured ? 'primary' : 'success'}
-            />
+            payer && (
+              <Chip
+                label={t(`client.fields.payerOptions.${payer}`)}
+                tone={payer === 'insurance' ? 'primary' : 'success'}
+              />
+            )
           }
           onPress={() => navigation.navigate(ROUTES.clientRecord, { clientId, tab: 'billing' })}
         />
