@@ -121,3 +121,31 @@ test('an email and its HTML reply are kept in the record', async ({
   await expect(device.getText('Sent')).toBeVisible();
   await expect(device.getText('We will both come')).toBeVisible();
 });
+
+test('a long thread opens at its newest message and scrolls back to its first', async ({
+  createPractice,
+  openDevice,
+}) => {
+  const practice = await createPractice();
+  const address = createClientEmail();
+  const device = await openDevice();
+  await device.signIn(practice);
+  await device.addClient('Ada', 'Lane', { Email: address });
+  await expect(device.page.getByRole('heading', { name: 'Ada Lane' })).toBeVisible();
+  await device.waitUntilSynced();
+  for (let index = 1; index <= 60; index += 1) {
+    await receiveEmail(practice, [`From: ${address}`, '', `Update ${index}`]);
+  }
+  await expect(device.getControl('Inbox 60', 'tab')).toBeVisible();
+
+  await device.openRecordTab('Messages');
+
+  await expect(device.getText('Update 60')).toBeInViewport();
+  await receiveEmail(practice, [`From: ${address}`, '', 'Update 61']);
+  await expect(device.getText('Update 61')).toBeInViewport();
+  await device.getText('Update 61').hover();
+  await expect(async () => {
+    await device.page.mouse.wheel(0, -4000);
+    await expect(device.getText('Update 1')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+});

@@ -69,6 +69,7 @@ defineScreenshots('threads and review', async ({ createPractice, openDevice }) =
   await device.press('Open email and attachment');
   await captureScreen(device, 'email-default');
   await device.press('Leave form.pdf');
+  await expect(device.page.locator('canvas')).toBeVisible();
   await captureScreen(device, 'email-attachment');
   await device.press('Back');
   await device.press('Write an email');
@@ -84,6 +85,7 @@ defineScreenshots('threads and review', async ({ createPractice, openDevice }) =
   await returnToInbox(device);
 
   await device.press('Review', 'radio');
+  await expect(device.getText(/^Offline/)).toHaveCount(0);
   await captureScreen(device, 'review-default');
   await device.press(/Scan$/);
   await captureScreen(device, 'review-unreadable');

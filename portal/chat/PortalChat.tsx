@@ -16,12 +16,15 @@ import { isInQuietHours } from '../../src/domain/messaging/quietHours';
 import { buildClientEntries } from '../../src/domain/messaging/thread';
 import { useIsAppActive } from '../../src/hooks/useIsAppActive';
 import { useNow } from '../../src/hooks/useNow';
+import type { ApiClient } from '../../src/services/api/client';
 import { markRepliesSeen, type PortalThread } from '../../src/services/api/messages';
 import { UrgentWaitNotice } from './UrgentWaitNotice';
 import { useOutgoingMessages } from './useOutgoingMessages';
 import { usePortalThread, type PortalConnection } from './usePortalThread';
 
 const SEEN_RETRY_COUNT = 3;
+/** Keeps unsent text while the Forms tab shows. It ends with the session's API client. */
+const drafts = new WeakMap<ApiClient, string>();
 
 export function PortalChat(connection: PortalConnection): ReactElement {
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -79,7 +82,7 @@ function LoadedChat({ connection, thread, onLoadEarlier }: LoadedChatProps): Rea
       {(hasUnsentUrgent || thread.hasUnansweredUrgent) && (
         <UrgentWaitNotice isSent={!hasUnsentUrgent} onCallPhone={thread.onCallPhone} />
       )}
-      <ClientComposer thread={thread} onSend={outgoing.send} />
+      <ClientComposer api={connection.api} thread={thread} onSend={outgoing.send} />
     </>
   );
 }
@@ -99,24 +102,30 @@ function useMarkRepliesSeen({ api }: PortalConnection, { messages }: PortalThrea
 }
 
 interface ClientComposerProps {
+  api: ApiClient;
   thread: PortalThread;
   onSend(body: string, urgent: boolean): void;
 }
 
-function ClientComposer({ thread, onSend }: ClientComposerProps): ReactElement {
+function ClientComposer({ api, thread, onSend }: ClientComposerProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(drafts.get(api) ?? '');
   const [isUrgent, setIsUrgent] = useState(false);
   const routineHint = isInQuietHours(useNow(), thread) ? 'quietHint' : 'routineHint';
 
+  function changeText(value: string): void {
+    drafts.set(api, value);
+    setText(value);
+  }
+
   function send(): void {
     onSend(text.trim(), isUrgent);
-    setText('');
+    changeText('');
     setIsUrgent(false);
   }
 
   return (
-    <Composer text={text} onChangeText={setText} onSend={send} isUrgent={isUrgent}>
+    <Composer text={text} onChangeText={changeText} onSend={send} isUrgent={isUrgent}>
       <Row justify="space-between" wrap>
         <SwitchRow
           label={t('messaging.urgent')}

@@ -9,6 +9,7 @@ import {
   type UnansweredMessage,
 } from '../services/database/messageQueries';
 import { OUTBOX_TOPIC } from '../services/database/outbox';
+import { useCanWrite } from './practice';
 import { useRecordCount } from './records';
 import { useLocalQuery } from './useLocalQuery';
 
@@ -63,7 +64,8 @@ export function useInboxCounts(): InboxCounts {
   };
 }
 
+/** Counts only what the user's role can clear. */
 export function useInboxBadgeCount(): number {
   const { urgentCount, unreadCount, reviewCount } = useInboxCounts();
-  return urgentCount + unreadCount + reviewCount;
+  return reviewCount + (useCanWrite('messages') ? urgentCount + unreadCount : 0);
 }

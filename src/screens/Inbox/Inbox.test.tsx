@@ -196,3 +196,52 @@ test('On call starts the background connection', async () => {
   const connection = services.backgroundConnection as InMemoryBackgroundConnection;
   await waitFor(() => expect(connection.isRunning).toBe(true));
 });
+
+test('an urgent message sounds in the kiosk, and shows nothing there', async () => {
+  const { api, clientId, listChannels } = await renderPractice();
+  await press(/Lena Brandt/);
+  await press('Documents', 'tab');
+  await press('Hand to client');
+  await waitFor(() => expect(screen.queryByRole('tab', { name: /^Inbox/ })).toBeNull());
+
+  receiveChatMessage(api, clientId, { urgent: true });
+
+  await waitFor(() => expect(listChannels()).toEqual(['urgent']));
+  expect(screen.queryByText('Urgent message')).toBeNull();
+});
+
+test('without notification permission an urgent message still shows in the app', async () => {
+  const { api, clientId, notifications } = await renderPractice();
+  notifications.permission = 'denied';
+
+  receiveChatMessage(api, clientId, { urgent: true });
+
+  expect(await screen.findByText('Urgent message')).toBeOnTheScreen();
+});
+
+test('saving the mailbox tests it and shows the failure', async () => {
+  const { api } = await renderPractice();
+  const savedSettings: unknown[] = [];
+  api.addRoute('GET /gateways/imap', () => ({}));
+  api.addRoute('PUT /gateways/imap', ({ body }) => savedSettings.push(body) && {});
+  api.addRoute('POST /gateways/imap/check', () => ({ failure: 'authenticationFailed' }));
+  await press('Settings', 'tab');
+  await press('Set up connection: Incoming email');
+  await fill('Server', 'imap.example.com');
+  await fill('Username', 'office@example.com');
+  await fill('Password', 'secret');
+
+  await press('Save and test');
+
+  expect(await screen.findByText(/refused the username/)).toBeOnTheScreen();
+  expect(savedSettings).toEqual([
+    {
+      host: 'imap.example.com',
+      port: 993,
+      security: 'tls',
+      username: 'office@example.com',
+      password: 'secret',
+      mailbox: 'INBOX',
+    },
+  ]);
+});

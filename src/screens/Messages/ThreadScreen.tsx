@@ -6,13 +6,8 @@ import { SafetyBanner } from '../../components/Chart/SafetyBanner';
 import { Button, IconButton } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/Shell/StackHeader';
-import { useFormatter } from '../../contexts/RegionalContext';
-import { findActiveEpisode } from '../../domain/chart';
-import { calculateGestationalAge } from '../../domain/dating';
 import { getFullName } from '../../domain/names';
-import { useToday } from '../../hooks/useNow';
 import { ROUTES, useAppNavigation, type ScreenProps } from '../../routes/types';
-import { joinParts } from '../../services/formatting/formatter';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 import { MessagesTab } from './MessagesTab';
 
@@ -29,8 +24,6 @@ interface Props {
 export function ThreadView({ clientId, hasBackButton }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const formatter = useFormatter();
-  const today = useToday();
   const RecordButton = useLayoutClass() === 'compact' ? IconButton : Button;
   const recordButton = (
     <RecordButton
@@ -43,14 +36,10 @@ export function ThreadView({ clientId, hasBackButton }: Props): ReactElement {
   return (
     <ChartLoader clientId={clientId} hasBackButton={hasBackButton}>
       {chart => {
-        const gestationDays = calculateGestationalAge(findActiveEpisode(chart)?.edd, today);
         const header = (
           <StackHeader
             title={getFullName(chart.client)}
-            subtitle={joinParts(
-              gestationDays !== null && formatter.formatGestation(gestationDays),
-              chart.client.phone,
-            )}
+            subtitle={chart.client.phone ?? undefined}
             hasBackButton={hasBackButton}
             actions={recordButton}
           >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { Column, Row } from '../../../components/common/Layout';
+import { BoundedColumn, Column, Row } from '../../../components/common/Layout';
 import { Text } from '../../../components/common/Text';
 import { CallButton } from '../../../components/Messaging/CallButton';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
@@ -11,6 +11,7 @@ import { PROVIDER_ROLES } from '../../../domain/roles';
 import { useAction } from '../../../hooks/useAction';
 import { useUnansweredMessages } from '../../../queries/messages';
 import { useHasRole } from '../../../queries/practice';
+import { SIZE } from '../../../styles/theme';
 
 /** Stays until the server knows that a provider is responding to the client's urgent messages. */
 export function UrgentResponseBar({ client }: { client: Client }): ReactElement | null {
@@ -29,16 +30,24 @@ export function UrgentResponseBar({ client }: { client: Client }): ReactElement 
   const tone = isPending ? 'warning' : 'danger';
   const unansweredKey = isProvider ? 'messaging.unanswered' : 'messaging.unansweredForAssistant';
   return (
-    <Row role="alert" background={`${tone}Subtle`} paddingX="lg" paddingY="sm" gap="sm" wrap>
-      <Column basis={240}>
-        <Text variant="labelStrong" color={tone}>
-          {t(isPending ? 'messaging.responsePending' : unansweredKey)}
-        </Text>
-      </Column>
-      {isProvider && !isPending && (
-        <Button label={t('messaging.respond')} variant="dangerFilled" onPress={responding.run} />
-      )}
-      {client.phone ? <CallButton phone={client.phone} variant="dangerText" /> : null}
-    </Row>
+    <Column role="alert" background={`${tone}Subtle`}>
+      <BoundedColumn $maxWidth={SIZE.formWidth}>
+        <Row paddingX="md" paddingY="sm" gap="sm" wrap>
+          <Column basis={240}>
+            <Text variant="labelStrong" color={tone}>
+              {t(isPending ? 'messaging.responsePending' : unansweredKey)}
+            </Text>
+          </Column>
+          {isProvider && !isPending && (
+            <Button
+              label={t('messaging.respond')}
+              variant="dangerFilled"
+              onPress={responding.run}
+            />
+          )}
+          {client.phone ? <CallButton phone={client.phone} variant="dangerText" /> : null}
+        </Row>
+      </BoundedColumn>
+    </Column>
   );
 }
