@@ -17,6 +17,7 @@ const MIN_PIXEL_RATIO = 2;
 
 const FILL_STYLE: CSSProperties = { position: 'absolute', inset: 0 };
 const LIST_STYLE: CSSProperties = { ...FILL_STYLE, overflowY: 'auto', padding: SPACING.md };
+const PAGE_STYLE: CSSProperties = { background: 'white' };
 const LIST_PAGE_STYLE: CSSProperties = { marginBottom: SPACING.md, boxShadow: SHADOW };
 
 let sharedWorker: PDFWorker | undefined;
@@ -123,7 +124,5 @@ function PageCanvas({ page, style, onError }: PageCanvasProps): ReactElement {
     };
   }, [page, isVisible, displayWidth, width, height]);
 
-  return (
-    <div ref={frameRef} style={{ aspectRatio: width / height, background: 'white', ...style }} />
-  );
+  return <div ref={frameRef} style={{ aspectRatio: width / height, ...PAGE_STYLE, ...style }} />;
 }

@@ -41,6 +41,8 @@ interface Props {
   onPageChange(pageIndex: number): void;
   /** Fills the parent's height. Otherwise the view is as tall as the unzoomed page. */
   grow?: boolean;
+  /** Without `grow`: the height above which the page scrolls inside the view. */
+  maxHeight?: number;
   /** What lies on the page, given the page's size on screen. */
   children(displaySize: Size): ReactNode;
   ref?: Ref<PageViewportHandle>;
@@ -52,6 +54,7 @@ export function PageViewport({
   pageIndex,
   onPageChange,
   grow,
+  maxHeight = Infinity,
   children,
   ref,
 }: Props): ReactElement {
@@ -122,7 +125,7 @@ export function PageViewport({
       <Divider />
       <Column
         background="divider"
-        style={grow ? styles.fill : { aspectRatio }}
+        style={grow ? styles.fill : { height: Math.min(frame.width / aspectRatio, maxHeight) }}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
         <ScrollView

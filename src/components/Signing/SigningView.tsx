@@ -6,6 +6,7 @@ import { getSignature, isBoxComplete, type BoxAnswer } from '../../domain/paperw
 import type { TemplateBox } from '../../domain/paperwork/boxes';
 import type { TemplatePdf } from '../../services/pdf/templatePdf';
 import { SPACING } from '../../styles/theme';
+import { useLayoutClass } from '../../styles/useLayoutClass';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Screen, ScrollContent } from '../common/Screen';
@@ -18,6 +19,8 @@ import type { SigningForm } from './useSigningForm';
 
 const SIDE_BY_SIDE_WIDTH = 900;
 const PANEL_WIDTH = 420;
+/** Of the window's height. On an upright tablet a whole page would hide the fields below it. */
+const MAX_PAGE_SHARE = 0.5;
 /** In points. A taller box takes line breaks. */
 const MULTILINE_HEIGHT = 36;
 
@@ -32,7 +35,9 @@ interface Props {
 /** The page with its fields beside it, or below it in a narrow window. */
 export function SigningView({ header, pdf, form, footer }: Props): ReactElement {
   const { t } = useTranslation();
-  const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+  const windowSize = useWindowDimensions();
+  const isWide = windowSize.width >= SIDE_BY_SIDE_WIDTH;
+  const isCompact = useLayoutClass() === 'compact';
   const [pageIndex, setPageIndex] = useState(0);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   // The y of the card within the scroll view, and of each control within the card.
@@ -61,7 +66,13 @@ export function SigningView({ header, pdf, form, footer }: Props): ReactElement 
   }
 
   const page = (
-    <PageViewport pdf={pdf} pageIndex={pageIndex} onPageChange={setPageIndex} grow={isWide}>
+    <PageViewport
+      pdf={pdf}
+      pageIndex={pageIndex}
+      onPageChange={setPageIndex}
+      grow={isWide}
+      maxHeight={isCompact ? undefined : windowSize.height * MAX_PAGE_SHARE}
+    >
       {displaySize =>
         boxes
           .filter(box => box.page === pageIndex)
