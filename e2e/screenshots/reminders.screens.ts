@@ -19,6 +19,7 @@ defineScreenshots('reminders', async ({ createPractice, openDevice }) => {
     .getByRole('button', { name: /^\w+ \d+ Prenatal visit/ })
     .first()
     .click();
+  await expect(device.getControl('Save reminder')).toBeVisible();
   await captureScreen(device, 'reminder-form-suggested');
   await device.press('Close');
   await device.press('Done', 'radio');

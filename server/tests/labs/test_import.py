@@ -5,7 +5,6 @@ import pytest
 from dev.canned_labs import build_pdf
 from pinard.gateways.sftp import MAX_FILE_BYTES
 from pinard.labs.importer import MAX_UNREADABLE_COUNT
-from pinard.labs.matching import get_lab_client_id
 from tests.devices import get_instant, sign_in_device
 from tests.labs.messages import CLIENT, build_message, build_obr, build_obx, build_pid
 
@@ -27,7 +26,7 @@ def build_pdf_segment(content):
     return build_obx(f"^AP^PDF^Base64^{base64.b64encode(content).decode()}", kind="ED")
 
 
-@pytest.mark.parametrize("format_id", [str, get_lab_client_id])
+@pytest.mark.parametrize("format_id", [str, lambda client_id: client_id[-12:].upper()])
 def test_client_id_with_last_name_and_birth_date_files(device, client_id, import_file, format_id):
     import_file(build_message(pid=build_pid(format_id(client_id))))
 

@@ -9,8 +9,9 @@ export const LAB_ASSIGNMENT_PATH = '/labs/assignments';
 const LAB_CLIENT_ID_LENGTH = 12;
 const ORDER_NUMBER_LENGTH = 10;
 
+/** The end of an id is random, whereas its start is the time of creation. */
 function shortenId(id: string, length: number): string {
-  return id.replace(/-/g, '').slice(0, length).toUpperCase();
+  return id.replace(/-/g, '').slice(-length).toUpperCase();
 }
 
 /** The client's id as the requisition prints it, short enough for a lab's system. */

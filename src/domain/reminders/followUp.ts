@@ -1,6 +1,7 @@
 import { findActiveEpisode, listRecords } from '../chart';
 import { addDays, toCalendarDate, type Instant } from '../dates';
 import { needsReview } from '../labs/results';
+import type { LabReport } from '../labs/types';
 import { listOutstandingDocuments, type DocumentTemplate } from '../paperwork/outstanding';
 import { getDueTime } from './timing';
 import type { ScheduleContext, Suggestion } from './types';
@@ -22,19 +23,31 @@ export function suggestLabFollowUp({ chart, timezone }: ScheduleContext): Sugges
     });
   const reports = listRecords(chart, 'labReports')
     .filter(needsReview)
-    .map(
-      (report): Suggestion => ({
-        sourceId: report.id,
-        rule: 'labReview',
-        kind: 'lab',
-        dueAt: report.receivedAt ?? report.createdAt,
-        textKey: `labReview.${report.severity ?? 'unflagged'}`,
-        textParameters: { title: report.title },
-        isUrgent: report.severity === 'critical',
-        reportId: report.id,
-      }),
-    );
+    .map((report): Suggestion => ({
+      sourceId: report.id,
+      rule: 'labReview',
+      kind: 'lab',
+      dueAt: report.receivedAt ?? report.createdAt,
+      textKey: `labReview.${report.severity ?? 'unflagged'}`,
+      textParameters: { title: report.title },
+      isUrgent: report.severity === 'critical',
+      reportId: report.id,
+    }));
   return [...orders, ...reports];
+}
+
+/** A critical result must not wait unseen in the review inbox. */
+export function suggestCriticalAssignment(report: LabReport, reviewItemId: string): Suggestion {
+  return {
+    sourceId: report.id,
+    rule: 'labAssignment',
+    kind: 'lab',
+    dueAt: report.receivedAt ?? report.createdAt,
+    textParameters: { title: report.title },
+    isUrgent: true,
+    reportId: report.id,
+    reviewItemId,
+  };
 }
 
 /** One reminder for all of a client's unsigned documents. A new request raises it again. */

@@ -22,6 +22,8 @@ export interface Suggestion {
   isUrgent?: boolean;
   /** Only a review of this report completes it. */
   reportId?: string;
+  /** Set while that report is in no chart. */
+  reviewItemId?: string;
   order?: LabOrder;
 }
 

@@ -1,7 +1,7 @@
 import { createTestDevice } from '../../../dev/testing/createTestDevice';
 import { DAY_MS, addDays, toInstant } from '../../domain/dates';
 import { createId } from '../../domain/ids';
-import { buildCreate } from '../../domain/mutations';
+import { buildCreate, buildUpdate } from '../../domain/mutations';
 import { buildCompletion } from '../../domain/reminders/items';
 import { readOpenReminders } from './reminderQueries';
 
@@ -64,4 +64,26 @@ test('two devices that complete one suggestion store one reminder', async () => 
   await second.sync();
 
   expect(first.server.store.listRecords('reminders')).toHaveLength(1);
+});
+
+test('a critical result in the review inbox is an urgent reminder', async () => {
+  const device = await createTestDevice();
+  const { store } = device.server;
+  const sourceId = store.save('labReports', { title: 'CBC', severity: 'critical', revision: 1 });
+  const reviewItemId = store.save('reviewItems', { kind: 'labResult', status: 'open', sourceId });
+  await device.sync();
+
+  const items = await readOpenReminders(device.database, NOW, 'UTC');
+
+  expect(items).toMatchObject([{ suggestion: { isUrgent: true, reviewItemId } }]);
+});
+
+test('a later read reflects a change to the chart', async () => {
+  const device = await createDeviceWithBirth();
+  const [client] = device.server.store.listRecords('clients');
+  await listRules(device, NOW);
+
+  await device.write(buildUpdate('clients', client, { bloodType: 'O+' }));
+
+  expect(await listRules(device, NOW)).not.toContain('rhAfterBirth');
 });

@@ -7,6 +7,7 @@ import {
   toStoredItem,
   type ScheduleOptions,
 } from '../../domain/reminders/items';
+import { suggestCriticalAssignment } from '../../domain/reminders/followUp';
 import { SCHEDULE_ANALYTES } from '../../domain/reminders/prenatal';
 import { RH_OUTCOME_RULES } from '../../domain/reminders/rhImmuneGlobulin';
 import type { ReminderItem, StoredReminder } from '../../domain/reminders/types';
@@ -30,7 +31,12 @@ const SCHEDULE_COLLECTIONS: readonly CollectionName[] = [
   'reminders',
 ];
 
-export const REMINDER_TOPICS = [...SCHEDULE_COLLECTIONS, 'addenda', 'documentTemplates'];
+export const REMINDER_TOPICS = [
+  ...SCHEDULE_COLLECTIONS,
+  'addenda',
+  'documentTemplates',
+  'reviewItems',
+];
 
 type ScheduleRow = DocumentRow & { client_id: string; collection: CollectionName };
 
@@ -176,6 +182,26 @@ async function attachClients(
   return reminders.map(reminder => toStoredItem(reminder, clients.get(reminder.clientId) ?? null));
 }
 
+async function readUnassignedCriticalItems(reader: SqlReader): Promise<ReminderItem[]> {
+  const rows = await reader.query<DocumentRow & { item_id: string }>(
+    `SELECT report.document, report.sync_state, item.id AS item_id FROM records AS report
+     CROSS JOIN records AS item INDEXED BY records_by_parent ON item.parent_id = report.id
+     WHERE report.collection = 'labReports' AND report.status = 'unassigned'
+       AND report.is_deleted = 0 AND report.document ->> 'severity' = 'critical'
+       AND item.collection = 'reviewItems' AND item.document ->> 'status' = 'open'`,
+  );
+  return rows.map(row => {
+    const suggestion = suggestCriticalAssignment(parseRecord<'labReports'>(row), row.item_id);
+    return {
+      id: row.item_id,
+      kind: suggestion.kind,
+      dueAt: suggestion.dueAt,
+      client: null,
+      suggestion,
+    };
+  });
+}
+
 export async function readOpenReminders(
   reader: SqlReader,
   now: Instant,
@@ -185,6 +211,7 @@ export async function readOpenReminders(
   const added = await readRecords(reader, 'reminders', { statuses: ['open'] });
   return [
     ...(await readSuggestedItems(reader, { now, timezone, templates })),
+    ...(await readUnassignedCriticalItems(reader)),
     ...(await attachClients(reader, added)),
   ];
 }

@@ -15,7 +15,7 @@ UnmatchedCause = Literal[
     "labUnknownPatient", "labNoIdentifier", "labIdentityMismatch", "labUpdated"
 ]
 
-# Lab systems hold at most 20 characters, so the requisition prints a prefix of the client's id.
+# Lab systems hold at most 20 characters, so the requisition prints the random end of the id.
 LAB_CLIENT_ID_LENGTH = 12
 MAX_SUGGESTION_COUNT = 5
 # HL7 senders transliterate to ASCII, and these letters have no decomposition.
@@ -44,7 +44,7 @@ def normalize_text(text: str | None) -> str:
 
 
 def get_lab_client_id(client_id: str) -> str:
-    return normalize_text(client_id)[:LAB_CLIENT_ID_LENGTH].upper()
+    return normalize_text(client_id)[-LAB_CLIENT_ID_LENGTH:].upper()
 
 
 class ClientIndex:
@@ -71,7 +71,7 @@ class ClientIndex:
             )
             identifier = client_id.replace("-", "")
             self._by_identifier[identifier].append(candidate)
-            self._by_identifier[identifier[:LAB_CLIENT_ID_LENGTH]].append(candidate)
+            self._by_identifier[identifier[-LAB_CLIENT_ID_LENGTH:]].append(candidate)
             self._by_last_name[candidate.last_name].append(candidate)
             self._by_dob[candidate.dob].append(candidate)
 

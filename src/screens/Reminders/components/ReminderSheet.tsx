@@ -41,7 +41,7 @@ export function ReminderSheet({ item, client: openedClient, onClose }: Props): R
   const isScheduled = Boolean(item?.suggestion ?? item?.stored.rule);
   const defaults = item
     ? buildSuggestionValues(item, describeReminder(t, item))
-    : { clientId: openedClient?.id, kind: 'other', dueAt: getDueTime(addDays(today, 1), timezone) };
+    : { clientId: openedClient?.id, dueAt: getDueTime(addDays(today, 1), timezone) };
 
   function deriveValues(values: PathValues): PathValues {
     if (!isScheduled) {
@@ -53,7 +53,10 @@ export function ReminderSheet({ item, client: openedClient, onClose }: Props): R
   async function openChart(form: RecordForm, clientId: string): Promise<void> {
     if (await form.confirmDiscard()) {
       onClose();
-      navigation.navigate(ROUTES.clientRecord, { clientId, tab: TAB_BY_KIND[item?.kind ?? 'other'] });
+      navigation.navigate(ROUTES.clientRecord, {
+        clientId,
+        tab: TAB_BY_KIND[item?.kind ?? 'other'],
+      });
     }
   }
 
@@ -97,7 +100,9 @@ export function ReminderSheet({ item, client: openedClient, onClose }: Props): R
                 key={dayCount}
                 label={t(`reminders.quickDates.${dayCount}`)}
                 variant="text"
-                onPress={() => form.setValues({ dueAt: getDueTime(addDays(today, dayCount), timezone) })}
+                onPress={() =>
+                  form.setValues({ dueAt: getDueTime(addDays(today, dayCount), timezone) })
+                }
               />
             ))}
           </Row>

@@ -40,15 +40,21 @@ export function useReminderActions(): ReminderActions {
   const lastDone = useRecord('reminders', lastDoneId).data;
 
   const reopening = useAction((reminder: StoredReminder) => write([buildReopening(reminder)]));
-  const completion = useAction(async (item: ReminderItem, resolution?: StoredReminder['resolution']) => {
-    await write([buildCompletion(item, describeReminder(t, item), toInstant(clock.now()), resolution)]);
-    setResolving(null);
-    setLastDoneId(item.id);
-  });
+  const completion = useAction(
+    async (item: ReminderItem, resolution?: StoredReminder['resolution']) => {
+      await write([
+        buildCompletion(item, describeReminder(t, item), toInstant(clock.now()), resolution),
+      ]);
+      setResolving(null);
+      setLastDoneId(item.id);
+    },
+  );
 
   function open(item: ReminderItem): void {
-    const reportId = item.suggestion?.reportId;
-    if (reportId && item.client) {
+    const { reportId, reviewItemId } = item.suggestion ?? {};
+    if (reviewItemId) {
+      navigation.navigate(ROUTES.reviewItem, { itemId: reviewItemId });
+    } else if (reportId && item.client) {
       navigation.navigate(ROUTES.labReport, { clientId: item.client.id, reportId });
     } else {
       setEdited({ item, client: item.client });
@@ -93,7 +99,13 @@ export function useReminderActions(): ReminderActions {
         <Notice
           tone="success"
           message={t('reminders.markedDone', { text: lastDone.text })}
-          action={<Button label={t('reminders.undo')} variant="text" onPress={() => reopening.run(lastDone)} />}
+          action={
+            <Button
+              label={t('reminders.undo')}
+              variant="text"
+              onPress={() => reopening.run(lastDone)}
+            />
+          }
         />
       </Column>
     ),
