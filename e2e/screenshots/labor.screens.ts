@@ -74,7 +74,7 @@ defineScreenshots('labor and birth', async ({ createPractice, openDevice }) => {
   await device.press('Measured', 'radio');
   await captureScreen(device, 'labor-blood-loss');
   await device.press('Save');
-  await expect(device.getControl('Close')).toBeHidden();
+  await expect(device.getText(/Blood loss so far 1100 mL/)).toBeVisible();
   await captureScreen(device, 'emergency-running');
   await device.press('Back');
   await captureScreen(device, 'postpartum-hemorrhage');
