@@ -11,12 +11,17 @@ import {
 } from '../../../domain/labor/apgar';
 import {
   buildBirthChart,
+  compareByTime,
   listEpisodeRecords,
   type BirthChart,
 } from '../../../domain/labor/birthChart';
 import { STAGES } from '../../../domain/labor/stages';
 import { summarizeLabor } from '../../../domain/labor/summary';
-import { buildTimeline } from '../../../domain/labor/timeline';
+import {
+  buildTimeline,
+  listCriticalEvents,
+  type TimelineItem,
+} from '../../../domain/labor/timeline';
 import { getBabyLetter, type AmendedEntry, type Newborn } from '../../../domain/labor/types';
 import { flattenDocument } from '../../../domain/paths';
 import { describeEpisode } from '../../formatting/episodes';
@@ -185,11 +190,17 @@ export function writeOwnBirth(
   newborn: Amended<Newborn>,
 ): void {
   writeNewborn(printer, birth, newborn);
-  writeTimeline(
-    printer,
-    birth,
-    listBabyEntries(birth, newborn).map(record => ({ type: 'entry', record, at: record.at })),
-  );
+  const items: TimelineItem[] = [
+    ...listBabyEntries(birth, newborn).map(record => ({
+      type: 'entry' as const,
+      record,
+      at: record.at,
+    })),
+    ...listCriticalEvents(birth)
+      .filter(event => event.birthOrder === newborn.birthOrder)
+      .map(record => ({ type: 'criticalEvent' as const, record, at: record.at })),
+  ];
+  writeTimeline(printer, birth, items.sort(compareByTime));
   writeTransfers(printer, birth, newborn.id);
 }
 

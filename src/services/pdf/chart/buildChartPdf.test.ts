@@ -176,6 +176,13 @@ test("leaves out a lab result that the lab withdrew as another patient's", async
   expect((await chart.print()).text).not.toContain('Reactive');
 });
 
+test('prints the EPDS total with its alert', async () => {
+  const chart = await createChart();
+  const items = Array.from({ length: 10 }, (_, index) => [`item${index + 1}`, index < 7 ? 2 : 0]);
+  chart.saveVisit({ kind: 'postpartumMother', epds: Object.fromEntries(items) });
+  expect((await chart.print()).text).toContain('EPDS 14 of 30 · EPDS of 13 or more');
+});
+
 test('limits an episode export to the records of that pregnancy', async () => {
   const chart = await createChart();
   const earlierId = chart.save('episodes', { edd: '2022-01-01', status: 'delivered' });

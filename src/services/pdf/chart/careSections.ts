@@ -1,4 +1,5 @@
 import { assessPrenatalVisit } from '../../../domain/alerts/maternal';
+import { assessEpds, calculateEpdsTotal } from '../../../domain/alerts/visits';
 import { listAmendedRecords, listRecords } from '../../../domain/chart';
 import { isInFlowsheet } from '../../../domain/export/chartSections';
 import {
@@ -13,6 +14,7 @@ import { listPrenatalVisits, type DatedVisit } from '../../../domain/visits';
 import { describeCriticalEvent } from '../../formatting/criticalEvents';
 import { describeEpisode } from '../../formatting/episodes';
 import { NOT_RECORDED, joinParts } from '../../formatting/formatter';
+import type { LabelledValue } from '../DocumentWriter';
 import { flagCell, type RecordColumn, type RecordPrinter } from './RecordPrinter';
 
 function describeDoses(printer: RecordPrinter, visit: Visit): string[] {
@@ -112,6 +114,15 @@ function writeCriticalEvents(
   );
 }
 
+/** The total and its alerts, which a reader would otherwise have to add up from ten items. */
+function listEpdsValues({ formatter: { t } }: RecordPrinter, record: object): LabelledValue[] {
+  const values = flattenDocument(record);
+  const total = calculateEpdsTotal(values);
+  const alerts = assessEpds(values).map(({ name }) => t(`findings.${name}`));
+  const value = joinParts(total !== null && t('visit.epds.total', { total }), ...alerts);
+  return value ? [{ label: t('chartPdf.moodScreening'), value, isFlagged: alerts.length > 0 }] : [];
+}
+
 export function writeVisits(printer: RecordPrinter): void {
   const { writer, chart } = printer;
   const visits = listAmendedRecords(chart, 'visits').filter(visit => !isInFlowsheet(chart, visit));
@@ -126,7 +137,10 @@ export function writeVisits(printer: RecordPrinter): void {
       printer.formatValue(collection, record, 'kind'),
       printer.formatter.formatDateTime(at),
     );
-    printer.writeRecord(collection, record, title, { omittedPaths: ['kind', 'date', 'at'] });
+    printer.writeRecord(collection, record, title, {
+      omittedPaths: ['kind', 'date', 'at'],
+      leadingValues: listEpdsValues(printer, record),
+    });
     if (collection === 'visits') {
       describeDoses(printer, record).forEach(line => writer.addParagraph(line));
     }
