@@ -3,7 +3,7 @@ import type { Area } from '../../contexts/AreasContext';
 import { DocumentsTab } from '../../screens/Documents/DocumentsTab';
 import { SignedDocumentScreen } from '../../screens/Documents/SignedDocumentScreen';
 import { UnsignedBadge } from '../../screens/Documents/UnsignedBadge';
-import { KioskReturn } from '../../screens/Kiosk/handOver';
+import { HandOverHeaderAction, KioskReturn } from '../../screens/Kiosk/handOver';
 import { TemplateEditorScreen } from '../../screens/Templates/TemplateEditorScreen';
 import { TemplatesScreen, TemplatesSettingsCard } from '../../screens/Templates/TemplatesScreen';
 import { ROUTES } from '../types';
@@ -26,6 +26,7 @@ export const PAPERWORK_AREA: Area = {
   slots: {
     background: [KioskReturn],
     clientBadges: [UnsignedBadge],
+    clientHeaderActions: [HandOverHeaderAction],
     settingsSections: [TemplatesSettingsCard],
   },
   recordOpeners: {

@@ -2,18 +2,21 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
+import { Button, IconButton } from '../../components/common/Button';
 import { useServices } from '../../contexts/ServicesContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import type { Chart } from '../../domain/chart';
 import { toInstant } from '../../domain/dates';
 import { isHistoryDue } from '../../domain/paperwork/chartIntake';
+import { listOutstandingDocuments } from '../../domain/paperwork/outstanding';
 import { useAction, type Action } from '../../hooks/useAction';
+import { useTemplates } from '../../queries/paperwork';
 import { useCanWrite } from '../../queries/practice';
 import { ROUTES } from '../../routes/types';
 import { saveKiosk, type Kiosk } from '../../services/session/kiosk';
 import { clearReturnClient, startKiosk } from '../../shared/redux/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/store';
+import { useLayoutClass } from '../../styles/useLayoutClass';
 
 export function useHandOver(
   clientId: string,
@@ -32,22 +35,35 @@ export function useHandOver(
 
 interface Props {
   chart: Chart;
-  hasDocuments: boolean;
+  /** The record header's smaller form. Otherwise it is a card's primary button. */
+  isInHeader?: boolean;
 }
 
 /** With nothing outstanding it offers the history for review. An admin cannot write a history. */
-export function HandOverButton({ chart, hasDocuments }: Props): ReactElement | null {
+export function HandOverButton({ chart, isInHeader }: Props): ReactElement | null {
   const { t } = useTranslation();
   const handOver = useHandOver(chart.client.id);
-  const includesHistory = useCanWrite('healthHistories') && (isHistoryDue(chart) || !hasDocuments);
-  return includesHistory || hasDocuments ? (
-    <Button
-      label={t('kiosk.handOver')}
-      icon={TabletSmartphone}
-      onPress={() => handOver.run({ includesHistory })}
-      grow
-    />
-  ) : null;
+  const isCompact = useLayoutClass() === 'compact';
+  const canWriteHistory = useCanWrite('healthHistories');
+  const templates = useTemplates().data;
+  const hasDocuments = listOutstandingDocuments(chart, templates ?? []).length > 0;
+  const includesHistory = canWriteHistory && (isHistoryDue(chart) || !hasDocuments);
+  if (!templates || !(includesHistory || hasDocuments)) {
+    return null;
+  }
+  const props = {
+    label: t('kiosk.handOver'),
+    icon: TabletSmartphone,
+    onPress: () => handOver.run({ includesHistory }),
+  };
+  if (!isInHeader) {
+    return <Button {...props} grow />;
+  }
+  return isCompact ? <IconButton {...props} /> : <Button {...props} variant="secondary" />;
+}
+
+export function HandOverHeaderAction({ chart }: { chart: Chart }): ReactElement {
+  return <HandOverButton chart={chart} isInHeader />;
 }
 
 /** Opens the client's documents when the navigator comes back after the kiosk. */

@@ -82,7 +82,7 @@ export function OutstandingCard({ chart, templates }: Props): ReactElement {
         <Text color="textSecondary">{t('documents.noTemplates')}</Text>
       )}
       <Row gap="sm" paddingY="xs" wrap>
-        <HandOverButton chart={chart} hasDocuments={outstanding.length > 0} />
+        <HandOverButton chart={chart} />
         {requestable.length > 0 && (
           <Button
             label={t('documents.request')}
