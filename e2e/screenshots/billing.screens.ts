@@ -85,6 +85,7 @@ defineScreenshots('ledger and documents', async ({ createPractice, openDevice })
   await device.press('Card', 'radio');
   await captureScreen(device, 'payment-new');
   await device.press('Post');
+  await expect(device.getControl('Post')).toBeHidden();
   await device.getControl(/^Insurance write-off/).scrollIntoViewIfNeeded();
   await captureScreen(device, 'ledger-entries');
   for (const name of ['Statement', 'Superbill']) {

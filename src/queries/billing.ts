@@ -31,21 +31,23 @@ export function useBillingAccount(clientId: string): UseQueryResult<BillingAccou
   });
 }
 
-export function useUnbilledClients(): UseQueryResult<UnbilledClient[]> {
+export function useUnbilledClients(isPaused: boolean): UseQueryResult<UnbilledClient[]> {
   return useLocalQuery({
     key: ['unbilledClients'],
     topics: ['clients', 'visits', 'labors', 'newborns', 'charges', 'addenda'],
     read: readUnbilledServices,
+    isPaused,
   });
 }
 
-export function useAgedBalances(): UseQueryResult<AgedBalance[]> {
+export function useAgedBalances(isPaused: boolean): UseQueryResult<AgedBalance[]> {
   const today = useToday();
   const { timezone } = useRegionalSettings();
   return useLocalQuery({
     key: ['agedBalances', today, timezone],
     topics: ['clients', 'charges', 'payments'],
     read: database => readAgedBalances(database, today, timezone),
+    isPaused,
   });
 }
 
@@ -59,6 +61,10 @@ export function useClaimList(status: string, limit: number): UseQueryResult<Clai
 }
 
 export function useClaimCounts(): Record<string, number | undefined> {
-  const query = useLocalQuery({ key: ['claimCounts'], topics: ['claims'], read: countClaimsByStatus });
+  const query = useLocalQuery({
+    key: ['claimCounts'],
+    topics: ['claims'],
+    read: countClaimsByStatus,
+  });
   return query.data ?? {};
 }

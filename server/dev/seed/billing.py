@@ -97,6 +97,8 @@ def seed_settings(writer: SeedWriter) -> dict[str, Document]:
     interchange = {"senderId": "RIVERBEND", "receiverId": "FAKEHOUSE", "legalName": LEGAL_NAME}
     profile_id = derive_id(writer.batch.practice_id, "billingProfile")
     writer.save("billingProfiles", PRACTICE | interchange, record_id=profile_id)
+    typed_values = {"phone": "(360) 555-0100", "address": {"postalCode": "98501-1234"}}
+    writer.save("billingProfiles", typed_values, record_id=profile_id)
     writer.save("payers", PAYER)
     medicaid = {"name": "Evergreen Medicaid", "payerCode": "77045", "planType": "medicaid"}
     writer.save("payers", {**medicaid, "requiresModifierTh": True})
@@ -106,7 +108,9 @@ def seed_settings(writer: SeedWriter) -> dict[str, Document]:
     writer.save("fees", {**facility_fee, "amountCents": 300000})
     for description, code, cents, kinds in OTHER_FEES:
         fee = {"description": description, "code": code, "amountCents": cents, "defaultFor": kinds}
-        writer.save("fees", fee | {"effectiveFrom": "2027-01-01" if code < "6" else None})
+        writer.save(
+            "fees", fee | {"effectiveFrom": "2027-01-01" if code.startswith("59") else None}
+        )
 
     providers = {}
     for author, npi in ((writer.owner, "1999999984"), (writer.colleague, "1245319599")):

@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from datetime import UTC, datetime
 
 import pytest
 
@@ -9,6 +10,7 @@ from pinard.billing.restore import advance_control_numbers, hold_unsent_claims
 from pinard.gateways.service import delete_connection
 from pinard.identifiers import create_id, derive_id
 from pinard.sync.batch import open_write_batch
+from pinard.sync.models import PracticeCounter
 from tests.devices import get_instant, sign_in_device
 
 
@@ -44,7 +46,9 @@ def get_error(response):
 
 
 def finish_restore(claim):
+    """Do for one practice what the command does for all, since tests share the database."""
     with open_write_batch(claim.context, claim.practice_id) as batch:
+        batch.session.get_one(PracticeCounter, claim.practice_id).restored_at = datetime.now(UTC)
         advance_control_numbers(batch)
         hold_unsent_claims(batch)
 

@@ -16,6 +16,9 @@ export const PAYMENT_METHOD_FIELDS = CLIENTS.fields
   .filter(({ path }) => ['payer', 'insurerName', 'memberId'].includes(path))
   .map((field): Field => ({ ...field, width: field.path === 'payer' ? 'full' : field.width }));
 
+const INSURER_SECTION = { fields: PAYMENT_METHOD_FIELDS.filter(({ path }) => path !== 'memberId') };
+const MEMBER_SECTION = { fields: PAYMENT_METHOD_FIELDS.filter(({ path }) => path === 'memberId') };
+
 interface Props {
   account: BillingAccount;
   onClose(): void;
@@ -32,14 +35,15 @@ export function PaymentMethodSheet({ account, onClose }: Props): ReactElement {
       draftScope="paymentMethod"
       title={t('billing.financial.payment')}
       subtitle={getFullName(client)}
-      sections={[{ fields: PAYMENT_METHOD_FIELDS }]}
-      renderSectionFooter={(_section, values, form) => {
+      sections={[INSURER_SECTION, MEMBER_SECTION]}
+      renderSectionFooter={(section, values, form) => {
         const insurerName = String(values.insurerName ?? '');
         const selected = findPayer(payers, { insurerName });
         const matches = payers.filter(
           payer => selected || normalizeText(payer.name).includes(normalizeText(insurerName)),
         );
         return (
+          section === INSURER_SECTION &&
           matches.length > 0 && (
             <OptionGroup
               label={t('billing.settings.payers')}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,11 +28,16 @@ export function BillingScreen(): ReactElement {
   const navigation = useAppNavigation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('unbilled');
   const [claimFilter, setClaimFilter] = useState<ClaimFilter>();
-  const unbilled = useUnbilledClients();
-  const balances = useAgedBalances();
+  // These read the whole practice, so they must not rerun while someone charts on another screen.
+  const isPaused = !useIsFocused();
+  const unbilled = useUnbilledClients(isPaused);
+  const balances = useAgedBalances(isPaused);
   const claimCounts = useClaimCounts();
   const unbilledCount = unbilled.data?.reduce((total, item) => total + item.serviceCount, 0);
-  const owedCents = balances.data?.reduce((total, item) => total + Math.max(item.balanceCents, 0), 0);
+  const owedCents = balances.data?.reduce(
+    (total, item) => total + Math.max(item.balanceCents, 0),
+    0,
+  );
 
   const statistics = [
     {

@@ -184,6 +184,20 @@ test.each([
   expect(readPdfPages(files.printedFiles[0].bytes)[0]).toMatch(expected);
 });
 
+test('the superbill omits what the client paid toward her share of a claim', async () => {
+  const practice = createSelfPayLedger();
+  const transfer = { kind: 'transfer', party: 'insurer', at: '2026-09-11T15:00:00.000Z' };
+  practice.save('payments', { ...transfer, amountCents: 10000 });
+  const { files } = await openBillingTab(practice);
+  await press('Superbill');
+  await screen.findByLabelText('Start from (optional)');
+
+  await press('Print');
+
+  await waitFor(() => expect(files.printedFiles).toHaveLength(1));
+  expect(readPdfPages(files.printedFiles[0].bytes)[0]).toContain('Paid by client $300.00');
+});
+
 test('exports the ledger as a spreadsheet', async () => {
   const { files } = await openBillingTab(createSelfPayLedger());
 

@@ -1,4 +1,8 @@
-import { buildClaimProvider, listDiagnosisCodes, sumAmounts } from '../../domain/billing/claimContent';
+import {
+  buildClaimProvider,
+  listDiagnosisCodes,
+  sumAmounts,
+} from '../../domain/billing/claimContent';
 import { COMMON_DIAGNOSES } from '../../domain/billing/diagnoses';
 import { calculateBalance, listLedgerEntries, type LedgerEntry } from '../../domain/billing/ledger';
 import type { BillingAccount, Charge, Payment, PostalAddress } from '../../domain/billing/types';
@@ -72,7 +76,11 @@ export function writeStatement(context: BillingDocumentContext): void {
   let runningCents = calculateBalance(earlierEntries).client;
   const openingCells = [
     ...['', t('billing.documents.broughtForward')],
-    ...[formatChange(calculateBalance(earlierEntries).insurer), '', formatter.formatMoney(runningCents)],
+    ...[
+      formatChange(calculateBalance(earlierEntries).insurer),
+      '',
+      formatter.formatMoney(runningCents),
+    ],
   ];
   const rows = entries.slice(earlierEntries.length).map(entry => {
     runningCents += entry.change.client;
@@ -110,9 +118,18 @@ export function writeReceipt(context: BillingDocumentContext, payment: Payment):
   const { t } = formatter;
   writeLetterhead(context, t('billing.documents.receipt'));
   writer.addCallout([
-    { label: describePayment(formatter, payment), value: formatter.formatMoney(payment.amountCents) },
+    {
+      label: describePayment(formatter, payment),
+      value: formatter.formatMoney(payment.amountCents),
+    },
     ...(payment.voidedAt
-      ? [{ label: t('billing.columns.voided'), value: formatter.formatDay(payment.voidedAt), isFlagged: true }]
+      ? [
+          {
+            label: t('billing.columns.voided'),
+            value: formatter.formatDay(payment.voidedAt),
+            isFlagged: true,
+          },
+        ]
       : []),
   ]);
   writer.addValues(
@@ -127,7 +144,10 @@ export function writeReceipt(context: BillingDocumentContext, payment: Payment):
   );
 }
 
-function writeSuperbillLines({ writer, formatter, account }: BillingDocumentContext, charges: Charge[]): void {
+function writeSuperbillLines(
+  { writer, formatter, account }: BillingDocumentContext,
+  charges: Charge[],
+): void {
   const { t } = formatter;
   const describeProvider = (userId: string): string => {
     const provider = buildClaimProvider(account.setup, userId);
@@ -167,10 +187,20 @@ export function writeSuperbill(context: BillingDocumentContext): void {
   const { client } = account.chart;
   const { profile } = account.setup;
   const entries = listPostedEntries(context).filter(entry => entry.date >= (from ?? ''));
-  const charges = entries.flatMap(({ charge }) => (charge && charge.party !== 'insurer' ? charge : []));
+  const charges = entries.flatMap(({ charge }) =>
+    charge && charge.party !== 'insurer' ? charge : [],
+  );
   const sumCredits = (kinds: string[]): number =>
-    -calculateBalance(entries.filter(({ payment }) => payment && kinds.includes(payment.kind ?? 'payment'))).client;
+    -calculateBalance(
+      entries.filter(({ payment }) => payment && kinds.includes(payment.kind ?? 'payment')),
+    ).client;
   const adjustedCents = sumCredits(['adjustment']);
+  // Her payments also settle her share of insurance claims, which this document does not list.
+  const paidCents = Math.min(
+    sumCredits(['payment', 'refund', 'transfer']),
+    sumCredits(['payment', 'refund']),
+    sumAmounts(charges) - adjustedCents,
+  );
 
   writeLetterhead(context, t('billing.documents.superbill'));
   writer.addValues(
@@ -186,7 +216,7 @@ export function writeSuperbill(context: BillingDocumentContext): void {
     buildValues(formatter, {
       'billing.documents.totalCharges': formatter.formatMoney(sumAmounts(charges)),
       'billing.documents.adjustments': adjustedCents ? formatter.formatMoney(adjustedCents) : null,
-      'billing.documents.paidByClient': formatter.formatMoney(sumCredits(['payment', 'refund'])),
+      'billing.documents.paidByClient': formatter.formatMoney(Math.max(paidCents, 0)),
     }),
   );
   writer.addValues(
