@@ -15,6 +15,8 @@ export interface SlotProps {
   demographicsSections: { chart: Chart };
   emptyClientListActions: object;
   episodeActions: { chart: Chart; episode: Episode };
+  /** Cards below the episode's flowsheet and charts. */
+  episodeFooterSections: { chart: Chart; episode: Episode };
   episodeSections: { chart: Chart; episode: Episode };
   /** Cards below the fields of a saved visit. */
   visitSections: { chart: Chart; visit: Visit };

@@ -23,7 +23,7 @@ export const REMINDERS_AREA: Area = {
   slots: {
     workspaceTasks: [ReminderNotifications],
     background: [ReminderNotificationLink],
-    episodeSections: [ClientRemindersCard],
+    episodeFooterSections: [ClientRemindersCard],
   },
   recordOpeners: {
     reminders: navigation =>

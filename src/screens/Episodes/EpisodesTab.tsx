@@ -93,6 +93,7 @@ export function EpisodesTab({ chart }: { chart: Chart }): ReactElement {
       <FollowUpCard chart={chart} episode={episode} />
       <VisitFlowsheet episode={episode} visits={visits} />
       <PrenatalCharts episode={episode} visits={visits} />
+      <Slot name="episodeFooterSections" props={{ chart, episode }} />
       {notes.length > 0 && (
         <Card title={t('careNote.title')} gap="none">
           <CareList chart={chart} visits={[]} notes={notes} />
