@@ -4,6 +4,7 @@ import pytest
 
 from pinard.gateways.errors import GatewayError
 from pinard.gateways.sftp import SftpSession, open_sftp
+from pinard.gateways.ssh import parse_private_key
 from tests.gateways.proxy import run_fault_proxy
 from tests.gateways.sshd import generate_key
 
@@ -130,3 +131,13 @@ def test_interrupted_upload_creates_no_file(sftp_settings, tmp_path):
         )
 
     assert (failure, (tmp_path / "outbound/a.837").exists()) == ("connectionLost", False)
+
+
+@pytest.mark.parametrize("key_type", ["ed25519", "ecdsa", "rsa"])
+@pytest.mark.parametrize("passphrase", [None, "a passphrase"])
+def test_private_key_of_each_type_is_read(tmp_path, key_type, passphrase):
+    path = generate_key(tmp_path / "key", key_type, passphrase or "")
+
+    key = parse_private_key(path.read_text().replace("\n", "\r\n"), passphrase)
+
+    assert key.get_base64() == path.with_suffix(".pub").read_text().split()[1]
