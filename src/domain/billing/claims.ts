@@ -100,7 +100,9 @@ export function getClaimState(claim: Claim): ClaimState {
 
 /** A submitted claim holds its charges until a correction replaces it or cancels it. */
 export function isLiveClaim({ content, isReplaced, status }: Claim): boolean {
-  return Boolean(content) && !isReplaced && (content?.frequency !== 'void' || status === 'rejected');
+  return (
+    Boolean(content) && !isReplaced && (content?.frequency !== 'void' || status === 'rejected')
+  );
 }
 
 /** The live or draft claim that has the charge; a draft when both do. */
@@ -180,7 +182,7 @@ export function buildCorrection(claim: Claim): RecordMutation {
     {
       ...{ clientId, form, chargeIds, note, admissionHour, dischargeHour, dischargeStatus },
       replacesClaimId: claim.id,
-      frequency: isWithPayer ? 'replacement' : claim.frequency,
+      frequency: isWithPayer ? 'replacement' : (claim.frequency ?? 'original'),
       originalClaimNumber: isWithPayer ? claim.payerClaimNumber : claim.originalClaimNumber,
     },
     getCorrectionId(claim.id),

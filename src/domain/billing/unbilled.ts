@@ -25,7 +25,11 @@ export function listBillableItems(
 ): { items: BillableItem[]; coveredCount: number } {
   const { unbilled, covered } = listUnchargedServices(account, timezone);
   const items = [
-    ...listUnclaimedCharges(account).map(charge => ({ id: charge.id, values: charge, isPosted: true })),
+    ...listUnclaimedCharges(account).map(charge => ({
+      id: charge.id,
+      values: charge,
+      isPosted: true,
+    })),
     ...unbilled.map(service => ({
       id: deriveChargeId(account, service),
       values: buildServiceCharge(account, service),
@@ -49,9 +53,16 @@ export function planBilling(
     .filter(item => !item.isPosted)
     .map(item => buildCreate('charges', item.values, item.id));
   const claims = planClaims(
-    items.filter(item => item.values.party === 'insurer').map(({ id, values }) => ({ ...values, id })),
+    items
+      .filter(item => item.values.party === 'insurer')
+      .map(({ id, values }) => ({ ...values, id })),
   ).map(plan =>
-    buildCreate('claims', { clientId, form: plan.form, chargeIds: plan.charges.map(({ id }) => id) }),
+    buildCreate('claims', {
+      clientId,
+      form: plan.form,
+      frequency: 'original',
+      chargeIds: plan.charges.map(({ id }) => id),
+    }),
   );
   return { mutations: [...charges, ...claims], claimIds: claims.map(claim => claim.recordId) };
 }

@@ -14,7 +14,7 @@ import { useFormatter } from '../../contexts/RegionalContext';
 import { useAgedBalances, useClaimCounts, useUnbilledClients } from '../../queries/billing';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { NOT_RECORDED } from '../../services/formatting/formatter';
-import { formatWholeDollars } from '../../services/formatting/ledger';
+import { formatShortAmount } from '../../services/formatting/ledger';
 import { SIZE, SPACING } from '../../styles/theme';
 import { BalanceList } from './components/BalanceList';
 import { ClaimList, type ClaimFilter } from './components/ClaimList';
@@ -48,7 +48,7 @@ export function BillingScreen(): ReactElement {
     },
     {
       label: t('billing.statistics.owed'),
-      value: owedCents === undefined ? NOT_RECORDED : formatWholeDollars(formatter, owedCents),
+      value: owedCents === undefined ? NOT_RECORDED : formatShortAmount(formatter, owedCents),
       onPress: () => setView('balances'),
     },
     {

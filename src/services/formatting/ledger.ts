@@ -3,7 +3,11 @@ import type { Charge, Payment } from '../../domain/billing/types';
 import type { CsvCell } from '../export/csv';
 import { joinParts, type Formatter } from './formatter';
 
-export function formatWholeDollars(formatter: Formatter, cents: number): string {
+/** At most seven characters, for a statistic on a narrow screen: "$15,362" or "$153k". */
+export function formatShortAmount(formatter: Formatter, cents: number): string {
+  if (cents >= 10_000_000) {
+    return formatter.t('billing.statistics.thousands', { amount: Math.round(cents / 100_000) });
+  }
   return formatter.formatMoney(Math.round(cents / 100) * 100).replace(/\.00$/, '');
 }
 
@@ -20,14 +24,21 @@ export function describePaymentDetails({ t }: Formatter, payment: Payment): stri
   );
 }
 
-export function describeCharge({ t }: Formatter, charge: Pick<Partial<Charge>, 'description' | 'serviceKind'>): string {
+export function describeCharge(
+  { t }: Formatter,
+  charge: Pick<Partial<Charge>, 'description' | 'serviceKind'>,
+): string {
   return (
     charge.description ??
     t(charge.serviceKind ? `billing.serviceKinds.${charge.serviceKind}` : 'billing.charge.name')
   );
 }
 
-export function describeProcedure({ code, modifiers, revenueCode }: Pick<Partial<Charge>, 'code' | 'modifiers' | 'revenueCode'>): string {
+export function describeProcedure({
+  code,
+  modifiers,
+  revenueCode,
+}: Pick<Partial<Charge>, 'code' | 'modifiers' | 'revenueCode'>): string {
   return [revenueCode, code, modifiers].filter(Boolean).join(' ');
 }
 
@@ -38,7 +49,10 @@ export function describeEntry(formatter: Formatter, entry: LedgerEntry): string 
 }
 
 /** The header and one row per entry. A voided entry has no amounts, so a column sums to the balance. */
-export function buildLedgerRows(formatter: Formatter, entries: readonly LedgerEntry[]): CsvCell[][] {
+export function buildLedgerRows(
+  formatter: Formatter,
+  entries: readonly LedgerEntry[],
+): CsvCell[][] {
   const { t } = formatter;
   const columns = ['date', 'entry', 'code', 'diagnoses', 'details', 'client', 'insurer', 'voided'];
   return [
