@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { Coverable } from '../components/common/Coverable';
 import { QueryState } from '../components/common/States';
 import { AlertProvider } from '../contexts/AlertContext';
-import { CoveredContext } from '../contexts/CoveredContext';
 import { useServices } from '../contexts/ServicesContext';
 import { SignInFlow } from '../screens/SignIn/SignInFlow';
 import { UnlockScreen } from '../screens/SignIn/UnlockScreen';
@@ -39,14 +39,12 @@ export function SessionGate(): ReactElement {
     <>
       {/* The workspace stays mounted while covered, so unlocking returns to the same screen. */}
       {activeProfile && (
-        <View style={isCovered ? styles.hidden : styles.visible}>
-          <CoveredContext value={isCovered}>
-            <WorkspaceRoot
-              key={`${activeProfile.id}:${activeProfile.signedInAt}`}
-              profile={activeProfile}
-            />
-          </CoveredContext>
-        </View>
+        <Coverable isCovered={isCovered}>
+          <WorkspaceRoot
+            key={`${activeProfile.id}:${activeProfile.signedInAt}`}
+            profile={activeProfile}
+          />
+        </Coverable>
       )}
       {isCovered && (
         <AlertProvider>
@@ -60,5 +58,3 @@ export function SessionGate(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

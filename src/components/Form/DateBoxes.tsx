@@ -31,6 +31,7 @@ export function DateBox(
       <TextBox
         {...props}
         keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
         placeholder={props.isDisabled ? undefined : t('form.datePlaceholder')}
         trailing={
           !props.isDisabled && (
@@ -93,6 +94,7 @@ export function DateTimeBoxes({
             value={timeText}
             onChangeText={text => onChange([dateText, text, zone])}
             keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
             placeholder={isDisabled ? undefined : t('form.timePlaceholder')}
             trailing={
               !isDisabled && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { SPACING, type ColorName, type Spacing } from '../../styles/theme';
@@ -16,6 +16,7 @@ export interface BoxProps extends ViewProps {
   /** In a wrapping row: the width below which the box moves to the next line. */
   basis?: number | '100%';
   background?: ColorName;
+  ref?: Ref<ComponentRef<typeof View>>;
 }
 
 function Box({

@@ -6,11 +6,12 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { SIZE, SPACING } from '../../styles/theme';
 import { useLayoutClass } from '../../styles/useLayoutClass';
+import { FormScrollView } from './FormScrollView';
 import { BoundedColumn, Column, Divider, Row } from './Layout';
 
 /** True above a bar that already keeps content clear of the home indicator. */
@@ -71,14 +72,9 @@ export function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const padding = useLayoutClass() === 'compact' ? SPACING.md : SPACING.lg;
   return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { padding, maxWidth }]}
-    >
+    <FormScrollView ref={ref} contentContainerStyle={[styles.content, { padding, maxWidth }]}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

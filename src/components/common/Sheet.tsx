@@ -1,13 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertHost } from '../../contexts/AlertContext';
 import { CoveredContext } from '../../contexts/CoveredContext';
+import { ModalBackHandlersContext } from '../../hooks/useBackButton';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -24,17 +26,20 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isCompact = useLayoutClass() === 'compact';
+  const [backHandlers] = useState(() => new Set<() => void>());
   if (useContext(CoveredContext)) {
     return null;
   }
   return (
     <Modal
       transparent
+      // iOS refuses to present a sheet while the one that it replaces is animating out.
+      animationType="none"
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
-      onRequestClose={() => onClose()}
+      onRequestClose={() => ([...backHandlers].at(-1) ?? onClose)()}
     >
       <Column grow background="scrim">
         <Pressable
@@ -73,13 +78,9 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
                 onPress={onClose}
               />
             </Row>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
+            <FormScrollView style={styles.body} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
             {footer ? (
               <Column padding="lg" gap="sm" style={styles.footer}>
                 {footer}
@@ -87,7 +88,9 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
             ) : null}
           </Column>
         </KeyboardAvoidingView>
-        <AlertHost />
+        <ModalBackHandlersContext value={backHandlers}>
+          <AlertHost />
+        </ModalBackHandlersContext>
       </Column>
     </Modal>
   );
@@ -102,8 +105,16 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  dialog: { width: 560, flexShrink: 1, marginBottom: SPACING.lg, borderRadius: RADIUS.sheet },
+  dialog: {
+    width: 560,
+    maxWidth: '100%',
+    flexShrink: 1,
+    marginBottom: SPACING.lg,
+    borderRadius: RADIUS.sheet,
+  },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  // Yoga gives a growing child all the height available to a content-sized parent.
+  body: { flexGrow: 0 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
   footer: { paddingTop: SPACING.xs },
 });

@@ -40,8 +40,9 @@ export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): Reac
         const labelVariant = isCurrent ? 'labelStrong' : 'label';
         const content = (
           <>
-            <Row>
-              <Line $color={getLineColor(index)} />
+            <Row justify="center">
+              <Line $color={getLineColor(index)} style={styles.leftLine} />
+              <Line $color={getLineColor(index + 1)} style={styles.rightLine} />
               <Marker $color={color} $isFilled={isDone}>
                 {isDone ? (
                   <Icon icon={Check} color="onPrimary" size={16} />
@@ -51,7 +52,6 @@ export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): Reac
                   </Text>
                 )}
               </Marker>
-              <Line $color={getLineColor(index + 1)} />
             </Row>
             <Text
               variant={isDense ? 'caption' : labelVariant}
@@ -77,8 +77,11 @@ export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): Reac
   );
 }
 
+/** Positioned, because in Yoga a growing child stretches a content-sized step to the full width. */
 const Line = styled.View<{ $color: ColorName }>`
-  flex: 1;
+  position: absolute;
+  top: 16px;
+  width: 50%;
   height: 2px;
   background-color: ${({ theme, $color }) => theme.colors[$color]};
 `;
@@ -94,4 +97,8 @@ const Marker = styled.View<{ $color: ColorName; $isFilled: boolean }>`
   background-color: ${({ theme, $isFilled }) => theme.colors[$isFilled ? 'primary' : 'surface']};
 `;
 
-const styles = StyleSheet.create({ contentSized: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  contentSized: { flexGrow: 1, flexShrink: 1 },
+  leftLine: { left: 0 },
+  rightLine: { right: 0 },
+});

@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '../../styles/theme';
 
 const MAX_FONT_SCALE = 2;
+/** Cairo's ascent plus descent, in ems. */
+const NATURAL_LINE_HEIGHT = 1.874;
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -14,16 +22,29 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
+/**
+ * iOS takes all of a reduced line height off the ascent, which raises the text and clips accents.
+ * This moves the text back to the center of its line without changing the layout.
+ */
+function getBaselineCorrection(variant: TextVariant, maxFontScale: number): TextStyle {
+  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
+  const offset = ((fontSize * NATURAL_LINE_HEIGHT - lineHeight) / 2) * fontScale;
+  return { paddingTop: offset, marginBottom: -offset };
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   align,
   isStruckThrough,
   grow,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
   const appearance = {
     color: colors[color],
     textAlign: align,
@@ -33,9 +54,14 @@ export function Text({
   } as const;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
-      style={[TYPOGRAPHY[variant], appearance, style]}
+      style={[
+        TYPOGRAPHY[variant],
+        appearance,
+        Platform.OS === 'ios' && getBaselineCorrection(variant, maxFontScale),
+        style,
+      ]}
     />
   );
 }

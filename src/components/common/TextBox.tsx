@@ -1,15 +1,18 @@
 import {
   useContext,
+  useEffect,
+  useRef,
   useState,
   type ComponentRef,
   type ReactElement,
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, type TextInputProps, type View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { ActivityContext } from '../../contexts/ActivityContext';
 import { FONTS, RADIUS, SIZE, SPACING } from '../../styles/theme';
+import { RevealContext } from './FormScrollView';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -24,6 +27,27 @@ export interface TextBoxProps extends TextInputProps {
   isDisabled?: boolean;
   isStrong?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+function useRevealAboveKeyboard(isFocused: boolean): Ref<ComponentRef<typeof View>> {
+  const viewRef = useRef<ComponentRef<typeof View>>(null);
+  const revealView = useContext(RevealContext);
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    const revealBox = (): void => {
+      if (viewRef.current) {
+        revealView(viewRef.current);
+      }
+    };
+    if (Keyboard.isVisible()) {
+      revealBox();
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', revealBox);
+    return () => subscription.remove();
+  }, [isFocused, revealView]);
+  return viewRef;
 }
 
 export function TextBox({
@@ -41,11 +65,13 @@ export function TextBox({
   const { colors, scheme } = useTheme();
   const recordActivity = useContext(ActivityContext);
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRevealAboveKeyboard(isFocused);
   const idleColor = isDisabled ? colors.divider : colors.inputBorder;
   const activeColor = hasError ? colors.danger : colors.primary;
   const isActive = hasError || isFocused;
   return (
     <Row
+      ref={boxRef}
       background={isDisabled ? 'primarySubtle' : 'surface'}
       gap="sm"
       style={[
@@ -62,6 +88,11 @@ export function TextBox({
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
+        disableFullscreenUI
+        // An iOS number pad gets a dismiss button only with a return key type.
+        returnKeyType={inputProps.multiline ? undefined : 'done'}
+        // A multiline box grows. Unless it can scroll itself, iOS scrolls the form to its caret.
+        scrollEnabled={false}
         {...inputProps}
         onChangeText={text => {
           recordActivity();

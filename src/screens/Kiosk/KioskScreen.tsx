@@ -2,14 +2,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button, IconButton } from '../../components/common/Button';
+import { Coverable } from '../../components/common/Coverable';
 import type { IconComponent } from '../../components/common/Icon';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { EmptyState, QueryState } from '../../components/common/States';
 import { IntakeFlow } from '../../components/Intake/IntakeFlow';
 import { AlertProvider } from '../../contexts/AlertContext';
-import { CoveredContext } from '../../contexts/CoveredContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { MINUTE_MS } from '../../domain/dates';
 import type { Intake } from '../../domain/paperwork/intake';
@@ -82,11 +82,9 @@ export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
         doneScreen
       ) : (
         // It stays mounted while paused, so that a half-signed document is not lost.
-        <View style={isPaused ? styles.hidden : styles.visible}>
-          <CoveredContext value={isPaused}>
-            <AlertProvider>{renderIntake()}</AlertProvider>
-          </CoveredContext>
-        </View>
+        <Coverable isCovered={isPaused}>
+          <AlertProvider>{renderIntake()}</AlertProvider>
+        </Coverable>
       )}
       {isPaused && !isDone && (
         <HandBackScreen icon={Lock} title={t('kiosk.pausedTitle')} message={t('kiosk.paused')}>
@@ -152,5 +150,3 @@ function HandBackScreen(props: {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/common/Card';
+import { FormScrollView } from '../../components/common/FormScrollView';
 import { Column, Row } from '../../components/common/Layout';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -116,14 +117,14 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
         <Column grow gap="md" paddingX="lg" style={styles.expanded}>
           {overview}
           <Row grow gap="md" align="stretch">
-            <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.paneContent}>
+            <FormScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
               {viewCards}
               {details}
-            </ScrollView>
-            <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.paneContent}>
+            </FormScrollView>
+            <FormScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
               {alerts}
               {timeline}
-            </ScrollView>
+            </FormScrollView>
           </Row>
         </Column>
       ) : (

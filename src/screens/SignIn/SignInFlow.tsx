@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Schemas } from '../../domain/records';
+import { useBackButton } from '../../hooks/useBackButton';
 import { UserFacingError } from '../../services/formatting/errors';
 import { explainApiErrors } from '../../services/formatting/explainApiErrors';
 import { setPin } from '../../services/session/pin';
@@ -66,6 +67,14 @@ export function SignInFlow(): ReactElement {
     setLogin(null);
   }
 
+  function cancelSignIn(): void {
+    dispatch(setSignInRequest(null));
+  }
+
+  // Without this, the back button would reach the navigator behind the sign-in screens.
+  const hasStarted = login !== null || signedIn !== null;
+  useBackButton(hasStarted ? restartSignIn : cancelSignIn, hasStarted || hasProfiles);
+
   const backLink = <Button label={t('common.back')} variant="text" onPress={restartSignIn} />;
   if (signedIn) {
     return <PinSetupScreen onChoose={pin => finishSignIn(signedIn, pin)} links={backLink} />;
@@ -83,13 +92,7 @@ export function SignInFlow(): ReactElement {
     <CredentialsScreen
       onSubmit={submitCredentials}
       links={
-        hasProfiles && (
-          <Button
-            label={t('common.cancel')}
-            variant="text"
-            onPress={() => dispatch(setSignInRequest(null))}
-          />
-        )
+        hasProfiles && <Button label={t('common.cancel')} variant="text" onPress={cancelSignIn} />
       }
     />
   );

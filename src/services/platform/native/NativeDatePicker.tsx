@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -12,27 +12,34 @@ function toCalendarDate(localDate: Date): string {
   return moment(localDate).format('YYYY-MM-DD');
 }
 
-export function NativeDatePicker({
-  date,
-  title,
-  onPick,
-  onDismiss,
-}: DatePickerProps): ReactElement {
+/** Local noon stays on the same calendar date across daylight saving changes. */
+function toLocalNoon(date: string): Date {
+  return moment(`${date}T12:00`).toDate();
+}
+
+/** The library's component reopens the dialog, and resets its selection, on every render. */
+function AndroidDatePicker({ date, onPick, onDismiss }: DatePickerProps): null {
+  const [initialDate] = useState(date);
+  const handlePick = useEffectEvent(onPick);
+  const handleDismiss = useEffectEvent(onDismiss);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: toLocalNoon(initialDate),
+      onValueChange: (_, picked) => handlePick(toCalendarDate(picked)),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, [initialDate]);
+  return null;
+}
+
+function IosDatePicker({ date, title, onPick, onDismiss }: DatePickerProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  // Local noon stays on the same calendar date across daylight saving changes.
-  const [selection, setSelection] = useState(() => moment(`${date}T12:00`).toDate());
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode="date"
-        value={selection}
-        onValueChange={(_, picked) => onPick(toCalendarDate(picked))}
-        onDismiss={onDismiss}
-      />
-    );
-  }
+  const [selection, setSelection] = useState(() => toLocalNoon(date));
   return (
     <Sheet
       title={title}
@@ -50,3 +57,5 @@ export function NativeDatePicker({
     </Sheet>
   );
 }
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

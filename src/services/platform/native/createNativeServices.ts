@@ -5,6 +5,7 @@ import { getDeviceName } from 'react-native-device-info';
 import type { AppServices } from '../AppServices';
 import { networkTransport } from '../networkTransport';
 import { createCrashReporter } from './crashReporter';
+import { disableHttpCache } from './disableHttpCache';
 import { nativeHashing } from './hashing';
 import { NativeDatePicker } from './NativeDatePicker';
 import { requireHttps } from './requireHttps';
@@ -34,7 +35,7 @@ export function createNativeServices(): AppServices {
     deviceIdentity: { getLabel: getDeviceName },
     crashReporter: createCrashReporter(Config.BUGSNAG_API_KEY),
     clock: { now: Date.now },
-    transport: __DEV__ ? networkTransport : requireHttps(networkTransport),
+    transport: disableHttpCache(__DEV__ ? networkTransport : requireHttps(networkTransport)),
     DatePicker: NativeDatePicker,
     defaultServerUrl: Config.SERVER_URL ?? '',
   };

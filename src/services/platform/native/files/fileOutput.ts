@@ -1,7 +1,5 @@
 import { CachesDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-import BlobUtil from 'react-native-blob-util';
-import Share from 'react-native-share';
 import { MINUTE_MS } from '../../../../domain/dates';
 import type { NamedFile } from '../../../../domain/files';
 import { createId } from '../../../../domain/ids';
@@ -14,15 +12,19 @@ const OUTPUT_DIRECTORY = `${CachesDirectoryPath}/outgoing`;
 const ANDROID_RETENTION_MS = 10 * MINUTE_MS;
 
 async function showShareSheet(path: string, file: NamedFile): Promise<boolean> {
+  const { default: Share } = await import('react-native-share');
   const result = await Share.open({
     url: `file://${encodeURI(path)}`,
     type: file.contentType,
     failOnCancel: false,
+    // The photo library syncs to a personal cloud account, and the app has no permission for it.
+    excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
   });
   return !result.dismissedAction;
 }
 
 async function showAndroidViewer(path: string, file: NamedFile): Promise<boolean> {
+  const { default: BlobUtil } = await import('react-native-blob-util');
   try {
     await BlobUtil.android.actionViewIntent(path, file.contentType);
     return true;

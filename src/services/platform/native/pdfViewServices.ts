@@ -1,6 +1,0 @@
-import type { PdfViewServices } from '../pdfViewServices';
-import { NativePdfView } from './NativePdfView';
-
-export function createNativePdfViewServices(): PdfViewServices {
-  return { PdfView: NativePdfView };
-}
