@@ -30,7 +30,12 @@ module.exports = {
     ],
   },
   overrides: [
-    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser', env: { node: true } },
+    {
+      files: ['dev/bench/baseline/*.js'],
+      env: { node: true },
+      globals: { performance: 'readonly' },
+    },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

@@ -6,6 +6,7 @@ import {
   IS_UNACKNOWLEDGED,
   OUTBOX_TOPIC,
   countOutboxItems,
+  IS_PENDING_WORK,
   readOutboxItems,
   type OutboxItem,
 } from '../services/database/outbox';
@@ -48,9 +49,11 @@ export function useSyncLists(): UseQueryResult<SyncLists> {
     key: ['syncLists'],
     topics: [OUTBOX_TOPIC, AUDIT_TOPIC],
     read: async database => ({
-      pendingItems: await readOutboxItems(database, "state = 'pending' ORDER BY sequence LIMIT ?", [
-        LIST_LIMIT,
-      ]),
+      pendingItems: await readOutboxItems(
+        database,
+        `${IS_PENDING_WORK} ORDER BY sequence LIMIT ?`,
+        [LIST_LIMIT],
+      ),
       failedItems: await readOutboxItems(database, "state = 'failed' ORDER BY sequence LIMIT ?", [
         LIST_LIMIT,
       ]),

@@ -1,5 +1,6 @@
 import { FakeRefusal } from '../../../dev/fakes/FakeApi';
 import { createTestDevice } from '../../../dev/testing/createTestDevice';
+import { buildAccessEvent } from '../../domain/accessEvents';
 import { buildCreate, buildUpdate } from '../../domain/mutations';
 import { eraseReplica } from './eraseReplica';
 import { countOutboxItems, readOutboxItems } from './outbox';
@@ -25,6 +26,14 @@ test('a failed transaction stores neither record nor outbox item', async () => {
   await expect(write(buildCreate('clients', CLIENT))).rejects.toThrow('disk is full');
 
   expect(await readRecords(database, 'clients')).toEqual([]);
+});
+
+test('a queued access event is not counted as pending', async () => {
+  const { database, write } = await createTestDevice();
+
+  await write(buildAccessEvent({ action: 'export' }));
+
+  expect((await countOutboxItems(database)).pendingCount).toBe(0);
 });
 
 test.each([

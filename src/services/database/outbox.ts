@@ -1,3 +1,4 @@
+import { ACCESS_EVENT_PATH } from '../../domain/accessEvents';
 import type { PathValues } from '../../domain/paths';
 import type { JsonObject, RecordKey } from '../../domain/records';
 import type { SqlValue } from '../platform/types';
@@ -36,6 +37,8 @@ export interface OutboxItem extends Omit<NewOutboxItem, 'fileIds'> {
 }
 
 export const IS_UNACKNOWLEDGED = "state IN ('pending', 'failed')";
+/** Leaves out access events, which the user did not enter and would not expect to be waiting. */
+export const IS_PENDING_WORK = `(state = 'pending' AND collection != '${ACCESS_EVENT_PATH}')`;
 
 /** `clause` follows WHERE and holds only constant SQL; values go in `parameters`. */
 export async function readOutboxItems(
@@ -95,7 +98,7 @@ export async function countOutboxItems(
   const [counts] = await reader.query<{ pendingCount: number; failedCount: number }>(
     `SELECT count(*) FILTER (WHERE state = 'pending') AS pendingCount,
        count(*) FILTER (WHERE state = 'failed') AS failedCount
-     FROM (SELECT state FROM outbox WHERE ${IS_UNACKNOWLEDGED}
+     FROM (SELECT state FROM outbox WHERE ${IS_PENDING_WORK} OR state = 'failed'
        UNION ALL SELECT state FROM files WHERE ${IS_UNACKNOWLEDGED})`,
   );
   return counts;
