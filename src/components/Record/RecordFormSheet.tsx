@@ -63,7 +63,9 @@ function LoadedForm({
   });
 
   const footer = form.isReadOnly ? (
-    <AddendumButton collection={collection} recordId={recordId} fields={form.model.fields} />
+    <Row>
+      <AddendumButton collection={collection} recordId={recordId} fields={form.model.fields} />
+    </Row>
   ) : (
     <>
       <FormProblemSummary form={form} />

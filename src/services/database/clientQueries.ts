@@ -88,11 +88,11 @@ async function readClientEntries(
           AND episode.status != 'closed' AND episode.is_deleted = 0
         ORDER BY episode.sort_key DESC LIMIT 1) AS birth
      FROM records AS client ${isInLabor ? '' : 'INDEXED BY records_by_search_text'}
-     WHERE collection = 'clients' AND is_deleted = 0 AND search_text IS NOT NULL AND ${condition}
+     WHERE collection = 'clients' AND is_deleted = 0 AND search_text IS NOT NULL
+       ${terms.map(() => 'AND instr(search_text, ?)').join(' ')} AND ${condition}
        AND id ${isInLabor ? 'IN' : 'NOT IN'} (${SELECT_LABORING_CLIENTS})
-       ${terms.map(() => 'AND instr(search_text, ?)').join(' ')}
      ORDER BY ${isInLabor ? '+' : ''}sort_key LIMIT ?`,
-    [...parameters, ...terms, request.limit],
+    [...terms, ...parameters, request.limit],
   );
   return rows.map(row => ({
     client: parseRecord<'clients'>(row),
