@@ -72,6 +72,8 @@ async function readClientEntries(
 ): Promise<ClientListEntry[]> {
   const terms = parseSearchTerms(request.query);
   const [condition, parameters] = buildFilterCondition(request, terms.length > 0);
+  // The unary plus makes SQLite look the few laboring clients up by id instead of scanning an index.
+  const noIndex = isInLabor ? '+' : '';
   const rows = await reader.query<DocumentRow & { episode: string | null; birth: string | null }>(
     `SELECT document, sync_state,
        (SELECT document FROM records AS episode INDEXED BY records_by_client
@@ -88,10 +90,10 @@ async function readClientEntries(
           AND episode.status != 'closed' AND episode.is_deleted = 0
         ORDER BY episode.sort_key DESC LIMIT 1) AS birth
      FROM records AS client ${isInLabor ? '' : 'INDEXED BY records_by_search_text'}
-     WHERE collection = 'clients' AND is_deleted = 0 AND search_text IS NOT NULL
+     WHERE collection = 'clients' AND ${noIndex}is_deleted = 0 AND search_text IS NOT NULL
        ${terms.map(() => 'AND instr(search_text, ?)').join(' ')} AND ${condition}
        AND id ${isInLabor ? 'IN' : 'NOT IN'} (${SELECT_LABORING_CLIENTS})
-     ORDER BY ${isInLabor ? '+' : ''}sort_key LIMIT ?`,
+     ORDER BY ${noIndex}sort_key LIMIT ?`,
     [...terms, ...parameters, request.limit],
   );
   return rows.map(row => ({
