@@ -14,9 +14,10 @@ from dev.seed.writer import TIMEZONE, SeedWriter
 from pinard.billing.commands import SubmitClaimCommand
 from pinard.billing.models import ClaimTransmission
 from pinard.billing.posting import post_replies
-from pinard.billing.submission import get_document, submit_claim
+from pinard.billing.submission import submit_claim
 from pinard.billing.x12.reply_reader import read_replies
 from pinard.identifiers import create_id, derive_id
+from pinard.records import get_document
 from pinard.sync.definition import Document
 from pinard.sync.documents import find_documents
 from pinard.visits.collections import VISITS

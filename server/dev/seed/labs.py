@@ -19,8 +19,8 @@ from pinard.labs.filing import ReportFiler, derive_file_id
 from pinard.labs.hl7.reader import read_hl7_file
 from pinard.labs.hl7.types import Report
 from pinard.labs.matching import ClientIndex, get_lab_client_id
-from pinard.labs.records import get_document
 from pinard.messaging.review import file_review_item
+from pinard.records import get_document
 from pinard.sync.definition import Document
 
 # The clients with full results; the others' schedule is seeded as done.

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from dev.seed.clients import PRENATAL_CLIENTS
 from dev.seed.writer import TIMEZONE, SeedWriter
 from pinard.identifiers import derive_id
-from pinard.labs.records import get_document
+from pinard.records import get_document
 from pinard.schemas import format_instant
 
 # Rule, kind, text and the gestational day on which it was done.

@@ -10,18 +10,23 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
+from pinard.accounts.pages import router as account_pages_router
 from pinard.accounts.router import router as accounts_router
 from pinard.billing.router import router as billing_router
 from pinard.context import create_context
 from pinard.errors import ErrorResponse, install_error_handlers
 from pinard.files.router import router as files_router
+from pinard.gateways.router import router as gateways_router
 from pinard.health.router import router as health_router
 from pinard.labs.router import router as labs_router
 from pinard.live.hub import CommitHub
 from pinard.live.router import router as live_router
+from pinard.mail.router import router as mail_router
+from pinard.messaging.portal_router import router as portal_messages_router
 from pinard.messaging.router import router as messaging_router
 from pinard.paperwork.frontend import install_portal
 from pinard.paperwork.router import router as paperwork_router
+from pinard.portal.router import router as portal_router
 from pinard.settings import Settings
 from pinard.staff.router import router as staff_router
 from pinard.sync.router import router as sync_router
@@ -34,10 +39,15 @@ ROUTERS = (
     accounts_router,
     sync_router,
     live_router,
+    account_pages_router,
     staff_router,
+    mail_router,
     files_router,
     paperwork_router,
+    portal_router,
+    portal_messages_router,
     messaging_router,
+    gateways_router,
     labs_router,
     billing_router,
 )

@@ -3,7 +3,7 @@ import base64
 import pytest
 
 from dev.canned_labs import build_pdf
-from pinard.gateways.sftp import MAX_FILE_BYTES
+from pinard.gateways.sftp import MAX_REMOTE_FILE_BYTES
 from pinard.labs.importer import MAX_UNREADABLE_COUNT
 from tests.devices import get_instant, sign_in_device
 from tests.labs.messages import CLIENT, build_message, build_obr, build_obx, build_pid
@@ -220,7 +220,7 @@ def test_many_unreadable_messages_do_not_flood_the_inbox(device, import_file):
 
 
 def test_oversized_file_is_refused(device, import_file):
-    import_file(build_message() + b" " * MAX_FILE_BYTES)
+    import_file(build_message() + b" " * MAX_REMOTE_FILE_BYTES)
 
     assert [item["cause"] for item in device.pull("reviewItems")] == ["labTooLarge"]
 

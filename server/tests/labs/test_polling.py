@@ -2,7 +2,7 @@ import pytest
 
 from dev.labs import FakeLabBehavior, FakeLabGateway, set_lab_behavior
 from pinard.gateways.service import save_connection
-from pinard.gateways.sftp import MAX_FILE_BYTES
+from pinard.gateways.sftp import MAX_REMOTE_FILE_BYTES
 from pinard.identifiers import create_id
 from pinard.labs.gateway import SftpLabGateway
 from pinard.labs.tasks import check_practices, create_labs_jobs
@@ -79,7 +79,7 @@ def test_file_stays_when_its_import_fails(device, inbound, poll, monkeypatch):
 
 
 def test_bad_files_do_not_stop_the_rest(device, inbound, poll):
-    (inbound / "a.hl7").write_bytes(bytes(MAX_FILE_BYTES + 1))
+    (inbound / "a.hl7").write_bytes(bytes(MAX_REMOTE_FILE_BYTES + 1))
     (inbound / "b.hl7").write_text("not a message")
     (inbound / "c.hl7").write_bytes(build_message())
 

@@ -161,3 +161,9 @@ def test_notice_waits_for_the_delay(context, portal, send_as_staff, read_mail):
     send_reply_notices(context, datetime.now(UTC))
 
     assert read_mail(portal.email) == []
+
+
+def test_portal_thread_is_not_cached(http, portal):
+    response = http.get("/portal/messages", headers=portal.headers)
+
+    assert response.headers["cache-control"] == "no-store"

@@ -9,7 +9,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from pinard.accounts.authentication import Principal, authenticate_token
 from pinard.context import Context
 from pinard.errors import ApiError, ErrorCode
-from pinard.roles import ADMIN_ROLES, CLINICAL_ROLES, STAFF_ROLES, Role
+from pinard.roles import ADMIN_ROLES, STAFF_ROLES, Role
 
 BEARER_SCHEME = HTTPBearer(auto_error=False)
 
@@ -39,5 +39,4 @@ def require_roles(allowed_roles: frozenset[Role]) -> Callable[..., Principal]:
 
 AnyPrincipal = Annotated[Principal, Depends(require_roles(frozenset(Role)))]
 StaffPrincipal = Annotated[Principal, Depends(require_roles(STAFF_ROLES))]
-ClinicalPrincipal = Annotated[Principal, Depends(require_roles(CLINICAL_ROLES))]
 AdminPrincipal = Annotated[Principal, Depends(require_roles(ADMIN_ROLES))]

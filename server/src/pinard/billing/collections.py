@@ -1,20 +1,10 @@
-from collections.abc import Mapping
-
 from pinard.billing import models, schemas
+from pinard.clients.ownership import build_client_check
 from pinard.errors import ApiError, ErrorCode
 from pinard.roles import ADMIN_ROLES, STAFF_ROLES, Role
 from pinard.sync.definition import CollectionDefinition, Document
 
-
-def check_same_client(document: Document, parents: Mapping[str, Document]) -> None:
-    """A visit or claim that a record names must belong to the record's client."""
-    for collection in ("visits", "claims"):
-        if collection in parents and parents[collection]["clientId"] != document["clientId"]:
-            raise ApiError(
-                ErrorCode.INVALID_VALUE,
-                f"parent in {collection} belongs to another client",
-                field="clientId",
-            )
+check_same_client = build_client_check({"visits": "clientId", "claims": "clientId"})
 
 
 def check_claim_is_draft(claim: Document, _roles: frozenset[Role]) -> None:

@@ -19,7 +19,7 @@ from pinard.billing.x12.replies import (
     StatusReport,
 )
 from pinard.identifiers import derive_id
-from pinard.messaging.review import file_review_item, sanitize_text
+from pinard.messaging.review import file_review_item, sanitize_text, shorten_text
 from pinard.schemas import MAX_SHORT_TEXT_LENGTH
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import Document
@@ -67,10 +67,6 @@ def describe_identity(reply: Reply) -> str:
     if isinstance(reply, ClaimRemittance | ProviderAdjustment):
         values += [reply.header.issuer_id, reply.header.trace_number, reply.header.paid_on]
     return "*".join(map(str, values))
-
-
-def shorten_text(text: str) -> str | None:
-    return sanitize_text(text, MAX_SHORT_TEXT_LENGTH) or None
 
 
 def find_claim_id(batch: WriteBatch, claim_number: str) -> str | None:

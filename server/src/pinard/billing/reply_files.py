@@ -12,7 +12,7 @@ from pinard.billing.x12.reply_reader import read_replies
 from pinard.billing.x12.segments import X12Error, is_x12
 from pinard.context import AppContext
 from pinard.errors import ApiError
-from pinard.gateways.sftp import MAX_FILE_BYTES
+from pinard.gateways.sftp import MAX_REMOTE_FILE_BYTES
 from pinard.messaging.review import file_review_item
 from pinard.sync.batch import open_write_batch
 
@@ -34,7 +34,7 @@ def fetch_replies(context: AppContext, gateway: ClaimGateway, practice_id: str) 
     """Import each file, and archive it only after its import has committed."""
     with gateway.open_session(context, practice_id) as session:
         for file in session.list_files():
-            if file.size > MAX_FILE_BYTES:
+            if file.size > MAX_REMOTE_FILE_BYTES:
                 key = f"{file.name}:{file.size}".encode(errors="replace")
                 report_file(context, practice_id, file.name, key, "claimFileTooLarge")
             else:
@@ -56,7 +56,7 @@ def extract_archive(content: bytes) -> list[tuple[str, bytes]]:
     with ZipFile(BytesIO(content)) as archive:
         members = [member for member in archive.infolist() if not member.is_dir()]
         size = sum(member.file_size for member in members)
-        if len(members) > MAX_ARCHIVE_MEMBERS or size > MAX_FILE_BYTES:
+        if len(members) > MAX_ARCHIVE_MEMBERS or size > MAX_REMOTE_FILE_BYTES:
             raise BadZipFile(f"member_count={len(members)} or size={size} exceeds its limit")
         files = []
         for member in members:

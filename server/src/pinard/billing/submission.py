@@ -17,6 +17,7 @@ from pinard.billing.x12.envelope import Envelope
 from pinard.billing.x12.text import transliterate_text
 from pinard.errors import ApiError, ErrorCode
 from pinard.identifiers import derive_id
+from pinard.records import get_document
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import Document, RecordKey
 from pinard.sync.documents import find_documents
@@ -84,11 +85,6 @@ def check_charges(batch: WriteBatch, claim: Document, content: ClaimContent) -> 
         if line.charge_id in claimed_ids:
             raise ApiError(ErrorCode.ALREADY_SUBMITTED, "a live claim has the charge", field=field)
         claimed_ids.add(line.charge_id)
-
-
-def get_document(batch: WriteBatch, collection: str, record_id: str) -> Document:
-    state = batch.get_record(RecordKey(collection, record_id))
-    return state.document if state else {}
 
 
 def queue_transmission(batch: WriteBatch, command: SubmitClaimCommand) -> str:

@@ -68,10 +68,6 @@ def get_file(
     return file
 
 
-def read_file(settings: Settings, file: StoredFile) -> bytes:
-    return get_existing_path(settings, file).read_bytes()
-
-
 def get_existing_path(settings: Settings, file: StoredFile) -> Path:
     path = build_content_path(settings, file)
     if not path.is_file():

@@ -14,7 +14,7 @@ from pinard.gateways.schemas import SftpSettings
 from pinard.gateways.ssh import CONNECTION_ERRORS, TIMEOUT_SECONDS, open_transport
 from pinard.identifiers import create_id
 
-MAX_FILE_BYTES = 10 * 1024 * 1024
+MAX_REMOTE_FILE_BYTES = 10 * 1024 * 1024
 # Names under which a sender keeps a file while its upload is in progress.
 PARTIAL_SUFFIXES = (".part", ".filepart", ".tmp")
 
@@ -63,7 +63,7 @@ class SftpSession:
             and not entry.filename.lower().endswith(PARTIAL_SUFFIXES)
         )
 
-    def download_file(self, name: str, max_bytes: int = MAX_FILE_BYTES) -> bytes:
+    def download_file(self, name: str, max_bytes: int = MAX_REMOTE_FILE_BYTES) -> bytes:
         """Return the whole content of an inbound file; never a part of it."""
         path = posixpath.join(self._settings.inbound_directory, name)
         with convert_errors(self._transport, "download"):

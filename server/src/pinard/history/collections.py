@@ -1,20 +1,13 @@
-from collections.abc import Mapping
-
-from pinard.errors import ApiError, ErrorCode
+from pinard.clients.ownership import build_client_check
 from pinard.history import models, schemas
 from pinard.identifiers import derive_id
 from pinard.roles import CLINICAL_ROLES
-from pinard.sync.definition import CollectionDefinition, Document
+from pinard.sync.definition import CollectionDefinition
 from pinard.visits.collections import check_episode_client
 
 
 def derive_health_history_id(client_id: str) -> str:
     return derive_id(client_id, "healthHistory")
-
-
-def check_visit_client(dose: Document, parents: Mapping[str, Document]) -> None:
-    if parents["visits"]["clientId"] != dose["clientId"]:
-        raise ApiError(ErrorCode.INVALID_VALUE, "visit belongs to another client", field="visitId")
 
 
 HEALTH_HISTORIES = CollectionDefinition(
@@ -53,7 +46,7 @@ VISIT_DOSES = CollectionDefinition(
     writer_roles=CLINICAL_ROLES,
     atomic_groups=(("drug", "otherDrug", "dose", "unit"),),
     lock_parent_field="visitId",
-    check_parents=check_visit_client,
+    check_parents=build_client_check({"visits": "visitId"}),
 )
 
 HISTORY_COLLECTIONS: tuple[CollectionDefinition, ...] = (

@@ -4,10 +4,11 @@ from pinard.errors import ApiError, ErrorCode
 from pinard.identifiers import derive_id
 from pinard.labs.collections import LAB_RESULTS
 from pinard.labs.models import LabResult
-from pinard.labs.records import find_orders, get_document, open_review_item, save_record
+from pinard.labs.records import find_orders, open_review_item
 from pinard.messaging.collections import REVIEW_ITEMS
 from pinard.messaging.models import ReviewItem
 from pinard.messaging.review import resolve_review_item
+from pinard.records import get_document, save_record
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import RecordKey
 from pinard.sync.documents import find_documents

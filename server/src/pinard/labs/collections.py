@@ -1,5 +1,4 @@
-from collections.abc import Mapping
-
+from pinard.clients.ownership import build_client_check
 from pinard.errors import ApiError, ErrorCode
 from pinard.labs.models import LabCheck, LabOrder, LabReport, LabResult
 from pinard.labs.schemas import LabCheckFields, LabOrderFields, LabReportFields, LabResultFields
@@ -7,11 +6,6 @@ from pinard.roles import CLINICAL_ROLES, SERVER_ONLY, Role
 from pinard.sync.definition import CollectionDefinition, Document
 
 REVIEW_PATHS = ("reviewedRevision", "reviewedAt", "reviewedBy")
-
-
-def check_report_client(result: Document, parents: Mapping[str, Document]) -> None:
-    if parents["labReports"].get("clientId") != result.get("clientId"):
-        raise ApiError(ErrorCode.INVALID_VALUE, "report has another client", field="reportId")
 
 
 def authorize_result(result: Document, _: frozenset[Role]) -> None:
@@ -49,7 +43,7 @@ LAB_RESULTS = CollectionDefinition(
     writer_roles=CLINICAL_ROLES,
     server_fields=frozenset({"observationKey", "isSuperseded", "attachmentPath"}),
     authorize=authorize_result,
-    check_parents=check_report_client,
+    check_parents=build_client_check({"labReports": "reportId"}),
 )
 LAB_CHECKS = CollectionDefinition(model=LabCheck, schema=LabCheckFields, writer_roles=SERVER_ONLY)
 

@@ -6,7 +6,7 @@ import typer
 
 from pinard.cli_support import open_command_context
 from pinard.context import AppContext
-from pinard.gateways.sftp import MAX_FILE_BYTES
+from pinard.gateways.sftp import MAX_REMOTE_FILE_BYTES
 from pinard.labs.importer import import_lab_file
 
 commands = typer.Typer()
@@ -28,7 +28,7 @@ def import_path(context: AppContext, practice_id: str, path: Path) -> bool:
     """Return whether every message of the file was read."""
     try:
         with path.open("rb") as file:
-            content = file.read(MAX_FILE_BYTES + 1)
+            content = file.read(MAX_REMOTE_FILE_BYTES + 1)
     except OSError as error:
         typer.echo(f"Error: {path}: {error.strerror}", err=True)
         return False

@@ -11,15 +11,15 @@ from pinard.labs.collections import LAB_REPORTS, LAB_RESULTS
 from pinard.labs.hl7.types import Observation, Report
 from pinard.labs.matching import ClientIndex, Unmatched, normalize_text
 from pinard.labs.models import LabReport, LabResult
-from pinard.labs.records import find_orders, get_document, open_review_item, save_record
+from pinard.labs.records import find_orders, open_review_item
 from pinard.labs.versions import (
     CONTENT_FIELDS,
     calculate_severity,
     is_newer_version,
     is_repeat,
 )
-from pinard.messaging.review import sanitize_text
-from pinard.schemas import MAX_SHORT_TEXT_LENGTH
+from pinard.messaging.review import sanitize_text, shorten_text
+from pinard.records import get_document, save_record
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import Document, RecordKey
 from pinard.sync.documents import find_documents
@@ -30,10 +30,6 @@ MAX_TITLE_PANEL_COUNT = 3
 ReportKey = tuple[str | None, ...]
 
 
-def shorten(text: str) -> str | None:
-    return sanitize_text(text, MAX_SHORT_TEXT_LENGTH) or None
-
-
 def derive_file_id(practice_id: str, content: bytes) -> str:
     return derive_id(practice_id, f"labFile:{sha256(content).hexdigest()}")
 
@@ -41,12 +37,13 @@ def derive_file_id(practice_id: str, content: bytes) -> str:
 def describe_identity(report: Report) -> Document:
     patient = report.patient
     return {
-        "labName": shorten(report.lab_name),
-        "accession": shorten(report.accession),
-        "patientLastName": shorten(patient.last_name),
-        "patientFirstName": shorten(patient.first_name),
+        "labName": shorten_text(report.lab_name),
+        "accession": shorten_text(report.accession),
+        "patientLastName": shorten_text(patient.last_name),
+        "patientFirstName": shorten_text(patient.first_name),
         "patientDob": patient.dob,
-        "patientIdentifiers": [shorten(identifier) for identifier in patient.identifiers] or None,
+        "patientIdentifiers": [shorten_text(identifier) for identifier in patient.identifiers]
+        or None,
     }
 
 
@@ -68,14 +65,14 @@ def has_same_identifiers(first: Document, second: Document) -> bool:
 def describe_observation(observation: Observation) -> Document:
     flag = observation.flag
     return {
-        "panel": shorten(observation.panel),
-        "test": shorten(observation.test),
-        "testCode": shorten(observation.test_code),
+        "panel": shorten_text(observation.panel),
+        "test": shorten_text(observation.test),
+        "testCode": shorten_text(observation.test_code),
         "value": sanitize_text(observation.value) or None,
-        "unit": shorten(observation.unit),
+        "unit": shorten_text(observation.unit),
         "referenceRange": sanitize_text(observation.reference_range) or None,
         "flag": flag.value,
-        "rawFlag": shorten(flag.raw),
+        "rawFlag": shorten_text(flag.raw),
         "isCritical": flag.is_critical or None,
         "status": observation.status,
         "notes": sanitize_text("\n".join(observation.notes).strip()) or None,
@@ -87,7 +84,7 @@ def describe_observation(observation: Observation) -> Document:
 def build_title(panels: Sequence[str | None]) -> str:
     names = list(dict.fromkeys(filter(None, panels)))
     title = ", ".join(names[:MAX_TITLE_PANEL_COUNT])
-    return shorten(title + ("…" if len(names) > MAX_TITLE_PANEL_COUNT else "")) or "?"
+    return shorten_text(title + ("…" if len(names) > MAX_TITLE_PANEL_COUNT else "")) or "?"
 
 
 class ReportFiler:
@@ -102,7 +99,7 @@ class ReportFiler:
         self.changed_report_ids: set[str] = set()
         self.unassigned_report_ids: set[str] = set()
         batch.flush()
-        accessions = LabReport.accession.in_({shorten(report.accession) for report in reports})
+        accessions = LabReport.accession.in_({shorten_text(report.accession) for report in reports})
         keys = {get_report_key(describe_identity(report)) for report in reports}
         stored_reports = [
             report
@@ -177,9 +174,9 @@ class ReportFiler:
         match = self._client_index.match_patient(patient, order_client_ids)
         values = identity | {
             "title": build_title(report.panels),
-            "orderNumber": shorten(report.order_number),
+            "orderNumber": shorten_text(report.order_number),
             "collectedAt": report.collected_at,
-            "motherName": shorten(
+            "motherName": shorten_text(
                 f"{patient.mother_first_name} {patient.mother_last_name}".strip()
             ),
             "revision": 0,

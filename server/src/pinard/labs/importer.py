@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 from pinard.context import AppContext
 from pinard.errors import ApiError, ErrorCode
 from pinard.files.storage import BINARY_CONTENT_TYPE, store_file
-from pinard.gateways.sftp import MAX_FILE_BYTES
+from pinard.gateways.sftp import MAX_REMOTE_FILE_BYTES
 from pinard.labs.filing import ReportFiler, derive_file_id
 from pinard.labs.hl7.reader import read_hl7_file
 from pinard.labs.hl7.types import Report, UnreadableMessage
@@ -45,7 +45,7 @@ def import_lab_file(
 ) -> ImportSummary:
     """An interrupted import can run again: what it has committed is not filed twice."""
     items = read_hl7_file(content, load_timezone(context, practice_id))
-    if len(content) > MAX_FILE_BYTES:
+    if len(content) > MAX_REMOTE_FILE_BYTES:
         return ImportSummary(refusals=[report_oversized_file(context, practice_id, file_name)])
 
     with context.sessions() as session:
@@ -122,6 +122,8 @@ def report_oversized_file(
     context: AppContext, practice_id: str, file_name: str
 ) -> UnreadableMessage:
     """List the file in the review inbox. It stays where it is."""
-    message = UnreadableMessage(b"", "labTooLarge", f"file exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}")
+    message = UnreadableMessage(
+        b"", "labTooLarge", f"file exceeds MAX_REMOTE_FILE_BYTES={MAX_REMOTE_FILE_BYTES}"
+    )
     keep_unreadable_message(context, practice_id, file_name, message)
     return message

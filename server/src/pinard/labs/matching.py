@@ -106,5 +106,5 @@ class ClientIndex:
         return Unmatched(cause, list(dict.fromkeys(suggestions))[:MAX_SUGGESTION_COUNT])
 
     def _find_named_ids(self, last_name: str, first_name: str) -> list[str]:
-        namesakes = self._by_last_name.get(normalize_text(last_name), []) if last_name else []
-        return [item.id for item in namesakes if item.first_name == normalize_text(first_name)]
+        candidates = self._by_last_name.get(normalize_text(last_name), []) if last_name else []
+        return [item.id for item in candidates if item.first_name == normalize_text(first_name)]

@@ -4,7 +4,6 @@ from fastapi import APIRouter
 
 from pinard.accounts.dependencies import StaffPrincipal
 from pinard.context import Context
-from pinard.gateways.router import router as gateways_router
 from pinard.labs.assignment import assign_report
 from pinard.roles import CLINICAL_ROLES, STAFF_ROLES
 from pinard.schemas import RecordId
@@ -14,7 +13,6 @@ from pinard.sync.mutation import Mutation
 from pinard.sync.service import apply_mutation
 
 router = APIRouter(tags=["labs"])
-router.include_router(gateways_router)
 
 
 class LabAssignmentRequest(CommandRequest):

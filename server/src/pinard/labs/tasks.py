@@ -13,7 +13,7 @@ from pinard.jobs.definition import PeriodicJob
 from pinard.labs.gateway import LabGateway, LabSession, SftpLabGateway
 from pinard.labs.importer import import_lab_file, report_oversized_file
 from pinard.labs.models import LabCheck
-from pinard.labs.records import get_document, save_record
+from pinard.records import get_document, save_record
 from pinard.sync.batch import open_write_batch
 
 logger = logging.getLogger(__name__)

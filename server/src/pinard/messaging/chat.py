@@ -13,8 +13,9 @@ from pinard.messaging.models import Message, ReplyNotice
 from pinard.messaging.requests import SendMessageRequest
 from pinard.messaging.service import create_message
 from pinard.portal.authentication import select_valid_accounts
+from pinard.portal.links import build_portal_url
 from pinard.portal.models import PortalAccount
-from pinard.practices.models import Practice
+from pinard.practices.service import get_practice
 from pinard.settings import Settings
 from pinard.sync.batch import WriteBatch
 from pinard.sync.documents import select_scoped
@@ -80,8 +81,8 @@ def queue_reply_notice(session: Session, settings: Settings, notice: ReplyNotice
     )
     if account is None or notice.id not in unseen_ids:
         return
-    practice = session.get_one(Practice, (notice.practice_id, notice.practice_id))
-    portal_url = f"{settings.public_url.rstrip('/')}/portal/"
+    practice = get_practice(session, notice.practice_id)
+    portal_url = build_portal_url(settings)
     try:
         queue_mail(
             session,

@@ -14,7 +14,8 @@ from pinard.mail.models import MailStatus, OutgoingMail
 from pinard.mail.queue import is_mail_configured, queue_mail
 from pinard.messaging.models import Message
 from pinard.messaging.requests import PageStatus
-from pinard.practices.models import Practice, User
+from pinard.practices.models import User
+from pinard.practices.service import get_practice
 from pinard.roles import Role
 from pinard.settings import Settings
 from pinard.sync.documents import select_scoped
@@ -64,7 +65,7 @@ def page_providers(
     round_key: str,
     waiting_time: timedelta,
 ) -> None:
-    practice = session.get_one(Practice, (practice_id, practice_id))
+    practice = get_practice(session, practice_id)
     body = PAGE_BODY.format(
         minutes=waiting_time // timedelta(minutes=1), practice_name=practice.name
     )

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 from sqlalchemy import Select, func
 
 from pinard.context import Context
@@ -12,14 +12,18 @@ from pinard.messaging.models import Message
 from pinard.messaging.requests import PortalMessage, PortalMessageRequest, PortalThread, SeenRequest
 from pinard.messaging.service import create_message, update_message
 from pinard.portal.authentication import PortalClient, PortalPrincipal
-from pinard.practices.models import Practice, User
+from pinard.portal.router import forbid_caching
+from pinard.practices.models import User
+from pinard.practices.service import get_practice
 from pinard.schemas import format_instant
 from pinard.sync.batch import open_write_batch
 from pinard.sync.documents import select_scoped
 
 MAX_THREAD_LIMIT = 100_000
 
-router = APIRouter(prefix="/portal/messages")
+router = APIRouter(
+    prefix="/portal/messages", tags=["portal"], dependencies=[Depends(forbid_caching)]
+)
 
 
 def select_own_messages(client: PortalClient) -> Select[Message]:
@@ -63,7 +67,7 @@ def get_portal_thread(
             select_scoped(User, client.practice_id).where(User.id.in_(user_ids))
         )
         names: dict[str | None, str] = {user.id: user.name for user in users}
-        practice = session.get_one(Practice, (client.practice_id, client.practice_id))
+        practice = get_practice(session, client.practice_id)
     return PortalThread(
         messages=[describe_message(message, names) for message in messages[:limit]],
         has_more=len(messages) > limit,

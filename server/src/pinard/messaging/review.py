@@ -17,6 +17,11 @@ def sanitize_text(text: str, max_length: int = MAX_TEXT_LENGTH) -> str:
     return storable if len(storable) <= max_length else f"{storable[: max_length - 1]}…"
 
 
+def shorten_text(text: str) -> str | None:
+    """Make external text fit a one-line field. Empty text gives None."""
+    return sanitize_text(text, MAX_SHORT_TEXT_LENGTH) or None
+
+
 def file_review_item(
     batch: WriteBatch,
     *,

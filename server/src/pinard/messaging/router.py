@@ -10,7 +10,6 @@ from pinard.messaging import escalation, service
 from pinard.messaging.chat import send_chat_message
 from pinard.messaging.email.outgoing import send_email
 from pinard.messaging.email.polling import check_mailbox, find_mailbox_address
-from pinard.messaging.portal_router import router as portal_router
 from pinard.messaging.requests import (
     AssignEmailRequest,
     PageStatus,
@@ -23,7 +22,6 @@ from pinard.sync.batch import open_write_batch
 from pinard.sync.commands import authorize_command
 
 router = APIRouter(tags=["messaging"])
-router.include_router(portal_router)
 
 
 @router.post("/messages", status_code=204)

@@ -1,5 +1,4 @@
-from collections.abc import Mapping
-
+from pinard.clients.ownership import build_client_check
 from pinard.errors import ApiError, ErrorCode
 from pinard.paperwork.models import DocumentRequest, DocumentTemplate, SignedDocument
 from pinard.paperwork.schemas import (
@@ -9,12 +8,6 @@ from pinard.paperwork.schemas import (
 )
 from pinard.roles import ADMIN_ROLES, STAFF_ROLES, Role
 from pinard.sync.definition import CollectionDefinition, Document
-
-
-def check_same_client(document: Document, parents: Mapping[str, Document]) -> None:
-    for collection, field in (("episodes", "episodeId"), ("documentRequests", "requestId")):
-        if collection in parents and parents[collection]["clientId"] != document["clientId"]:
-            raise ApiError(ErrorCode.INVALID_VALUE, "belongs to another client", field=field)
 
 
 def refuse_portal_source(document: Document, _: frozenset[Role]) -> None:
@@ -35,7 +28,7 @@ SIGNED_DOCUMENTS = CollectionDefinition(
     is_immutable=True,
     is_deletable=False,
     authorize=refuse_portal_source,
-    check_parents=check_same_client,
+    check_parents=build_client_check({"episodes": "episodeId", "documentRequests": "requestId"}),
 )
 
 PAPERWORK_COLLECTIONS = (DOCUMENT_TEMPLATES, DOCUMENT_REQUESTS, SIGNED_DOCUMENTS)

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Depends, Request, Response
+from fastapi import APIRouter, Request
 from fastapi.concurrency import run_in_threadpool
 
 from pinard.accounts.dependencies import AdminPrincipal
@@ -8,20 +8,8 @@ from pinard.files.storage import store_file
 from pinard.files.transfer import BINARY_CONTENT
 from pinard.identifiers import create_id
 from pinard.paperwork.pdf import PDF_CONTENT_TYPE, decrypt_pdf
-from pinard.portal.account_router import router as account_router
-from pinard.portal.history_router import router as history_router
-from pinard.portal.invite_router import router as invite_router
-from pinard.portal.signing_router import router as signing_router
-
-
-async def forbid_caching(response: Response) -> None:
-    """Keeps tokens and health data out of the browser's cache."""
-    response.headers["Cache-Control"] = "no-store"
-
 
 router = APIRouter(tags=["paperwork"])
-for portal_router in (invite_router, account_router, history_router, signing_router):
-    router.include_router(portal_router, prefix="/portal", dependencies=[Depends(forbid_caching)])
 
 
 @router.post(

@@ -15,7 +15,6 @@ from pinard.mail.queue import require_mail_configured
 from pinard.portal.accounts import list_accounts, set_account_password, verify_portal_password
 from pinard.portal.authentication import PortalPrincipal, start_portal_session
 from pinard.portal.links import (
-    get_practice,
     load_linked_account,
     queue_password_link,
     revoke_password_links,
@@ -30,6 +29,7 @@ from pinard.portal.schemas import (
     PortalResetRequest,
     PortalSessionDetails,
 )
+from pinard.practices.service import get_practice
 from pinard.sync.batch import open_write_batch
 
 MAX_FAILURES_PER_EMAIL = 10

@@ -27,8 +27,8 @@ from pinard.portal.intake_schemas import (
     PortalOverview,
     SignedCopy,
 )
-from pinard.portal.links import get_practice
 from pinard.portal.models import PortalAccount
+from pinard.practices.service import get_practice
 from pinard.registry import COLLECTIONS
 from pinard.schemas import RECORD_ID_PATTERN, format_instant
 from pinard.sync.batch import WriteBatch, open_write_batch

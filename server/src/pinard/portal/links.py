@@ -14,7 +14,7 @@ from pinard.errors import ApiError, ErrorCode
 from pinard.mail.queue import queue_mail
 from pinard.portal.authentication import select_valid_accounts
 from pinard.portal.models import PortalAccount
-from pinard.practices.models import Practice
+from pinard.practices.service import get_practice
 from pinard.settings import Settings
 
 LINK_PURPOSE = "portalPassword"
@@ -41,8 +41,8 @@ If you did not ask for this, you can ignore this email. Your password stays the 
 """
 
 
-def get_practice(session: Session, practice_id: str) -> Practice:
-    return session.get_one(Practice, (practice_id, practice_id))
+def build_portal_url(settings: Settings) -> str:
+    return settings.public_url.rstrip("/") + PORTAL_PATH
 
 
 def queue_password_link(
@@ -67,7 +67,7 @@ def queue_password_link(
         body=(INVITE_BODY if is_invite else RESET_BODY).format(
             practice=practice_name,
             link=build_link_url(settings, PORTAL_PATH, token),
-            portal_url=settings.public_url.rstrip("/") + PORTAL_PATH,
+            portal_url=build_portal_url(settings),
         ),
         practice_id=account.practice_id,
         sender_name=practice_name,

@@ -4,11 +4,16 @@ from sqlalchemy.orm import Session
 
 from pinard.accounts.models import Account
 from pinard.identifiers import create_id
+from pinard.practices.models import Practice
 from pinard.roles import Role
 from pinard.sync.batch import WriteBatch
 from pinard.sync.models import PracticeCounter
 from pinard.sync.mutation import SERVER_AUTHOR, Author, Mutation
 from pinard.sync.service import apply_mutation
+
+
+def get_practice(session: Session, practice_id: str) -> Practice:
+    return session.get_one(Practice, (practice_id, practice_id))
 
 
 def create_practice(session: Session, *, name: str, timezone: str, owner: Account) -> str:

@@ -13,8 +13,8 @@ from pinard.errors import ApiError, ErrorCode
 from pinard.identifiers import create_id
 from pinard.mail.models import OutgoingMail
 from pinard.mail.queue import parse_address, queue_mail
-from pinard.practices.models import Practice, User
-from pinard.practices.service import add_user
+from pinard.practices.models import User
+from pinard.practices.service import add_user, get_practice
 from pinard.roles import Role
 from pinard.schemas import format_instant
 from pinard.settings import Settings
@@ -92,7 +92,7 @@ def send_invitation(
         practice_id=practice_id,
         details={"name": request.name, "roles": roles, "mailId": mail_id},
     )
-    practice = session.get_one(Practice, (practice_id, practice_id))
+    practice = get_practice(session, practice_id)
     inviter = session.get_one(User, (practice_id, author.user_id))
     queue_mail(
         session,

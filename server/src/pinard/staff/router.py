@@ -2,11 +2,9 @@ from fastapi import APIRouter
 
 from pinard.accounts.dependencies import AdminPrincipal
 from pinard.accounts.links import load_link_token
-from pinard.accounts.pages import router as pages_router
 from pinard.accounts.schemas import LinkTokenRequest
 from pinard.accounts.service import find_account
 from pinard.context import Context
-from pinard.mail.router import router as mail_router
 from pinard.practices.models import Practice
 from pinard.schemas import RecordId
 from pinard.staff import access_events, devices, invitations, members
@@ -24,8 +22,6 @@ from pinard.sync.batch import open_write_batch
 
 router = APIRouter(tags=["staff"])
 router.include_router(access_events.router)
-router.include_router(mail_router)
-router.include_router(pages_router)
 
 
 @router.get("/staff/invitations")

@@ -12,7 +12,7 @@ from pinard.mail.queue import MailAttachment, find_mail, parse_address, queue_ma
 from pinard.messaging.models import EmailHeaders, Message
 from pinard.messaging.requests import SendMessageRequest
 from pinard.messaging.service import create_message, load_message, update_message
-from pinard.practices.models import Practice
+from pinard.practices.service import get_practice
 from pinard.sync.batch import WriteBatch, open_write_batch
 from pinard.sync.mutation import Author
 
@@ -50,7 +50,7 @@ def send_email(
         mail_id=derive_mail_id(practice_id, request.id),
         practice_id=practice_id,
         recipient=recipient,
-        sender_name=session.get_one(Practice, (practice_id, practice_id)).name,
+        sender_name=get_practice(session, practice_id).name,
         reply_to=reply_to,
         subject=request.subject or "",
         body=request.body,
