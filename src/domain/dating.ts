@@ -21,7 +21,7 @@ export type Dating = Pick<
   'lmp' | 'edd' | 'datingMethod' | 'datingDate' | 'ultrasoundWeeks' | 'ultrasoundDays'
 >;
 
-export function calculateUltrasoundEdd(dating: Dating): CalendarDate | null {
+function calculateUltrasoundEdd(dating: Dating): CalendarDate | null {
   if (!dating.datingDate || dating.ultrasoundWeeks == null) {
     return null;
   }

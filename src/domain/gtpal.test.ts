@@ -52,6 +52,17 @@ describe('calculateGtpal', () => {
 });
 
 describe('listRiskFlags', () => {
+  test('flags an earlier loss from 20 weeks as a stillbirth', () => {
+    const loss = {
+      id: 'loss',
+      edd: '2025-03-01',
+      outcome: 'loss',
+      outcomeDate: '2025-01-01',
+    } as const;
+
+    expect(listFlags(buildChart({ episodes: [loss, EPISODE] }))).toContain('priorStillbirth');
+  });
+
   test('flags a cesarean and a hemorrhage from the history', () => {
     const chart = buildChart({
       episodes: [EPISODE],

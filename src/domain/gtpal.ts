@@ -48,16 +48,19 @@ function describeEpisode(chart: Chart, episode: Episode, timezone: string): Preg
   );
   const isBirth = births.length > 0 || episode.outcome === 'delivered';
   const endingWithoutBirth = episode.outcome === 'loss' ? 'loss' : 'unknown';
+  const gestationDays = endDate ? calculateGestationalAge(episode.edd, endDate) : null;
+  const isLateLoss =
+    !isBirth && episode.outcome === 'loss' && (gestationDays ?? 0) >= PREGNANCY.birthFromDays;
   const presumedLivingCount = isBirth ? (episode.fetusCount ?? 1) : 0;
   return {
     id: episode.id,
     ending: isBirth ? 'birth' : endingWithoutBirth,
-    gestationDays: endDate ? calculateGestationalAge(episode.edd, endDate) : null,
+    gestationDays,
     livingCount:
       births.length > 0
         ? births.filter(({ outcome }) => (outcome ?? 'live') === 'live').length
         : presumedLivingCount,
-    hasStillbirth: births.some(({ outcome }) => outcome === 'stillbirth'),
+    hasStillbirth: isLateLoss || births.some(({ outcome }) => outcome === 'stillbirth'),
     hasCesarean: [...births, ...hospitalOutcomes].some(({ birthMode }) => birthMode === 'cesarean'),
     complications: [
       ...listComplications(chart, episode),

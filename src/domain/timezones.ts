@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import { normalizeText } from './search';
 
-export const US_TIMEZONES = [
+const US_TIMEZONES = [
   'America/New_York',
   'America/Chicago',
   'America/Denver',

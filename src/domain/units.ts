@@ -17,7 +17,7 @@ export function roundTo(value: number, precision: number): number {
 }
 
 /** A unit that is `factor` stored units. */
-export function defineUnit(symbol: string, precision = 0, factor = 1): Unit {
+function defineUnit(symbol: string, precision = 0, factor = 1): Unit {
   return {
     symbol,
     precision,

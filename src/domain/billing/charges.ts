@@ -16,7 +16,10 @@ export function listPayerNames(payer: Pick<Payer, 'name' | 'otherNames'>): strin
 }
 
 /** The payer that the client's insurer names, whatever its case and punctuation. */
-export function findPayer(payers: readonly Payer[], client: Pick<Client, 'insurerName'>): Payer | undefined {
+export function findPayer(
+  payers: readonly Payer[],
+  client: Pick<Client, 'insurerName'>,
+): Payer | undefined {
   const name = normalizeText(client.insurerName ?? '');
   return (
     payers.find(payer => normalizeText(payer.name) === name) ??
@@ -33,7 +36,7 @@ export function isFeeEffective(fee: Fee, date: CalendarDate): boolean {
 }
 
 /** Of several defaults in effect, the one that took effect last. */
-export function findDefaultFee(fees: readonly Fee[], service: Service): Fee | undefined {
+function findDefaultFee(fees: readonly Fee[], service: Service): Fee | undefined {
   const getStartMs = (fee: Fee): number => Date.parse(fee.effectiveFrom ?? '1900-01-01');
   return fees
     .filter(fee => fee.kind !== 'package' && fee.defaultFor?.includes(service.serviceKind))

@@ -99,7 +99,7 @@ export function getClaimState(claim: Claim): ClaimState {
 }
 
 /** A submitted claim holds its charges until a correction replaces it or cancels it. */
-export function isLiveClaim({ content, isReplaced, status }: Claim): boolean {
+function isLiveClaim({ content, isReplaced, status }: Claim): boolean {
   return (
     Boolean(content) && !isReplaced && (content?.frequency !== 'void' || status === 'rejected')
   );

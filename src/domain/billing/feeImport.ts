@@ -8,7 +8,7 @@ import { normalizeText } from '../search';
 import { normalizeIdentifier, parseModifiers } from './codes';
 import type { Fee } from './types';
 
-export const MAX_FEE_ROWS = 2000;
+const MAX_FEE_ROWS = 2000;
 
 /** Matched against a heading in lower case, without spaces or punctuation. */
 const HEADINGS: Record<string, RegExp> = {
@@ -41,7 +41,10 @@ export function readFeeFile(
   bytes: Uint8Array,
   context: FieldContext,
 ): { rows: FeeRow[]; problems: FeeProblem[] } {
-  const refuse = (problem: Problem): { rows: []; problems: FeeProblem[] } => ({ rows: [], problems: [problem] });
+  const refuse = (problem: Problem): { rows: []; problems: FeeProblem[] } => ({
+    rows: [],
+    problems: [problem],
+  });
   const result = readTable(bytes, matchFeeHeading);
   if (result.problem) {
     return refuse(result.problem);
@@ -55,13 +58,18 @@ export function readFeeFile(
     return refuse({ messageKey: 'billing.feeImport.repeatedColumn' });
   }
   if (result.table.rows.length > MAX_FEE_ROWS) {
-    return refuse({ messageKey: 'billing.feeImport.tooManyRows', parameters: { limit: MAX_FEE_ROWS } });
+    return refuse({
+      messageKey: 'billing.feeImport.tooManyRows',
+      parameters: { limit: MAX_FEE_ROWS },
+    });
   }
   const fields = FEES.fields.filter(field => paths.includes(field.path));
   const rows = new Map<string, FeeRow>();
   const problems: FeeProblem[] = [];
   for (const { rowNumber, cells } of result.table.rows) {
-    const inputs = Object.fromEntries(paths.flatMap((path, index) => (path ? [[path, cells[index] ?? '']] : [])));
+    const inputs = Object.fromEntries(
+      paths.flatMap((path, index) => (path ? [[path, cells[index] ?? '']] : [])),
+    );
     // A spreadsheet drops the leading zero of a revenue code.
     inputs.revenueCode = inputs.revenueCode?.replace(/^\d{3}$/, '0$&');
     const form = evaluateForm({ fields, baseValues: {}, rules: FEES.rules }, inputs, context);

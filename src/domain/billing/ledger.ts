@@ -5,8 +5,7 @@ import type { Charge, Party, Payment } from './types';
 export type Balance = Record<Party, number>;
 
 export type LedgerEntry = { id: string; date: CalendarDate; change: Balance; isVoided: boolean } & (
-  | { charge: Charge; payment?: undefined }
-  | { charge?: undefined; payment: Payment }
+  { charge: Charge; payment?: undefined } | { charge?: undefined; payment: Payment }
 );
 
 /** The last day of each age group; the last group is open. */
@@ -19,7 +18,7 @@ function buildBalance(party: Party, cents: number, otherCents = 0): Balance {
 }
 
 /** `readAgedBalances` has the same rule in SQL. */
-export function getPaymentChange({ kind, party, amountCents }: Payment): Balance {
+function getPaymentChange({ kind, party, amountCents }: Payment): Balance {
   const cents = kind === 'refund' ? amountCents : -amountCents;
   return buildBalance(party ?? 'client', cents, kind === 'transfer' ? amountCents : 0);
 }

@@ -1,7 +1,9 @@
 import { listRecords, type Chart } from '../chart';
+import { LABOR } from '../alerts/birthThresholds';
 import { PREGNANCY } from '../alerts/thresholds';
 import { TRIMESTER_START_DAYS } from '../dating';
 import type { BirthChart } from '../labor/birthChart';
+import { sumBloodLoss } from '../labor/summary';
 import type { Episode } from '../records';
 
 const TEAR_CODES: Record<string, string> = {
@@ -58,7 +60,10 @@ export function suggestPrenatalCodes(
 
 export function suggestFalseLaborCodes(gestationDays: number): string[] {
   const isTerm = gestationDays >= PREGNANCY.termFromDays;
-  return [isTerm ? 'O47.1' : `O47.0${Math.max(getTrimester(gestationDays), 2)}`, getGestationCode(gestationDays)];
+  return [
+    isTerm ? 'O47.1' : `O47.0${Math.max(getTrimester(gestationDays), 2)}`,
+    getGestationCode(gestationDays),
+  ];
 }
 
 /** Empty when the chart shows a complication that has no code here, so that the biller chooses. */
@@ -68,6 +73,7 @@ export function suggestBirthCodes(birth: BirthChart, gestationDays: number): str
   const complications = [
     ...(postpartumRecord?.complications ?? []),
     ...entries.flatMap(({ details }) => details?.emergency ?? []),
+    ...((sumBloodLoss(entries) ?? 0) >= LABOR.hemorrhageMl ? ['hemorrhage'] : []),
   ].filter(name => name !== 'none' && name !== 'resuscitation');
   const codes = [
     newborns.length === 2 && 'O30.003',

@@ -24,8 +24,17 @@ async function listCodes(practice: Practice, clientId?: string) {
 
 function saveBirth(practice: Practice, newbornValues: object = {}, status = 'born') {
   const laborId = practice.save('labors', { status, birthplace: 'home' });
-  practice.save('laborEntries', { laborId, kind: 'stage', stage: 'active', at: '2026-10-07T12:00:00.000Z' });
-  practice.save('newborns', { birthOrder: 1, birthAt: '2026-10-08T02:00:00.000Z', ...newbornValues });
+  practice.save('laborEntries', {
+    laborId,
+    kind: 'stage',
+    stage: 'active',
+    at: '2026-10-07T12:00:00.000Z',
+  });
+  practice.save('newborns', {
+    birthOrder: 1,
+    birthAt: '2026-10-08T02:00:00.000Z',
+    ...newbornValues,
+  });
   return laborId;
 }
 
@@ -86,7 +95,11 @@ test('uses the fee in effect on each service date', async () => {
 
 test('adds modifier TH for a payer that requires it, matched by another of its names', async () => {
   const practice = createBillingApi({ insurerName: 'state medicaid' });
-  practice.api.store.save('payers', { name: 'Apple Health', otherNames: 'State Medicaid', requiresModifierTh: true });
+  practice.api.store.save('payers', {
+    name: 'Apple Health',
+    otherNames: 'State Medicaid',
+    requiresModifierTh: true,
+  });
   practice.saveVisit();
 
   expect(await listCharges(practice)).toMatchObject([{ modifiers: 'TH' }]);
@@ -109,6 +122,19 @@ test('codes a tear in place of O80', async () => {
   practice.save('postpartumRecords', { laborId: saveBirth(practice), perineum: 'second' });
 
   expect(await listCodes(practice)).toContain('birth O70.1 Z37.0 Z3A.39');
+});
+
+test('codes a blood loss of 1,000 mL as a hemorrhage in place of O80', async () => {
+  const practice = createBillingApi();
+  const at = '2026-10-08T08:00:00.000Z';
+  practice.save('laborEntries', {
+    laborId: saveBirth(practice),
+    kind: 'bloodLoss',
+    at,
+    details: { amountMl: 1000 },
+  });
+
+  expect(await listCodes(practice)).toContain('birth O72.1 Z37.0 Z3A.39');
 });
 
 test('bills only the labor when the birth was attended elsewhere', async () => {

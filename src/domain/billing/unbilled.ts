@@ -12,7 +12,7 @@ export interface BillableItem {
 }
 
 /** The insurer's charges that no draft or live claim holds. */
-export function listUnclaimedCharges({ chart, claims }: BillingAccount): Charge[] {
+function listUnclaimedCharges({ chart, claims }: BillingAccount): Charge[] {
   return listPostedCharges(chart).filter(
     charge => charge.party === 'insurer' && !findChargeClaim(claims, charge.id),
   );

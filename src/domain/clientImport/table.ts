@@ -33,7 +33,7 @@ interface Layout {
   filledCount: number;
 }
 
-function refuse(cause: string, parameters?: Problem['parameters']): TableResult {
+function refuseFile(cause: string, parameters?: Problem['parameters']): TableResult {
   return { problem: { messageKey: `clientImport.refusals.${cause}`, parameters } };
 }
 
@@ -88,10 +88,10 @@ export function readTable(
 ): TableResult {
   const text = decodeText(bytes)?.replace(/\r\n?/g, '\n');
   if (text === undefined || text.includes('\0')) {
-    return refuse('notUtf8');
+    return refuseFile('notUtf8');
   }
   if (text.trim() === '') {
-    return refuse('noRows');
+    return refuseFile('noRows');
   }
   const { delimiter, headerIndex, recognizedCount } = findLayout(text, recognizeHeading);
   // People type a space after the delimiter, which would hide the quote that follows from papaparse.
@@ -101,7 +101,7 @@ export function readTable(
   );
   const quoteError = errors.find(error => error.type === 'Quotes');
   if (quoteError) {
-    return refuse('brokenQuote', { row: (quoteError.row ?? 0) + 1 });
+    return refuseFile('brokenQuote', { row: (quoteError.row ?? 0) + 1 });
   }
   const allRows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }))
@@ -113,10 +113,10 @@ export function readTable(
     ? allRows.filter(row => row.rowNumber > headerIndex + 1 && row.cells.join() !== headerText)
     : allRows;
   if (rows.length === 0) {
-    return refuse('noRows');
+    return refuseFile('noRows');
   }
   if (rows.length > MAX_IMPORT_ROWS) {
-    return refuse('tooManyRows', { total: rows.length, limit: MAX_IMPORT_ROWS });
+    return refuseFile('tooManyRows', { total: rows.length, limit: MAX_IMPORT_ROWS });
   }
   return { table: { headings: hasHeader ? firstCells : firstCells.map(() => ''), rows } };
 }

@@ -98,7 +98,7 @@ export function parseFieldInput(
 }
 
 /** Reads "$1,200.5" as 120050. Fractions of a cent are refused. */
-export function parseTypedCents(text: string): number | null {
+function parseTypedCents(text: string): number | null {
   const dollars = parseTypedNumber(text.replace(/[$\s]/g, ''));
   return dollars !== null && roundTo(dollars, 2) === dollars ? Math.round(dollars * 100) : null;
 }

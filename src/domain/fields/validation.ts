@@ -3,7 +3,7 @@ import { MINUTE_MS, toCalendarDate } from '../dates';
 import { roundTo } from '../units';
 import type { Field, FieldContext, FieldOfType, Problem } from './definition';
 
-export const MAX_TEXT_LENGTH = 100_000;
+const MAX_TEXT_LENGTH = 100_000;
 export const MAX_SHORT_TEXT_LENGTH = 200;
 const FUTURE_TOLERANCE_MS = 2 * MINUTE_MS;
 const EMAIL_SCHEMA = Joi.string().email({ tlds: false });

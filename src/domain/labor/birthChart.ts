@@ -40,7 +40,7 @@ export function getLaborStatus(labor: Labor): NonNullable<Labor['status']> {
 }
 
 /** The labor that was not ended as "not in labor", or else the latest. */
-export function findCurrentLabor<Item extends Labor>(labors: readonly Item[]): Item | undefined {
+function findCurrentLabor<Item extends Labor>(labors: readonly Item[]): Item | undefined {
   return labors.find(labor => getLaborStatus(labor) !== 'stopped') ?? labors.at(-1);
 }
 

@@ -108,7 +108,7 @@ export function listUnusedBirthOrders({ chart, episode }: BirthChart): number[] 
   );
 }
 
-export function buildNewborn(
+function buildNewborn(
   { episode }: BirthChart,
   values: PatchOf<'newborns'> & Pick<Newborn, 'birthOrder' | 'birthAt'>,
 ): Mutation {

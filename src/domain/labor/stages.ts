@@ -6,7 +6,7 @@ export type Stage = (typeof STAGES)[number];
 /** A skipped stage has no time. */
 export type StageTimes = Partial<Record<Stage, Instant>>;
 
-export const UNDO_WINDOW_MS = 5 * MINUTE_MS;
+const UNDO_WINDOW_MS = 5 * MINUTE_MS;
 
 export interface StageRecords {
   /** Oldest first. */

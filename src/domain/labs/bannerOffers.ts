@@ -2,7 +2,7 @@ import { findActiveEpisode, type Chart } from '../chart';
 import { toCalendarDate } from '../dates';
 import { buildUpdate, type RecordMutation } from '../mutations';
 import type { Client } from '../records';
-import { classifyTest } from './analytes';
+import { classifyTest, isOtherPersonSpecimen } from './analytes';
 import { getResultTime, listCurrentResults } from './results';
 import type { LabResult } from './types';
 
@@ -20,8 +20,6 @@ export interface BannerOffer {
 
 const BLOOD_TYPE_PATTERN =
   /^(?:(?:blood )?(?:group|type) )?(AB|A|B|O)?[\s,]*(?:rh\s*(?:\(d\)|d)?\s*)?(\+|-|pos(?:itive)?|neg(?:ative)?)?$/i;
-const OTHER_PERSON_PATTERN = /cord|fetal|baby|infant|newborn|father|paternal|partner|donor/i;
-const MOTHER_PATTERN = /mother|maternal/i;
 const GBS_POSITIVE_PATTERN = /^(pos(itive)?|detected|isolated|present)\.?$/i;
 const GBS_NEGATIVE_PATTERN = /^(neg(ative)?|not detected|not isolated|no growth|absent)\.?$/i;
 
@@ -42,11 +40,10 @@ function readBloodType(results: readonly LabResult[]): BloodType | null {
 
 function findBloodTypeOffer(chart: Chart): BannerOffer | null {
   const { client } = chart;
-  const otherPerson = client.type === 'newborn' ? MOTHER_PATTERN : OTHER_PERSON_PATTERN;
   const typings = listFinalResults(listCurrentResults(chart)).filter(
     result =>
       ['bloodType', 'rh'].includes(classifyTest(result) ?? '') &&
-      !otherPerson.test(`${result.panel} ${result.test}`),
+      !isOtherPersonSpecimen(`${result.panel} ${result.test}`, client),
   );
   const result = typings.at(-1);
   const value = readBloodType(typings.filter(other => other.reportId === result?.reportId));

@@ -48,8 +48,9 @@ export function listEarlierVersions(result: LabResult, results: readonly LabResu
 export function listSameTestResults(result: LabResult, results: readonly LabResult[]): LabResult[] {
   const getKey = (item: LabResult): string => {
     // Labs spell this one several ways. Other analytes cover tests that must not share a line.
-    const name = classifyTest(item) === 'hemoglobin' ? 'hemoglobin' : item.test;
-    return `${name}|${item.unit ?? ''}`.toLowerCase();
+    const analyte = classifyTest(item);
+    const name = analyte === 'hemoglobin' ? '' : item.test;
+    return `${analyte}|${name}|${item.unit ?? ''}`.toLowerCase();
   };
   const key = getKey(result);
   return results.filter(other => isCurrentResult(other) && getKey(other) === key);

@@ -118,3 +118,15 @@ test('key results are the latest routine and flagged ones, critical first', () =
 
   expect(listKeyLabResults(chart).map(result => result.value)).toEqual(['410', '10.2', '9']);
 });
+
+test.each([
+  ['Cord blood workup', 'Rh Factor'],
+  ['Urinalysis, routine', 'Hemoglobin'],
+])('a later %s does not replace her own %s among the key results', (panel, name) => {
+  const chart = buildLabChart([
+    { test: name, value: 'own' },
+    { test: name, value: 'other', panel },
+  ]);
+
+  expect(listKeyLabResults(chart).map(result => result.value)).toEqual(['own']);
+});

@@ -2,7 +2,7 @@ import { listRecords, type Chart } from '../chart';
 import { addDays, type Instant } from '../dates';
 import { TERM_DAYS } from '../dating';
 import type { Episode } from '../records';
-import { classifyTest, KEY_ANALYTES } from './analytes';
+import { classifyTest, KEY_ANALYTES, isOtherPersonSpecimen } from './analytes';
 import type { LabReport, LabResult } from './types';
 
 const WITHDRAWN_STATUSES: readonly LabResult['status'][] = ['deleted', 'wrongPatient'];
@@ -24,6 +24,17 @@ export function isWithdrawn(result: LabResult): boolean {
 /** Whether the result has a value that still stands. */
 export function isCurrentResult(result: LabResult): boolean {
   return !result.isSuperseded && !isWithdrawn(result) && result.status !== 'notObtained';
+}
+
+/** Every version of the results that the lab withdrew as another patient's is left out. */
+export function omitWrongPatientResults(results: readonly LabResult[]): LabResult[] {
+  const withdrawn = results.filter(result => result.status === 'wrongPatient');
+  const keys = new Set(withdrawn.flatMap(result => result.observationKey ?? []));
+  return results.filter(
+    result =>
+      !withdrawn.includes(result) &&
+      !(result.isSuperseded && keys.has(result.observationKey ?? '')),
+  );
 }
 
 export function getResultSeverity(result: LabResult): LabSeverity | null {
@@ -60,7 +71,10 @@ export function listCurrentResults(chart: Chart, episode?: Episode): LabResult[]
 export function listKeyLabResults(chart: Chart, episode?: Episode): LabResult[] {
   const latestByTest = new Map<string, LabResult>();
   for (const result of listCurrentResults(chart, episode)) {
-    latestByTest.set(result.test.toLowerCase(), result);
+    const analyte = classifyTest(result);
+    if (analyte === null || !isOtherPersonSpecimen(result.panel ?? '', chart.client)) {
+      latestByTest.set(`${analyte}|${result.test.toLowerCase()}`, result);
+    }
   }
   const getRank = (result: LabResult): number => {
     const analyte = classifyTest(result);

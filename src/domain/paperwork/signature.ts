@@ -3,7 +3,7 @@ import type { Point, Size } from './boxes';
 /** Strokes in the signature pad's coordinates. */
 export type Signature = Point[][];
 
-export const MIN_SIGNATURE_POINTS = 10;
+const MIN_SIGNATURE_POINTS = 10;
 /** Keeps a small mark from being enlarged to fill its box. */
 const MIN_EXTENT = 60;
 

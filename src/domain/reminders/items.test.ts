@@ -65,6 +65,16 @@ describe('prenatal schedule', () => {
     });
   });
 
+  test.each([
+    ['Gestational diabetes screen', false],
+    ['Urinalysis', true],
+    ['Comprehensive metabolic panel', true],
+  ])('after a glucose in the panel %s, the screen is due: %s', (panel, expected) => {
+    const labResults = [{ panel, test: 'Glucose', collectedAt: '2025-06-20T18:00:00.000Z' }];
+
+    expect('glucoseScreen' in getDueDates({ labResults })).toBe(expected);
+  });
+
   test('moves with the EDD and keeps its ids', () => {
     const moved = { episode: { edd: '2025-10-15' } };
 

@@ -51,6 +51,9 @@ const TEST_WINDOWS: readonly TestWindow[] = [
   },
 ];
 
+/** Its random glucose is no screen for gestational diabetes. */
+const METABOLIC_PANEL_PATTERN = /metabolic|\b[bc]mp\b/i;
+
 /** The analytes whose results the schedule reads. */
 export const SCHEDULE_ANALYTES = TEST_WINDOWS.flatMap(window => window.analytes);
 
@@ -77,6 +80,7 @@ function isWindowCompleted(
   const isResulted = listRecords(chart, 'labResults').some(
     result =>
       isCurrentResult(result) &&
+      !METABOLIC_PANEL_PATTERN.test(result.panel ?? '') &&
       window.analytes.some(analyte => classifyTest(result) === analyte) &&
       isRecent(getResultTime(result)),
   );
@@ -142,6 +146,9 @@ function suggestNextVisit(context: ScheduleContext, episode: DatedEpisode): Sugg
 export function suggestPrenatalCare(context: ScheduleContext, episode: Episode): Suggestion[] {
   const { edd } = episode;
   return edd
-    ? [...suggestNextVisit(context, { ...episode, edd }), ...suggestTests(context, { ...episode, edd })]
+    ? [
+        ...suggestNextVisit(context, { ...episode, edd }),
+        ...suggestTests(context, { ...episode, edd }),
+      ]
     : [];
 }

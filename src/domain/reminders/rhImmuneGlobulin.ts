@@ -4,10 +4,16 @@ import { listBirths } from '../episodes';
 import type { Episode } from '../records';
 import { findPregnancyEndTime } from './postpartum';
 import { LAST_GESTATION_WEEK } from './prenatal';
-import { addMilliseconds, fitToWindow, getDateAtGestation, getDueTime, listCountedVisits } from './timing';
+import {
+  addMilliseconds,
+  fitToWindow,
+  getDateAtGestation,
+  getDueTime,
+  listCountedVisits,
+} from './timing';
 import type { ScheduleContext, Suggestion } from './types';
 
-export const RH_WINDOW_HOURS = 72;
+const RH_WINDOW_HOURS = 72;
 /** The rules that follow an outcome. Resolving one of them settles the pregnancy. */
 export const RH_OUTCOME_RULES = ['rhAfterBirth', 'rhAfterLoss', 'rhHandOver'] as const;
 const ROUTINE_WEEK = 28;
@@ -22,7 +28,9 @@ function findLastDoseTime(chart: Chart): Instant {
   const laborDoses = listAmendedRecords(chart, 'laborEntries').filter(entry =>
     DRUG_PATTERN.test(entry.details?.drug ?? ''),
   );
-  const times = [...visitDoses, ...laborDoses].filter(dose => !dose.isEnteredInError).map(({ at }) => at);
+  const times = [...visitDoses, ...laborDoses]
+    .filter(dose => !dose.isEnteredInError)
+    .map(({ at }) => at);
   return times.sort().at(-1) ?? '';
 }
 
@@ -45,10 +53,18 @@ function suggestDuringPregnancy(
   const { chart, timezone } = context;
   const lastDoseOn = lastDoseAt && toCalendarDate(lastDoseAt, timezone);
   const suggestions = listCountedVisits(chart)
-    .filter(visit => visit.episodeId === episode.id && visit.fields?.warningSymptoms?.includes('bleeding'))
+    .filter(
+      visit =>
+        visit.episodeId === episode.id && visit.fields?.warningSymptoms?.includes('bleeding'),
+    )
     .filter(visit => lastDoseOn < toCalendarDate(visit.date, timezone))
     .flatMap(visit =>
-      suggestAfterEvent(context, episode, { sourceId: visit.id, rule: 'rhAfterBleeding' }, visit.date),
+      suggestAfterEvent(
+        context,
+        episode,
+        { sourceId: visit.id, rule: 'rhAfterBleeding' },
+        visit.date,
+      ),
     );
   const { edd } = episode;
   if (edd && lastDoseOn < getDateAtGestation(edd, ROUTINE_COUNTS_FROM_WEEK)) {
@@ -57,7 +73,12 @@ function suggestDuringPregnancy(
     );
     const dueAt = fitToWindow(start, end, episode.createdAt, timezone);
     if (dueAt) {
-      suggestions.push({ sourceId: episode.id, rule: 'rhAt28Weeks', kind: 'rhImmuneGlobulin', dueAt });
+      suggestions.push({
+        sourceId: episode.id,
+        rule: 'rhAt28Weeks',
+        kind: 'rhImmuneGlobulin',
+        dueAt,
+      });
     }
   }
   return suggestions;
@@ -86,8 +107,11 @@ export function suggestRhImmuneGlobulin(context: ScheduleContext, episode: Episo
   // Without a time of birth, any dose on the day counts.
   const isGiven = birth
     ? lastDoseAt >= eventAt
-    : lastDoseAt !== '' && toCalendarDate(lastDoseAt, timezone) >= toCalendarDate(eventAt, timezone);
+    : lastDoseAt !== '' &&
+      toCalendarDate(lastDoseAt, timezone) >= toCalendarDate(eventAt, timezone);
   const ownRule = episode.outcome === 'loss' ? 'rhAfterLoss' : 'rhAfterBirth';
   const rule = endedAt && !birth?.isAttendedElsewhere ? ownRule : 'rhHandOver';
-  return isGiven ? [] : suggestAfterEvent(context, episode, { sourceId: episode.id, rule }, eventAt);
+  return isGiven
+    ? []
+    : suggestAfterEvent(context, episode, { sourceId: episode.id, rule }, eventAt);
 }

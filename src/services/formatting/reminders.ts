@@ -3,7 +3,7 @@ import { MAX_SHORT_TEXT_LENGTH } from '../../domain/fields/validation';
 import type { ReminderItem, Suggestion } from '../../domain/reminders/types';
 import { listOrderedTests } from './labs';
 
-export function describeSuggestion(t: TFunction, suggestion: Suggestion): string {
+function describeSuggestion(t: TFunction, suggestion: Suggestion): string {
   const { rule, textKey = rule, textParameters, order } = suggestion;
   const tests = order && listOrderedTests(t, order).join(', ');
   const characters = Array.from(t(`reminder.rules.${textKey}`, { ...textParameters, tests }));
@@ -14,5 +14,7 @@ export function describeSuggestion(t: TFunction, suggestion: Suggestion): string
 }
 
 export function describeReminder(t: TFunction, item: ReminderItem): string {
-  return item.suggestion ? (item.stored?.text ?? describeSuggestion(t, item.suggestion)) : item.stored.text;
+  return item.suggestion
+    ? (item.stored?.text ?? describeSuggestion(t, item.suggestion))
+    : item.stored.text;
 }

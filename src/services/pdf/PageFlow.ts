@@ -2,7 +2,7 @@ import type { Color, PDFDocument } from 'pdf-lib';
 import { PDF_COLORS, PageCanvas, type TextStyle } from './PageCanvas';
 
 /** US Letter, in points. */
-export const PAGE_WIDTH = 612;
+const PAGE_WIDTH = 612;
 export const PAGE_HEIGHT = 792;
 export const MARGIN = 42;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;

@@ -9,7 +9,7 @@ import { EncryptedPdfError, openTemplatePdf } from './templatePdf';
 /** Viewers accept the header and the end marker within this distance of the file's ends. */
 const MARKER_RANGE = 1024;
 /** Leaves room under the file limit for the font and the values that signing adds. */
-export const MAX_TEMPLATE_BYTES = 24 * 1024 * 1024;
+const MAX_TEMPLATE_BYTES = 24 * 1024 * 1024;
 
 export interface ImportedTemplate {
   bytes: Uint8Array;

@@ -9,7 +9,7 @@ import { defineCollection } from '../definition';
 export const MAX_AMOUNT_CENTS = 99_999_999;
 export const AMOUNT = { type: 'money', min: 0, max: MAX_AMOUNT_CENTS, isRequired: true } as const;
 export const SHORT_CODE = { type: 'text', width: 'narrow' } as const;
-export const SERVICE_KINDS = [
+const SERVICE_KINDS = [
   'prenatal',
   'labor',
   'birth',

@@ -60,7 +60,7 @@ function defineSection(
   };
 }
 
-export const HISTORY_SECTIONS: readonly HistorySection[] = [
+const HISTORY_SECTIONS: readonly HistorySection[] = [
   defineSection('contacts', 'everyone', {
     primaryCareProvider: { type: 'name' },
     preferredHospital: { type: 'name' },

@@ -15,7 +15,7 @@ const ORDER_LABELS = 'labOrder.fields';
 const REPORT_LABELS = 'labReport.fields';
 const RESULT_LABELS = 'labResult.fields';
 
-export const ORDERABLE_TESTS: readonly OrderableTest[] = [
+const ORDERABLE_TESTS: readonly OrderableTest[] = [
   'prenatalPanel',
   'bloodType',
   'bloodCount',

@@ -2,7 +2,7 @@ import { defineFields } from '../../fields/definition';
 import { CLINICAL_ROLES, STAFF_ROLES } from '../../roles';
 import { defineCollection, type CollectionDefinition } from '../definition';
 
-export const REVIEW_KINDS = ['email', 'labResult', 'unreadableLab', 'claimReply'] as const;
+const REVIEW_KINDS = ['email', 'labResult', 'unreadableLab', 'claimReply'] as const;
 
 const MESSAGES = defineCollection({
   name: 'messages',

@@ -12,6 +12,7 @@ import {
   type EmergencyType,
   type Transfer,
 } from '../../../domain/labor/types';
+import { classifyTest } from '../../../domain/labs/analytes';
 import { formatResultValue, getResultTime, listKeyLabResults } from '../../../domain/labs/results';
 import { flattenDocument } from '../../../domain/paths';
 import type { Client, Episode } from '../../../domain/records';
@@ -161,8 +162,10 @@ export function buildLabSection(
   const { t } = formatter;
   const lines = (chart ? listKeyLabResults(chart, episode) : []).map(result => {
     const isFlagged = result.isCritical === true || (result.flag ?? 'N') !== 'N';
+    // Without its panel, a urinalysis's "Glucose" would read as the blood test.
+    const needsPanel = classifyTest(result) !== classifyTest({ test: result.test });
     return {
-      label: result.test,
+      label: joinParts(needsPanel && result.panel, result.test),
       value: joinParts(
         formatResultValue(result),
         isFlagged && result.flag && t(`labResult.fields.flagOptions.${result.flag}`),

@@ -176,6 +176,15 @@ test("leaves out a lab result that the lab withdrew as another patient's", async
   expect((await chart.print()).text).not.toContain('Reactive');
 });
 
+test("leaves out the earlier version of a result that is another patient's", async () => {
+  const chart = await createChart();
+  const reportId = chart.save('labReports', { title: 'Screen', collectedAt: AT });
+  const result = { reportId, test: 'RPR', observationKey: 'rpr' };
+  chart.save('labResults', { ...result, value: 'Reactive', status: 'final', isSuperseded: true });
+  chart.save('labResults', { ...result, status: 'wrongPatient' });
+  expect((await chart.print()).text).not.toContain('Reactive');
+});
+
 test('prints the EPDS total with its alert', async () => {
   const chart = await createChart();
   const items = Array.from({ length: 10 }, (_, index) => [`item${index + 1}`, index < 7 ? 2 : 0]);

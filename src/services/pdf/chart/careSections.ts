@@ -6,6 +6,7 @@ import {
   formatResultValue,
   getResultSeverity,
   isCurrentResult,
+  omitWrongPatientResults,
 } from '../../../domain/labs/results';
 import type { LabResult } from '../../../domain/labs/types';
 import { flattenDocument } from '../../../domain/paths';
@@ -158,6 +159,7 @@ function buildResultCell(printer: RecordPrinter, result: LabResult): ReturnType<
 export function writeLabs(printer: RecordPrinter): void {
   const { writer, chart, formatter } = printer;
   const { t } = formatter;
+  const results = omitWrongPatientResults(listRecords(chart, 'labResults'));
   for (const report of listRecords(chart, 'labReports')) {
     writer.addSubheading(report.title);
     writer.addParagraph(
@@ -166,9 +168,8 @@ export function writeLabs(printer: RecordPrinter): void {
     );
     printer.writeTable(
       'labResults',
-      listRecords(chart, 'labResults')
-        // A result that the lab withdrew as another patient's is that patient's data.
-        .filter(result => result.reportId === report.id && result.status !== 'wrongPatient')
+      results
+        .filter(result => result.reportId === report.id)
         .sort((first, second) => (first.sortIndex ?? 0) - (second.sortIndex ?? 0)),
       [
         { path: 'test', weight: 2.4 },

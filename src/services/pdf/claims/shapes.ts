@@ -27,13 +27,18 @@ export interface ClaimLayout {
 
 export const COLUMN_WIDTH = 7.2;
 export const LINE_HEIGHT = 12;
-export const LABEL_SIZE = 5.5;
+const LABEL_SIZE = 5.5;
 
 export function buildRule(x: number, y: number, width: number, style: LineStyle = 'thin'): Shape {
   return { type: 'line', x, y, width, height: 0, style };
 }
 
-export function buildUpright(x: number, y: number, height: number, style: LineStyle = 'thin'): Shape {
+export function buildUpright(
+  x: number,
+  y: number,
+  height: number,
+  style: LineStyle = 'thin',
+): Shape {
   return { type: 'line', x, y, width: 0, height, style };
 }
 
@@ -63,7 +68,10 @@ export function formatPersonName(person: ClaimPerson | null | undefined): string
   return [person?.lastName, person?.firstName].filter(Boolean).join(', ');
 }
 
-export function formatCityLine(address: PostalAddress | null | undefined, maxLength: number): string {
+export function formatCityLine(
+  address: PostalAddress | null | undefined,
+  maxLength: number,
+): string {
   const ending = [address?.state, address?.postalCode].filter(Boolean).join(' ');
   return `${fitText(address?.city, maxLength - ending.length - 1)} ${ending}`;
 }
