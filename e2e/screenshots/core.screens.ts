@@ -2,15 +2,6 @@ import { expect } from '../support/fixtures';
 import { captureScreen, defineScreenshots } from '../support/screenshots';
 import type { Device } from '../support/Device';
 
-async function openSyncScreen(device: Device) {
-  if (device.isCompact()) {
-    await device.press(/^More/, 'tab');
-    await device.press(/^Sync/);
-  } else {
-    await device.press(/^(Synced|Offline|\d+ (failed|conflict))/, 'tab');
-  }
-}
-
 async function editPhone(device: Device, phone: string) {
   await device.openClient('Tess Whitfield');
   await device.openRecordTab('Demographics');
@@ -76,7 +67,7 @@ defineScreenshots('prenatal chart', async ({ createPractice, openDevice }) => {
   await device.enterPin();
   await expect(device.getText('Pending sync')).toBeVisible();
   await device.restart();
-  await openSyncScreen(device);
+  await device.openSyncScreen();
   await captureScreen(device, 'sync-pending');
 });
 
@@ -97,7 +88,7 @@ defineScreenshots('conflict and audit', async ({ createPractice, openDevice }) =
   await expect(colleague.getText('Conflict')).toBeVisible();
   await captureScreen(colleague, 'audit-default');
   await device.restart();
-  await openSyncScreen(device);
+  await device.openSyncScreen();
   await expect(device.getControl('Dismiss')).toBeVisible();
   await captureScreen(device, 'sync-conflict');
   await device.press(

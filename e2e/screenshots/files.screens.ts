@@ -12,7 +12,7 @@ defineScreenshots('chart export', async ({ createPractice, openDevice }) => {
   const device = await openDevice();
   await device.signIn(await createPractice({ isPopulated: true }));
   await device.openClient('Nadia Okafor');
-  await device.press(device.isCompact() ? 'Print, email or export' : 'Print');
+  await device.press(device.isCompact() ? 'Share chart' : 'Print');
   await expect(device.getText('Sections')).toBeVisible();
   await captureScreen(device, 'export-sections');
   await device.press('Preview');

@@ -25,6 +25,7 @@ defineScreenshots('health history', async ({ createPractice, openDevice }) => {
   const device = await openDevice();
   await device.signIn(await createPractice({ isPopulated: true }));
   await device.press('Inactive clients');
+  await expect(device.getControl(/^Rosalind Achebe/)).toBeVisible();
   await captureScreen(device, 'clients-inactive');
 
   await openTab(device, 'Priya Raman', 'Health history');

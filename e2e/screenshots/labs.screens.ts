@@ -73,6 +73,7 @@ defineScreenshots('lab review and connection', async ({ createPractice, openDevi
   await captureScreen(device, 'lab-review-unmatched');
   await device.restart();
   await device.openDestination('Settings');
+  await device.press(/^Connections/);
   await device.press('Set up connection: Lab results');
   await device.press('Save and test');
   await captureScreen(device, 'lab-connection-form-error');

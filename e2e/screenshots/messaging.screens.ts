@@ -48,6 +48,8 @@ defineScreenshots('empty inbox and alert settings', async ({ createPractice, ope
   await device.press('Send test page');
   await expect(device.getText(/^Sent to/)).toBeVisible();
   await captureScreen(device, 'settings-testPage');
+  await device.press(/^Connections/);
+  await captureScreen(device, 'connections-empty');
   await device.press('Set up connection: Incoming email');
   await device.press('Save and test');
   await captureScreen(device, 'mailbox-error');

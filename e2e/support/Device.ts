@@ -109,6 +109,15 @@ export class Device {
     }
   }
 
+  async openSyncScreen() {
+    if (this.isCompact()) {
+      await this.press(/^More/, 'tab');
+      await this.press(/^Sync/);
+    } else {
+      await this.press(/^(Synced|Offline|\d+ (failed|conflict))/, 'tab');
+    }
+  }
+
   isCompact() {
     return (this.page.viewportSize()?.width ?? 0) < 600;
   }

@@ -24,7 +24,6 @@ export interface SlotProps {
   workspaceTasks: object;
   /** Details and buttons of a review item. Each component returns null for the kinds of others. */
   reviewItemActions: { item: RecordOf<'reviewItems'> };
-  settingsSections: object;
 }
 
 export interface NavigationItem {

@@ -2,11 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listPayerNames } from '../../domain/billing/charges';
 import { splitName } from '../../domain/billing/claimContent';
-import {
-  getBillingProfileId,
-  getBillingProviderId,
-  type Payer,
-} from '../../domain/billing/types';
+import { getBillingProfileId, getBillingProviderId, type Payer } from '../../domain/billing/types';
 import {
   BILLING_PROVIDERS,
   FEES,
@@ -29,7 +25,11 @@ export function PracticeIdentifiersSheet({ onClose }: Props): ReactElement {
     <RecordFormSheet
       collection="billingProfiles"
       recordId={getBillingProfileId(practice.id)}
-      defaults={{ legalName: practice.name, address: practice.address }}
+      defaults={{
+        legalName: practice.name,
+        phone: practice.onCallPhone,
+        address: practice.address,
+      }}
       draftScope="identifiers"
       title={t('billing.settings.practice')}
       sections={[{ fields: PRACTICE_IDENTIFIER_FIELDS }]}
@@ -63,14 +63,15 @@ export function InterchangeSheet({ onClose }: Props): ReactElement {
 export function ProviderSheet({
   userId,
   name,
+  defaultTaxonomy,
   onClose,
-}: Props & { userId: string; name: string }): ReactElement {
+}: Props & { userId: string; name: string; defaultTaxonomy?: string | null }): ReactElement {
   const { t } = useTranslation();
   return (
     <RecordFormSheet
       collection="billingProviders"
       recordId={getBillingProviderId(userId)}
-      defaults={{ userId, ...splitName(name) }}
+      defaults={{ userId, taxonomy: defaultTaxonomy, ...splitName(name) }}
       title={t('billing.provider.name')}
       subtitle={name}
       sections={[{ fields: BILLING_PROVIDERS.fields }]}

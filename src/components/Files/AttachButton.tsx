@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { PermissionDeniedError } from '../../services/files/errors';
 import { prepareAttachment } from '../../services/files/prepareAttachment';
 import { Button } from '../common/Button';
@@ -17,7 +18,6 @@ import { LoadingState } from '../common/States';
 import { FormSections } from '../Form/FormSections';
 import { CameraCapture } from './CameraCapture';
 import { FilePreview } from './FilePreview';
-import { useConfirmDiscard } from './useConfirmDiscard';
 import { useNewAttachment, type AttachmentTarget } from './useNewAttachment';
 
 const SOURCES = [

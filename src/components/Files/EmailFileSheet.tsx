@@ -9,6 +9,7 @@ import { buildNewFile, type NamedFile } from '../../domain/files';
 import { SEND_MESSAGE_PATH, buildSendEmail } from '../../domain/messaging/commands';
 import { getFullName } from '../../domain/names';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { usePractice } from '../../queries/practice';
 import { useRecord } from '../../queries/records';
 import { useLocalQuery } from '../../queries/useLocalQuery';
@@ -21,7 +22,6 @@ import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { FormSections } from '../Form/FormSections';
 import { useFieldForm } from '../Form/useFieldForm';
-import { useConfirmDiscard } from './useConfirmDiscard';
 
 const FIELDS = defineFields('files.email.fields', {
   recipient: { type: 'email', isRequired: true, width: 'full' },

@@ -9,7 +9,8 @@ test('fills in the fingerprint that the server presents', async () => {
   api.addRoute('POST /gateways/host-key', () => ({ fingerprint }));
   await renderSignedInApp(api);
   await press('Settings', 'tab');
-  await press(/^Set up connection/);
+  await press(/^Connections/);
+  await press('Set up connection: Lab results');
   await fill('Server', 'sftp.example.com');
 
   await press('Get fingerprint from server');

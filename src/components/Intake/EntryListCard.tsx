@@ -12,13 +12,13 @@ import type {
 } from '../../domain/paperwork/intake';
 import { filterValues } from '../../domain/paths';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { Button, IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { Checkbox } from '../common/Checkbox';
 import { DividedList, ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { useConfirmDiscard } from '../Files/useConfirmDiscard';
 import { FormSections } from '../Form/FormSections';
 import { useFieldForm } from '../Form/useFieldForm';
 

@@ -6,6 +6,7 @@ import { listHistorySteps, type HistoryStep } from '../../domain/paperwork/histo
 import type { Intake, IntakeActions } from '../../domain/paperwork/intake';
 import { flattenDocument } from '../../domain/paths';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useToday } from '../../hooks/useNow';
 import { SIZE } from '../../styles/theme';
 import { Button } from '../common/Button';
@@ -14,7 +15,6 @@ import { Column } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Screen, ScrollContent } from '../common/Screen';
 import { Text } from '../common/Text';
-import { useConfirmDiscard } from '../Files/useConfirmDiscard';
 import { FormProblemSummary } from '../Form/FormProblemSummary';
 import { FormSections } from '../Form/FormSections';
 import { useFieldForm } from '../Form/useFieldForm';

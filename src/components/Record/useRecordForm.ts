@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useShowAlert } from '../../contexts/AlertContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { getCollection } from '../../domain/collections/registry';
 import { listFields, type FormSection, type RecordRule } from '../../domain/fields/definition';
 import type { FormInputs } from '../../domain/fields/form';
 import { buildCreate, buildSignOff, buildUpdate, type Mutation } from '../../domain/mutations';
 import { buildDocument, pickChangedValues, type PathValues } from '../../domain/paths';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import type { FormSnapshot } from '../../queries/formSnapshot';
 import { useCanWrite } from '../../queries/practice';
 import { removeFormDraft, writeFormDraft } from '../../services/database/formDrafts';
@@ -70,8 +69,7 @@ function buildRecordMutations(
 
 /** A field form over a record: autosaves a form draft, and saves only the changed paths. */
 export function useRecordForm(snapshot: FormSnapshot, options: RecordFormOptions): RecordForm {
-  const { t } = useTranslation();
-  const showAlert = useShowAlert();
+  const askToDiscard = useConfirmDiscard();
   const workspace = useWorkspace();
   const { collection, draftKey, restoredInputs, ...opened } = snapshot;
   const { baseValues } = opened;
@@ -142,13 +140,7 @@ export function useRecordForm(snapshot: FormSnapshot, options: RecordFormOptions
     if (!hasUnsavedChanges()) {
       return true;
     }
-    const isConfirmed = await showAlert({
-      title: t('form.discardTitle'),
-      message: t('form.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('form.keepEditing'),
-      isDestructive: true,
-    });
+    const isConfirmed = await askToDiscard();
     if (isConfirmed) {
       await discardDraft();
     }

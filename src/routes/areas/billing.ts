@@ -7,7 +7,6 @@ import { BillingScreen } from '../../screens/Billing/BillingScreen';
 import { BillingTab } from '../../screens/Billing/BillingTab';
 import { ChargeScreen } from '../../screens/Billing/ChargeScreen';
 import { FinancialTab } from '../../screens/Billing/FinancialTab';
-import { BillingSettingsCard } from '../../screens/BillingSettings/BillingSettingsCard';
 import { BillingSettingsScreen } from '../../screens/BillingSettings/BillingSettingsScreen';
 import { ClaimFormScreen } from '../../screens/Claims/ClaimFormScreen';
 import { ClaimScreen } from '../../screens/Claims/ClaimScreen';
@@ -47,7 +46,6 @@ export const BILLING_AREA: Area = {
       isVisible: (_chart, roles) => hasAnyRole(roles, ADMIN_ROLES),
     },
   ],
-  slots: { settingsSections: [BillingSettingsCard] },
   recordOpeners: {
     charges: (navigation, { clientId, recordId }) =>
       navigation.navigate(ROUTES.charge, { clientId, chargeId: recordId }),

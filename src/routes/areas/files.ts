@@ -2,7 +2,6 @@ import type { Area } from '../../contexts/AreasContext';
 import { AttachmentScreen } from '../../screens/Files/AttachmentScreen';
 import { ChartExportScreen } from '../../screens/Files/ChartExportScreen';
 import { ChartHeaderActions } from '../../screens/Files/components/ChartHeaderActions';
-import { SpreadsheetSettingsCard } from '../../screens/Files/components/SpreadsheetSettingsCard';
 import { SpreadsheetScreen } from '../../screens/Files/SpreadsheetScreen';
 import { TransferSummaryScreen } from '../../screens/Files/TransferSummaryScreen';
 import { ROUTES } from '../types';
@@ -16,7 +15,6 @@ export const FILES_AREA: Area = {
   },
   slots: {
     clientHeaderActions: [ChartHeaderActions],
-    settingsSections: [SpreadsheetSettingsCard],
   },
   recordOpeners: {
     attachments: (navigation, { clientId, recordId }) =>

@@ -1,6 +1,5 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { Area } from '../../contexts/AreasContext';
-import { LabConnectionCard } from '../../screens/Labs/components/LabConnectionCard';
 import { LabReviewActions } from '../../screens/Labs/components/LabReviewActions';
 import { VisitLabsCard } from '../../screens/Labs/components/VisitLabsCard';
 import { LabDocumentScreen } from '../../screens/Labs/LabDocumentScreen';
@@ -21,7 +20,6 @@ export const LABS_AREA: Area = {
   slots: {
     visitSections: [VisitLabsCard],
     reviewItemActions: [LabReviewActions],
-    settingsSections: [LabConnectionCard],
   },
   recordOpeners: {
     labOrders: (navigation, { clientId, recordId }) =>

@@ -4,9 +4,7 @@ import { MessageAlerts } from '../../components/Messaging/MessageAlerts';
 import { UrgentBanner } from '../../components/Messaging/UrgentBanner';
 import type { Area } from '../../contexts/AreasContext';
 import { useInboxBadgeCount } from '../../queries/messages';
-import { AlertSettingsCard } from '../../screens/Inbox/components/AlertSettingsCard';
 import { EmailReviewActions } from '../../screens/Inbox/components/EmailReviewActions';
-import { MailboxCard } from '../../screens/Inbox/components/MailboxCard';
 import { InboxScreen } from '../../screens/Inbox/InboxScreen';
 import { ReviewItemScreen } from '../../screens/Inbox/ReviewItemScreen';
 import { MessageAttachmentScreen } from '../../screens/Messages/MessageAttachmentScreen';
@@ -43,6 +41,5 @@ export const MESSAGING_AREA: Area = {
     workspaceTasks: [MessageAlerts],
     background: [UrgentBanner],
     reviewItemActions: [EmailReviewActions],
-    settingsSections: [AlertSettingsCard, MailboxCard],
   },
 };

@@ -5,7 +5,7 @@ import { SignedDocumentScreen } from '../../screens/Documents/SignedDocumentScre
 import { UnsignedBadge } from '../../screens/Documents/UnsignedBadge';
 import { HandOverHeaderAction, KioskReturn } from '../../screens/Kiosk/handOver';
 import { TemplateEditorScreen } from '../../screens/Templates/TemplateEditorScreen';
-import { TemplatesScreen, TemplatesSettingsCard } from '../../screens/Templates/TemplatesScreen';
+import { TemplatesScreen } from '../../screens/Templates/TemplatesScreen';
 import { ROUTES } from '../types';
 
 export const PAPERWORK_AREA: Area = {
@@ -27,7 +27,6 @@ export const PAPERWORK_AREA: Area = {
     background: [KioskReturn],
     clientBadges: [UnsignedBadge],
     clientHeaderActions: [HandOverHeaderAction],
-    settingsSections: [TemplatesSettingsCard],
   },
   recordOpeners: {
     documentTemplates: (navigation, { recordId }) =>

@@ -6,6 +6,7 @@ import type { Area } from '../../contexts/AreasContext';
 import { AuditLogScreen } from '../../screens/AuditLog/AuditLogScreen';
 import { ClientImportScreen } from '../../screens/ClientImport/ClientImportScreen';
 import { SetupActions } from '../../screens/Settings/components/SetupActions';
+import { ConnectionsScreen } from '../../screens/Settings/ConnectionsScreen';
 import { PracticeSettingsScreen } from '../../screens/Settings/PracticeSettingsScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
 import { DevicesScreen } from '../../screens/Staff/DevicesScreen';
@@ -17,6 +18,7 @@ export const PRACTICE_AREA: Area = {
     [ROUTES.practiceSettings]: PracticeSettingsScreen,
     [ROUTES.staff]: StaffScreen,
     [ROUTES.devices]: DevicesScreen,
+    [ROUTES.connections]: ConnectionsScreen,
     [ROUTES.auditLog]: AuditLogScreen,
     [ROUTES.clientImport]: ClientImportScreen,
   },

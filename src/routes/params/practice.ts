@@ -3,6 +3,7 @@ export const PRACTICE_ROUTES = {
   practiceSettings: 'PracticeSettings',
   staff: 'Staff',
   devices: 'Devices',
+  connections: 'Connections',
   auditLog: 'AuditLog',
   clientImport: 'ClientImport',
 } as const;
@@ -11,6 +12,7 @@ export type PracticeStackParams = {
   PracticeSettings: undefined;
   Staff: undefined;
   Devices: undefined;
+  Connections: undefined;
   AuditLog: undefined;
   ClientImport: undefined;
 };

@@ -64,6 +64,7 @@ function Account({ account }: { account: BillingAccount }): ReactElement {
             />
             <Button
               label={t('billing.payment.add')}
+              icon={Plus}
               variant="secondary"
               onPress={() => setIsPaying(true)}
               grow

@@ -17,6 +17,7 @@ import { useMembership } from '../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import { useLayoutClass } from '../../styles/useLayoutClass';
+import { AddEpisodeButton } from '../Episodes/components/AddEpisodeButton';
 import { EpisodeSummaryCard } from '../Episodes/components/EpisodeSummaryCard';
 import { NewVisitButtons } from '../Visits/components/NewVisitButtons';
 
@@ -81,7 +82,12 @@ function LoadedRecord({ chart, tab, hasBackButton }: Props & { chart: Chart }): 
       {showsTabList ? (
         <ScrollContent>
           {episode && <EpisodeSummaryCard chart={chart} episode={episode} />}
-          {client.type !== 'prenatal' && !episode && <NewVisitButtons chart={chart} />}
+          {!episode &&
+            (client.type === 'prenatal' ? (
+              <AddEpisodeButton chart={chart} />
+            ) : (
+              <NewVisitButtons chart={chart} />
+            ))}
           <Card paddingY="xs">
             <DividedList>
               {tabs.map(({ key, labelKey, icon }) => (

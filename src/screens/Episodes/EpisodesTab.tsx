@@ -1,10 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import Baby from 'lucide-react-native/icons/baby';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CriticalEventsCard } from '../../components/Chart/CriticalEventsCard';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EditButton } from '../../components/common/EditButton';
 import { Notice } from '../../components/common/Notice';
@@ -28,6 +26,7 @@ import { listPrenatalVisits } from '../../domain/visits';
 import { useCanWrite } from '../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { CareList } from '../Visits/components/CareList';
+import { AddEpisodeButton } from './components/AddEpisodeButton';
 import { EpisodeSummaryCard } from './components/EpisodeSummaryCard';
 import { FollowUpCard } from './components/FollowUpCard';
 import { OutcomeCard } from './components/OutcomeCard';
@@ -44,22 +43,12 @@ export function EpisodesTab({ chart }: { chart: Chart }): ReactElement {
   const episodes = listRecords(chart, 'episodes');
   const activeEpisode = findActiveEpisode(chart);
   const episode = findRecord(chart, 'episodes', selectedId) ?? activeEpisode ?? episodes.at(-1);
-  const openForm = (episodeId?: string): void =>
-    navigation.navigate(ROUTES.episodeForm, { clientId: chart.client.id, episodeId });
-  const addButton = canWrite && !activeEpisode && (
-    <Button
-      label={t('episode.add')}
-      icon={Plus}
-      variant={episode ? 'secondary' : 'primary'}
-      onPress={openForm}
-    />
-  );
 
   if (!episode) {
     return (
       <ScrollContent>
         <EmptyState icon={Baby} title={t('episode.emptyTitle')} message={t('episode.emptyMessage')}>
-          {addButton}
+          <AddEpisodeButton chart={chart} />
         </EmptyState>
       </ScrollContent>
     );
@@ -103,14 +92,22 @@ export function EpisodesTab({ chart }: { chart: Chart }): ReactElement {
         title={t('episode.detailsTitle')}
         action={
           canWrite && (
-            <EditButton label={t('episode.editTitle')} onPress={() => openForm(episode.id)} />
+            <EditButton
+              label={t('episode.editTitle')}
+              onPress={() =>
+                navigation.navigate(ROUTES.episodeForm, {
+                  clientId: episode.clientId,
+                  episodeId: episode.id,
+                })
+              }
+            />
           )
         }
       >
         <FieldValues fields={listFields(EPISODE_SECTIONS)} record={episode} />
       </Card>
       <OutcomeCard chart={chart} episode={episode} />
-      {addButton}
+      <AddEpisodeButton chart={chart} />
     </ScrollContent>
   );
 }

@@ -226,6 +226,7 @@ test('saving the mailbox tests it and shows the failure', async () => {
   api.addRoute('PUT /gateways/imap', ({ body }) => savedSettings.push(body) && {});
   api.addRoute('POST /gateways/imap/check', () => ({ failure: 'authenticationFailed' }));
   await press('Settings', 'tab');
+  await press(/^Connections/);
   await press('Set up connection: Incoming email');
   await fill('Server', 'imap.example.com');
   await fill('Username', 'office@example.com');

@@ -49,6 +49,7 @@ export function EpisodeLaborButton({
         icon={ENTRY_ICONS.heartTones}
         variant="dangerFilled"
         onPress={() => openLabor(labor.id)}
+        grow
       />
     );
   }
@@ -61,6 +62,7 @@ export function EpisodeLaborButton({
       icon={ENTRY_ICONS.heartTones}
       variant="secondary"
       onPress={starting.run}
+      grow
     />
   ) : null;
 }
@@ -74,7 +76,7 @@ export function EpisodeTransferButton({
   const transferSheet = useTransferSheet(buildBirthChart(chart, episode));
   return canWrite && episode.status !== 'closed' ? (
     <>
-      <Button label={t('transfer.action')} variant="secondary" onPress={transferSheet.open} />
+      <Button label={t('transfer.action')} variant="secondary" onPress={transferSheet.open} grow />
       {transferSheet.element}
     </>
   ) : null;

@@ -21,25 +21,9 @@ import type { DocumentTemplate } from '../../domain/paperwork/outstanding';
 import { buildNewTemplate, buildReordering } from '../../domain/paperwork/templates';
 import { useAction } from '../../hooks/useAction';
 import { useTemplates } from '../../queries/paperwork';
-import { useCanWrite } from '../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import { SIZE } from '../../styles/theme';
-
-export function TemplatesSettingsCard(): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return useCanWrite('documentTemplates') ? (
-    <Card paddingY="xs">
-      <ListRow
-        icon={FilePen}
-        title={t('template.listTitle')}
-        subtitle={t('template.settingsHint')}
-        onPress={() => navigation.navigate(ROUTES.templates)}
-      />
-    </Card>
-  ) : null;
-}
 
 export function TemplatesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -75,7 +59,7 @@ export function TemplatesScreen(): ReactElement {
     />
   );
   return (
-    <Screen header={<StackHeader title={t('template.listTitle')} />} footer={footer}>
+    <Screen header={<StackHeader title={t('templates.title')} />} footer={footer}>
       <QueryState query={query}>
         {() => (
           <ScrollContent maxWidth={SIZE.formWidth}>

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmDiscard } from '../../components/Files/useConfirmDiscard';
 import { useFieldForm, useFormValues, type FieldForm } from '../../components/Form/useFieldForm';
 import { useShowAlert } from '../../contexts/AlertContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
@@ -11,6 +10,7 @@ import type { TemplateBox } from '../../domain/paperwork/boxes';
 import type { DocumentTemplate } from '../../domain/paperwork/outstanding';
 import { pickChangedValues } from '../../domain/paths';
 import { useAction, type Action } from '../../hooks/useAction';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { isTemplateInUse } from '../../services/database/paperworkQueries';
 import { UserFacingError } from '../../services/formatting/errors';
 

@@ -28,7 +28,12 @@ export function IdentifierSection({ setup }: { setup: BillingSetup }): ReactElem
     <>
       <Card
         title={t('billing.settings.practice')}
-        action={<EditButton label={t('billing.settings.editPractice')} onPress={() => setIsEditing(true)} />}
+        action={
+          <EditButton
+            label={t('billing.settings.editPractice')}
+            onPress={() => setIsEditing(true)}
+          />
+        }
       >
         <FieldValues fields={PRACTICE_IDENTIFIER_FIELDS} record={setup.profile ?? {}} />
       </Card>
@@ -41,7 +46,9 @@ export function IdentifierSection({ setup }: { setup: BillingSetup }): ReactElem
                 key={user.id}
                 title={user.name}
                 subtitle={joinParts(provider?.npi, provider?.taxonomy)}
-                trailing={!provider?.npi && <Chip label={t('billing.settings.noNpi')} tone="warning" />}
+                trailing={
+                  !provider?.npi && <Chip label={t('billing.settings.noNpi')} tone="warning" />
+                }
                 onPress={() => setEditedUser(user)}
               />
             );
@@ -50,7 +57,12 @@ export function IdentifierSection({ setup }: { setup: BillingSetup }): ReactElem
       </Card>
       {isEditing && <PracticeIdentifiersSheet onClose={() => setIsEditing(false)} />}
       {editedUser && (
-        <ProviderSheet userId={editedUser.id} name={editedUser.name} onClose={() => setEditedUser(undefined)} />
+        <ProviderSheet
+          userId={editedUser.id}
+          name={editedUser.name}
+          defaultTaxonomy={setup.profile?.taxonomy}
+          onClose={() => setEditedUser(undefined)}
+        />
       )}
     </>
   );
@@ -63,7 +75,12 @@ export function ClearinghouseSection({ setup }: { setup: BillingSetup }): ReactE
     <>
       <Card
         title={t('billing.settings.interchange')}
-        action={<EditButton label={t('billing.settings.editInterchange')} onPress={() => setIsEditing(true)} />}
+        action={
+          <EditButton
+            label={t('billing.settings.editInterchange')}
+            onPress={() => setIsEditing(true)}
+          />
+        }
       >
         <FieldValues fields={INTERCHANGE_FIELDS} record={setup.profile ?? {}} />
       </Card>

@@ -47,14 +47,23 @@ export function ClaimEditor({ target, account, claim, onClose }: Props): ReactEl
     case 'policy':
       return <PolicySheet account={account} onClose={onClose} />;
     case 'payer':
-      return <PayerSheet payer={findPayer(payers, client)} name={client.insurerName} onClose={onClose} />;
+      return (
+        <PayerSheet payer={findPayer(payers, client)} name={client.insurerName} onClose={onClose} />
+      );
     case 'practice':
       return <PracticeIdentifiersSheet onClose={onClose} />;
     case 'interchange':
       return <InterchangeSheet onClose={onClose} />;
     case 'provider': {
       const name = users.find(user => user.id === target.userId)?.name ?? '';
-      return <ProviderSheet userId={target.userId} name={name} onClose={onClose} />;
+      return (
+        <ProviderSheet
+          userId={target.userId}
+          name={name}
+          defaultTaxonomy={account.setup.profile?.taxonomy}
+          onClose={onClose}
+        />
+      );
     }
     case 'charges':
       return <ClaimChargesSheet account={account} claim={claim} onClose={onClose} />;

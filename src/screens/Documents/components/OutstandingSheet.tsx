@@ -8,7 +8,6 @@ import { Button } from '../../../components/common/Button';
 import { DividedList, ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { Sheet } from '../../../components/common/Sheet';
-import { useConfirmDiscard } from '../../../components/Files/useConfirmDiscard';
 import { FormSections } from '../../../components/Form/FormSections';
 import { useFieldForm } from '../../../components/Form/useFieldForm';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -21,6 +20,7 @@ import { getFullName } from '../../../domain/names';
 import { buildSignedDocument } from '../../../domain/paperwork/chartIntake';
 import type { OutstandingDocument } from '../../../domain/paperwork/outstanding';
 import { useAction } from '../../../hooks/useAction';
+import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
 import { useHandOver } from '../../Kiosk/handOver';
 
 interface Props {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { ListRow } from '../../../components/common/ListRow';
 import { Sheet } from '../../../components/common/Sheet';
-import { useConfirmDiscard } from '../../../components/Files/useConfirmDiscard';
 import { FormSections } from '../../../components/Form/FormSections';
 import { useFieldForm } from '../../../components/Form/useFieldForm';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
@@ -15,6 +14,7 @@ import { getFullName } from '../../../domain/names';
 import type { PathValues } from '../../../domain/paths';
 import type { Client } from '../../../domain/records';
 import { useAction } from '../../../hooks/useAction';
+import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
 import { usePractice } from '../../../queries/practice';
 
 const FIELDS = defineFields('email.fields', {

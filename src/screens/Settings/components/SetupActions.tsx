@@ -1,4 +1,6 @@
+import FilePen from 'lucide-react-native/icons/file-pen-line';
 import House from 'lucide-react-native/icons/house';
+import Receipt from 'lucide-react-native/icons/receipt';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +21,15 @@ export function SetupActions(): ReactElement {
   const isAdmin = useHasRole(ADMIN_ROLES);
   const canImport = useHasRole(IMPORTER_ROLES);
   const needsDetails = !practice.onCallPhone || !practice.address?.street;
-  const isAlone = useRecordCount('users', { statuses: ['active'] }) === 1;
+  const needsStaff = useRecordCount('users', { statuses: ['active'] }) === 1;
+  const needsTemplates = useRecordCount('documentTemplates') === 0;
+  const needsFees = useRecordCount('fees') === 0;
+  const steps = [
+    needsDetails && { key: 'details', icon: House, route: ROUTES.practiceSettings },
+    needsStaff && { key: 'staff', icon: UserPlus, route: ROUTES.staff },
+    needsTemplates && { key: 'templates', icon: FilePen, route: ROUTES.templates },
+    needsFees && { key: 'fees', icon: Receipt, route: ROUTES.billingSettings },
+  ].filter(step => step !== false);
   return (
     <>
       {canImport && (
@@ -29,25 +39,18 @@ export function SetupActions(): ReactElement {
           onPress={() => navigation.navigate(ROUTES.clientImport)}
         />
       )}
-      {isAdmin && (needsDetails || isAlone) && (
+      {isAdmin && steps.length > 0 && (
         <Card paddingY="xs">
           <DividedList>
-            {needsDetails && (
+            {steps.map(({ key, icon, route }) => (
               <ListRow
-                icon={House}
-                title={t('setup.details')}
-                subtitle={t('setup.detailsReason')}
-                onPress={() => navigation.navigate(ROUTES.practiceSettings)}
+                key={key}
+                icon={icon}
+                title={t(`setup.${key}`)}
+                subtitle={t(`setup.${key}Reason`)}
+                onPress={() => navigation.navigate(route)}
               />
-            )}
-            {isAlone && (
-              <ListRow
-                icon={UserPlus}
-                title={t('setup.staff')}
-                subtitle={t('setup.staffReason')}
-                onPress={() => navigation.navigate(ROUTES.staff)}
-              />
-            )}
+            ))}
           </DividedList>
         </Card>
       )}

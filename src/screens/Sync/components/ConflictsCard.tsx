@@ -44,7 +44,7 @@ export function ConflictsCard({ conflicts }: { conflicts: AuditEvent[] }): React
         {conflicts.map(event => (
           <Column key={event.id} paddingY="md">
             <AuditEntryView entry={event} showsClient>
-              <Row gap="sm" wrap>
+              <Row gap="sm" paddingY="xs" wrap>
                 <OpenRecordButton
                   label={t('sync.openRecord')}
                   collection={event.recordType}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useShowAlert } from '../../contexts/AlertContext';
+import { useShowAlert } from '../contexts/AlertContext';
 
 /** Returns a function that asks before unsaved input is dropped. */
 export function useConfirmDiscard(): () => Promise<boolean> {
