@@ -26,6 +26,8 @@ from pinard.settings import DatabaseSettings, Settings
 from pinard.sync.mutation import SERVER_AUTHOR
 
 MAX_WEBSOCKET_FRAME_BYTES = 4096
+# A worker answers no health check while it imports the app, which can exceed 5 s on a busy host.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 app = typer.Typer(help="Pinard practice server.", pretty_exceptions_enable=False)
 app.add_typer(restore_commands)
@@ -115,6 +117,7 @@ def run_server(
         port=port,
         workers=workers,
         ws_max_size=MAX_WEBSOCKET_FRAME_BYTES,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
     )
 
 

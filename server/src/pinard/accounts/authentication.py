@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 import jwt
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import Session
 
 from pinard.accounts.models import AuthSession
@@ -18,6 +18,18 @@ from pinard.sync.mutation import Author
 IDLE_TIMEOUT = timedelta(days=30)
 PRACTICE_SELECTION_TIMEOUT = timedelta(minutes=15)
 LAST_USED_RESOLUTION = timedelta(minutes=1)
+
+SESSION_QUERY = (
+    select(AuthSession, User, Device.revoked_at)
+    .outerjoin(
+        User, and_(User.practice_id == AuthSession.practice_id, User.id == AuthSession.account_id)
+    )
+    .outerjoin(
+        Device,
+        and_(Device.practice_id == AuthSession.practice_id, Device.id == AuthSession.device_id),
+    )
+    .where(AuthSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -50,18 +62,7 @@ def load_auth_session(
         session_id = jwt.decode(token.encode(errors="replace"), load_signing_key(settings))["sid"]
     except jwt.InvalidTokenError:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid") from None
-    row = session.execute(
-        select(AuthSession, User, Device.revoked_at)
-        .outerjoin(
-            User,
-            and_(User.practice_id == AuthSession.practice_id, User.id == AuthSession.account_id),
-        )
-        .outerjoin(
-            Device,
-            and_(Device.practice_id == AuthSession.practice_id, Device.id == AuthSession.device_id),
-        )
-        .where(AuthSession.id == session_id)
-    ).one_or_none()
+    row = session.execute(SESSION_QUERY, {"session_id": session_id}).one_or_none()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session is unknown")
     auth_session, user, revoked_at = row
