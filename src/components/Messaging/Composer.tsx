@@ -39,7 +39,8 @@ export function Composer({
   const isTooLong = text.length > MAX_CHAT_LENGTH;
   const canSend = text.trim() !== '' && !isTooLong;
   const activeColor = isUrgent ? colors.danger : colors.primary;
-  const height = Math.min(Math.max(text ? contentHeight : 0, SIZE.control), MAX_INPUT_HEIGHT);
+  // With a fixed height, iOS never reports a new content size.
+  const minHeight = Math.min(Math.max(text ? contentHeight : 0, SIZE.control), MAX_INPUT_HEIGHT);
   return (
     <Column background="surface">
       <Divider />
@@ -60,6 +61,7 @@ export function Composer({
               keyboardAppearance={scheme}
               maxFontSizeMultiplier={2}
               multiline
+              disableFullscreenUI
               value={text}
               onChangeText={value => {
                 recordActivity();
@@ -69,7 +71,7 @@ export function Composer({
               style={[
                 styles.input,
                 {
-                  height,
+                  minHeight,
                   color: colors.text,
                   boxShadow: `inset 0px 0px 0px 1px ${colors.inputBorder}`,
                 },
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
     ...TYPOGRAPHY.body,
     flex: 1,
     minWidth: 0,
+    maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.pill,

@@ -1,9 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useShowAlert } from '../../contexts/AlertContext';
 import type { FormModel } from '../../domain/fields/form';
 import { pickChangedValues, type PathValues } from '../../domain/paths';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
@@ -31,8 +30,7 @@ export function RequestSheet({
   children,
   ...model
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const showAlert = useShowAlert();
+  const confirmDiscard = useConfirmDiscard();
   const [baseValues] = useState(model.baseValues);
   const form = useFieldForm({ ...model, baseValues });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -48,13 +46,7 @@ export function RequestSheet({
     const changes = pickChangedValues(baseValues, form.getValues());
     const isConfirmed =
       model.fields.every(field => field.type === 'password' || !(field.path in changes)) ||
-      (await showAlert({
-        title: t('form.discardTitle'),
-        message: t('form.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('form.keepEditing'),
-        isDestructive: true,
-      }));
+      (await confirmDiscard());
     if (isConfirmed) {
       onClose();
     }

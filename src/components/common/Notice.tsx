@@ -11,6 +11,9 @@ import { Text } from './Text';
 
 const ICONS = { primary: Info, danger: CircleAlert, warning: TriangleAlert, success: CircleCheck };
 
+/** The action moves below a message that would be narrower than this. */
+const MESSAGE_WIDTH = 220;
+
 interface Props {
   message: string;
   tone?: Tone;
@@ -31,15 +34,18 @@ export function Notice({
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
       background={`${tone}Subtle`}
-      gap="sm"
+      justify="flex-end"
+      wrap
       paddingX={isStrip ? 'lg' : 'md'}
       paddingY={isStrip || action ? 'xs' : 'md'}
       style={!isStrip && styles.rounded}
     >
-      <Icon icon={icon} color={tone} size={18} />
-      <Text variant="labelMedium" color={tone} grow>
-        {message}
-      </Text>
+      <Row gap="sm" basis={MESSAGE_WIDTH} paddingY={action ? 'xs' : undefined}>
+        <Icon icon={icon} color={tone} size={18} />
+        <Text variant="labelMedium" color={tone} grow>
+          {message}
+        </Text>
+      </Row>
       {action}
     </Row>
   );

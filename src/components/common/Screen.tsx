@@ -14,6 +14,8 @@ import { useLayoutClass } from '../../styles/useLayoutClass';
 import { FormScrollView } from './FormScrollView';
 import { BoundedColumn, Column, Divider, Row } from './Layout';
 
+const MIN_BODY_HEIGHT = 140;
+
 /** True above a bar that already keeps content clear of the home indicator. */
 export const HasBottomBarContext = createContext(false);
 
@@ -39,8 +41,17 @@ export function Screen({
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       {/* Android draws edge to edge, so its window does not resize for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        {header}
-        <Column grow style={!footer && { paddingBottom: bottomInset }}>
+        {/* It scrolls only when large text or the keyboard would leave the body no room. */}
+        <FormScrollView
+          tabIndex={undefined}
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          style={styles.header}
+          contentContainerStyle={styles.headerContent}
+        >
+          {header}
+        </FormScrollView>
+        <Column grow style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
           {children}
         </Column>
         {footer ? (
@@ -80,5 +91,9 @@ export function ScrollContent({
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  // The overlap keeps the shadow of a card at the header's edge from being clipped.
+  header: { flexGrow: 0, marginBottom: -SPACING.xs },
+  headerContent: { paddingBottom: SPACING.xs },
+  body: { minHeight: MIN_BODY_HEIGHT },
   content: { flexGrow: 1, width: '100%', alignSelf: 'center', gap: SPACING.md },
 });
