@@ -28,6 +28,7 @@ const POSTPARTUM_WARNING_SYMPTOMS = [
 ];
 const WARNING_SYMPTOMS = [
   'bleeding',
+  'abdominalTrauma',
   'reducedMovement',
   ...POSTPARTUM_WARNING_SYMPTOMS,
   'cordProlapse',

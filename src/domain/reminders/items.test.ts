@@ -199,6 +199,12 @@ describe('Rh immune globulin', () => {
     expect(listRhRules({ visits })).toEqual(['rhAfterBleeding', 'rhAt28Weeks']);
   });
 
+  test('is suggested after abdominal trauma', () => {
+    const visits = [buildVisit('2025-04-02', { fields: { warningSymptoms: ['abdominalTrauma'] } })];
+
+    expect(listRhRules({ visits })).toEqual(['rhAfterTrauma', 'rhAt28Weeks']);
+  });
+
   test('an early dose does not count as the one at 28 weeks', () => {
     const visits = [buildVisit('2025-04-02', { fields: { warningSymptoms: ['bleeding'] } })];
     const visitDoses = [{ drug: 'rhImmuneGlobulin' as const, at: visits[0].date }];

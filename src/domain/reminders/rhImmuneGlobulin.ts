@@ -16,6 +16,11 @@ import type { ScheduleContext, Suggestion } from './types';
 const RH_WINDOW_HOURS = 72;
 /** The rules that follow an outcome. Resolving one of them settles the pregnancy. */
 export const RH_OUTCOME_RULES = ['rhAfterBirth', 'rhAfterLoss', 'rhHandOver'] as const;
+/** The warning symptoms that call for a dose, each with its rule. */
+const SENSITIZING_RULES = [
+  ['bleeding', 'rhAfterBleeding'],
+  ['abdominalTrauma', 'rhAfterTrauma'],
+] as const;
 const ROUTINE_WEEK = 28;
 /** A dose from this week onward counts as the routine one. */
 const ROUTINE_COUNTS_FROM_WEEK = 26;
@@ -53,19 +58,16 @@ function suggestDuringPregnancy(
   const { chart, timezone } = context;
   const lastDoseOn = lastDoseAt && toCalendarDate(lastDoseAt, timezone);
   const suggestions = listCountedVisits(chart)
-    .filter(
-      visit =>
-        visit.episodeId === episode.id && visit.fields?.warningSymptoms?.includes('bleeding'),
-    )
+    .filter(visit => visit.episodeId === episode.id)
     .filter(visit => lastDoseOn < toCalendarDate(visit.date, timezone))
-    .flatMap(visit =>
-      suggestAfterEvent(
-        context,
-        episode,
-        { sourceId: visit.id, rule: 'rhAfterBleeding' },
-        visit.date,
-      ),
-    );
+    .flatMap(({ id, date, fields }) => {
+      const match = SENSITIZING_RULES.find(([symptom]) =>
+        fields?.warningSymptoms?.includes(symptom),
+      );
+      return match
+        ? suggestAfterEvent(context, episode, { sourceId: id, rule: match[1] }, date)
+        : [];
+    });
   const { edd } = episode;
   if (edd && lastDoseOn < getDateAtGestation(edd, ROUTINE_COUNTS_FROM_WEEK)) {
     const [start, end] = [ROUTINE_WEEK, LAST_GESTATION_WEEK].map(week =>

@@ -28,6 +28,7 @@ WarningSymptom = Literal[
     "chestPain",
     "breathlessness",
     "abdominalPain",
+    "abdominalTrauma",
     "seizure",
     "cordProlapse",
 ]
