@@ -136,13 +136,19 @@ def test_refuses_voided_charge(claim):
 
 
 def test_correction_replaces_claim_under_new_numbers(claim, sent):
-    claim.submit(claimId=claim.create_other(replacesClaimId=claim.id))
+    claim.submit(claimId=claim.create_other(replacesClaimId=claim.id, frequency="original"))
     claim.send()
 
     [correction] = map(read_claim, claim.collect_files())
     assert correction.control_number == sent.control_number + 1
     assert correction.claim_number != sent.claim_number
     assert claim.get_record()["isReplaced"] is True
+
+
+def test_refuses_correction_that_assumes_sent_claim_is_unsent(claim, sent):
+    response = claim.submit(claimId=claim.create_other(replacesClaimId=claim.id))
+
+    assert get_error(response) == ("claim_incomplete", "originalClaimNumber")
 
 
 def test_correction_cancels_unsent_claim(claim):

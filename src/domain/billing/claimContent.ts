@@ -1,7 +1,12 @@
 import { findRecord, listRecords, type Chart } from '../chart';
 import type { Client } from '../records';
 import { findPayer } from './charges';
-import { normalizeDiagnosisCode, normalizeIdentifier, normalizePhone, parseModifiers } from './codes';
+import {
+  normalizeDiagnosisCode,
+  normalizeIdentifier,
+  normalizePhone,
+  parseModifiers,
+} from './codes';
 import { listPostedCharges } from './services';
 import type {
   BillingAccount,
@@ -89,8 +94,16 @@ function buildLine(setup: BillingSetup, charge: Charge): ClaimLine {
   };
 }
 
+/** Whether the claim has gone out and was not returned, so that another original would repeat it. */
+export function isWithPayer({ status, isDenied }: Claim): boolean {
+  return status === 'rejected' ? Boolean(isDenied) : (status ?? 'draft') !== 'draft';
+}
+
 /** What a draft claim would state if it were submitted now. Voided charges are left out. */
-export function buildClaimContent({ chart, setup }: BillingAccount, claim: Claim): ClaimContent {
+export function buildClaimContent(
+  { chart, setup, claims }: BillingAccount,
+  claim: Claim,
+): ClaimContent {
   const { client } = chart;
   const { profile } = setup;
   const coverage = findCoverage(chart);
@@ -100,11 +113,12 @@ export function buildClaimContent({ chart, setup }: BillingAccount, claim: Claim
   const pregnancyCharge = charges.find(({ serviceKind }) =>
     PREGNANCY_SERVICE_KINDS.includes(serviceKind ?? ''),
   );
+  const replaced = claims.find(({ id }) => id === claim.replacesClaimId);
   const isFacilityClaim = claim.form === 'ub04';
   return {
     form: claim.form,
-    frequency: claim.frequency ?? 'original',
-    originalClaimNumber: claim.originalClaimNumber,
+    frequency: claim.frequency ?? (replaced && isWithPayer(replaced) ? 'replacement' : 'original'),
+    originalClaimNumber: claim.originalClaimNumber ?? replaced?.payerClaimNumber,
     practice: {
       name: profile?.legalName,
       phone: normalizePhone(profile?.phone),
@@ -135,7 +149,9 @@ export function buildClaimContent({ chart, setup }: BillingAccount, claim: Claim
 }
 
 /** The distinct codes in order of first use; the first is the principal diagnosis. */
-export function listDiagnosisCodes(lines: readonly Pick<Partial<Charge>, 'diagnosisCodes'>[]): string[] {
+export function listDiagnosisCodes(
+  lines: readonly Pick<Partial<Charge>, 'diagnosisCodes'>[],
+): string[] {
   return [...new Set(lines.flatMap(line => line.diagnosisCodes ?? []))];
 }
 

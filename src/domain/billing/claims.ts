@@ -2,7 +2,7 @@ import { deriveId } from '../ids';
 import { buildCommand, buildCreate, type Command, type RecordMutation } from '../mutations';
 import type { JsonObject, Schemas } from '../records';
 import type { ChargeValues } from './charges';
-import { buildClaimContent, listDiagnosisCodes } from './claimContent';
+import { buildClaimContent, isWithPayer, listDiagnosisCodes } from './claimContent';
 import {
   MAX_CLAIM_DIAGNOSES,
   MAX_PROFESSIONAL_LINES,
@@ -173,17 +173,22 @@ export function getCorrectionId(claimId: string): string {
   return deriveId(claimId, 'correction');
 }
 
-/** A claim that the payer took in is replaced by number; one that was returned is sent as it was. */
+/** A claim that has gone out is replaced by number; one that was returned is sent as it was. */
 export function buildCorrection(claim: Claim): RecordMutation {
   const { clientId, form, chargeIds, note, admissionHour, dischargeHour, dischargeStatus } = claim;
-  const isWithPayer = ['accepted', 'paid', 'denied'].includes(getClaimState(claim));
+  const frequency = claim.content?.frequency ?? 'original';
+  // An unsent original can go out while it is being corrected, so its correction's type stays open.
+  const isUndecided = frequency === 'original' && (claim.status ?? 'draft') === 'draft';
+  const ownFrequency = isUndecided ? null : frequency;
   return buildCreate(
     'claims',
     {
       ...{ clientId, form, chargeIds, note, admissionHour, dischargeHour, dischargeStatus },
       replacesClaimId: claim.id,
-      frequency: isWithPayer ? 'replacement' : (claim.frequency ?? 'original'),
-      originalClaimNumber: isWithPayer ? claim.payerClaimNumber : claim.originalClaimNumber,
+      frequency: isWithPayer(claim) ? 'replacement' : ownFrequency,
+      originalClaimNumber: isWithPayer(claim)
+        ? claim.payerClaimNumber
+        : claim.content?.originalClaimNumber,
     },
     getCorrectionId(claim.id),
   );

@@ -51,8 +51,17 @@ def submit_claim(batch: WriteBatch, command: SubmitClaimCommand, author: Author)
         values["delivery"] = queue_transmission(batch, command)
     update_claim(batch, claim_id, values, event_id=command.id, author=author)
     if replaced_id := claim.get("replacesClaimId"):
-        move_transmission(batch, replaced_id, ("queued", "held"), "cancelled")
+        is_cancelled = move_transmission(batch, replaced_id, ("queued", "held"), "cancelled")
+        if not is_cancelled and content.frequency == "original" and "frequency" not in claim:
+            check_claim_was_returned(get_claim(batch, replaced_id))
         update_claim(batch, replaced_id, {"isReplaced": True}, author=author)
+
+
+def check_claim_was_returned(replaced: Document) -> None:
+    """An offline device can correct a claim without knowing that it has since been uploaded."""
+    if replaced.get("status") != "rejected" or replaced.get("isDenied"):
+        message = "the replaced claim has been sent, so frequency=original would repeat it"
+        raise ApiError(ErrorCode.CLAIM_INCOMPLETE, message, field="originalClaimNumber")
 
 
 def check_charges(batch: WriteBatch, claim: Document, content: ClaimContent) -> None:
