@@ -1,7 +1,7 @@
 import { toInstant } from '../../src/domain/dates';
 import { createId } from '../../src/domain/ids';
 import { buildCreate, buildSignOff, buildUpdate, type Mutation } from '../../src/domain/mutations';
-import type { Client, Visit } from '../../src/domain/records';
+import type { Client, CollectionName, RecordOf, Visit } from '../../src/domain/records';
 import { planDeletion } from '../../src/services/database/deletion';
 import { readRecord } from '../../src/services/database/recordQueries';
 import type { HeadlessDevice } from '../harness/HeadlessDevice';
@@ -38,29 +38,22 @@ export class SimulatedUser {
   /** Saves one random change. */
   async performOperation(): Promise<void> {
     if (!this.openClient || this.random.isChosen(0.6)) {
-      await this.openRecords();
+      this.openClient = await this.readRecentRecord('clients');
+      this.openVisit = await this.readRecentRecord('visits');
     }
     await this.device.write(...(await this.chooseMutations()));
   }
 
-  private pickRecent<Item>(items: Item[]): Item | undefined {
-    return this.random.pickItem(
-      items.slice(-RECENT_RECORD_COUNT * (this.random.isChosen(0.5) ? 1 : 5)),
-    );
-  }
-
-  private async openRecords(): Promise<void> {
+  /** Ids ascend with time, so the highest are the newest that this device has received. */
+  private async readRecentRecord<Name extends CollectionName>(
+    collection: Name,
+  ): Promise<RecordOf<Name> | null> {
     const { database } = this.device;
-    this.openClient = await readRecord(
-      database,
-      'clients',
-      this.pickRecent(this.ledger.clientIds) ?? '',
+    const rows = await database.query<{ id: string }>(
+      'SELECT id FROM records WHERE collection = ? AND +is_deleted = 0 ORDER BY id DESC LIMIT ?',
+      [collection, RECENT_RECORD_COUNT * (this.random.isChosen(0.5) ? 1 : 5)],
     );
-    this.openVisit = await readRecord(
-      database,
-      'visits',
-      this.pickRecent(this.ledger.visits)?.id ?? '',
-    );
+    return rows.length > 0 ? readRecord(database, collection, this.random.pickItem(rows).id) : null;
   }
 
   private async chooseMutations(): Promise<Mutation[]> {
