@@ -154,6 +154,24 @@ def test_test_page_reports_that_it_was_sent(http, device, pager_address, read_ma
     assert http.get(f"/pages/{page_id}", headers=device.headers).json()["status"] == "sent"
 
 
+def test_page_goes_to_saved_alert_address(http, device):
+    http.put("/alert-address", json={"alertEmail": "pager@example.com"}, headers=device.headers)
+
+    assert http.post("/pages", headers=device.headers).json()["recipient"] == "pager@example.com"
+
+
+def test_alert_address_can_be_cleared(http, device, pager_address):
+    http.put("/alert-address", json={"alertEmail": None}, headers=device.headers)
+
+    assert http.post("/pages", headers=device.headers).json()["recipient"] != pager_address
+
+
+def test_refuses_malformed_alert_address(http, device):
+    response = http.put("/alert-address", json={"alertEmail": "555-0100"}, headers=device.headers)
+
+    assert response.json()["error"]["field"] == "alertEmail"
+
+
 def test_test_page_is_visible_only_to_its_sender(http, device, other_device):
     page_id = http.post("/pages", headers=device.headers).json()["id"]
 

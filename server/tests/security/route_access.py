@@ -55,6 +55,7 @@ ALLOWED_CALLERS = {
     "POST /messages": STAFF,
     "POST /messages/respond": PROVIDER,
     "POST /messages/assign": STAFF,
+    "PUT /alert-address": STAFF,
     "POST /pages": STAFF,
     "GET /pages/{page_id}": STAFF,
     "GET /gateways/sftp/{name}": ADMIN,

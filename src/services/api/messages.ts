@@ -5,6 +5,13 @@ export type PageStatus = Schemas['PageStatus'];
 export type PortalThread = Schemas['PortalThread'];
 export type PortalMessageRequest = Schemas['PortalMessageRequest'];
 
+export async function saveAlertAddress(
+  client: ApiClient,
+  alertEmail: string | null,
+): Promise<void> {
+  await client.put('/alert-address', { alertEmail });
+}
+
 export async function sendTestPage(client: ApiClient): Promise<PageStatus> {
   return (await client.post('/pages')).data;
 }

@@ -47,6 +47,11 @@ class AssignEmailRequest(CommandRequest):
     client_id: RecordId
 
 
+class AlertAddressRequest(ApiModel):
+    # None sends pages to the sign-in address.
+    alert_email: ShortText | None
+
+
 class PageStatus(ApiModel):
     id: RecordId
     recipient: str

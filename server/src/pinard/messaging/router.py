@@ -6,16 +6,19 @@ from pinard.accounts.dependencies import AdminPrincipal, StaffPrincipal
 from pinard.context import Context
 from pinard.gateways.router import get_imap_connection
 from pinard.gateways.schemas import ImapConnection
+from pinard.mail.queue import parse_address
 from pinard.messaging import escalation, service
 from pinard.messaging.chat import send_chat_message
 from pinard.messaging.email.outgoing import send_email
 from pinard.messaging.email.polling import check_mailbox, find_mailbox_address
 from pinard.messaging.requests import (
+    AlertAddressRequest,
     AssignEmailRequest,
     PageStatus,
     RespondRequest,
     SendMessageRequest,
 )
+from pinard.records import save_record
 from pinard.roles import STAFF_ROLES, Role
 from pinard.schemas import RECORD_ID_PATTERN
 from pinard.sync.batch import open_write_batch
@@ -49,6 +52,18 @@ def assign_email(request: AssignEmailRequest, principal: StaffPrincipal, context
     with open_write_batch(context, principal.practice_id) as batch:
         author = authorize_command(batch, principal, request, STAFF_ROLES)
         service.assign_email(batch, request, author)
+
+
+@router.put("/alert-address", status_code=204)
+def set_alert_address(
+    request: AlertAddressRequest, principal: StaffPrincipal, context: Context
+) -> None:
+    """Set or clear the address that the caller's own pages go to."""
+    address = (
+        parse_address(request.alert_email, field="alertEmail") if request.alert_email else None
+    )
+    with open_write_batch(context, principal.practice_id) as batch:
+        save_record(batch, "users", principal.user_id, {"alertEmail": address}, principal.author)
 
 
 @router.post("/pages")
