@@ -1,6 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
   // Jest runs CommonJS, which has no import(). Metro and Vite handle it themselves.
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
