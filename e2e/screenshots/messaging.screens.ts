@@ -47,7 +47,7 @@ defineScreenshots('empty inbox and alert settings', async ({ createPractice, ope
   await device.openDestination('Settings');
   await device.press('Send test page');
   await expect(device.getText(/^Sent to/)).toBeVisible();
-  await captureScreen(device, 'settings-testPage');
+  await captureScreen(device, 'settings-test-page');
   await device.press(/^Connections/);
   await captureScreen(device, 'connections-empty');
   await device.press('Set up connection: Incoming email');
@@ -112,11 +112,11 @@ defineScreenshots('portal chat', async ({ createPractice, openDevice, openPage }
   const portal = await acceptPortalInvite(openPage, email);
   await portal.press('Messages', 'radio');
   await expect(portal.getText('Message your midwives')).toBeVisible();
-  await captureScreen(portal, 'portalChat-empty');
+  await captureScreen(portal, 'portal-chat-empty');
   await sendChat(portal, 'I’ve had tightenings since lunch, about every 15 minutes.');
   await sendUrgentChat(portal, 'My waters just broke and the fluid looks green.');
   await expect(portal.getText('Nobody has answered yet')).toBeVisible();
-  await captureScreen(portal, 'portalChat-unanswered');
+  await captureScreen(portal, 'portal-chat-unanswered');
   await expect(device.getControl('Open the urgent message')).toBeVisible();
   await captureScreen(device, 'urgent-banner');
   await device.press('Open the urgent message');
@@ -125,5 +125,5 @@ defineScreenshots('portal chat', async ({ createPractice, openDevice, openPage }
   await device.press('I’m responding');
   await sendChat(device, 'Calling you now.');
   await expect(portal.getText('Calling you now.')).toBeInViewport();
-  await captureScreen(portal, 'portalChat-answered');
+  await captureScreen(portal, 'portal-chat-answered');
 });

@@ -30,7 +30,7 @@ interface Props {
   clientId: string;
   /** Resolves to null when the user cancelled. */
   buildPdf(): Promise<Uint8Array | null>;
-  /** The action that is drawn as the primary button. */
+  /** The action that is drawn as the primary button. Default: print. */
   primaryAction?: DocumentAction;
   isDisabled?: boolean;
 }
@@ -41,7 +41,7 @@ export function DocumentActions({
   auditDetail,
   clientId,
   buildPdf,
-  primaryAction,
+  primaryAction = 'print',
   isDisabled,
 }: Props): ReactElement {
   const { t } = useTranslation();

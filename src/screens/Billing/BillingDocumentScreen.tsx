@@ -79,7 +79,6 @@ function BillingDocument({ account, kind, payment }: Props): ReactElement {
           title={title}
           clientId={chart.client.id}
           buildPdf={async () => ((await form.validate()) ? buildPdf() : null)}
-          primaryAction="print"
         />
       }
     >

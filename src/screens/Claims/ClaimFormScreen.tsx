@@ -62,9 +62,7 @@ function ClaimForm({ account, claim }: { account: BillingAccount; claim: Claim }
   return (
     <Screen
       header={<StackHeader title={title} subtitle={getFullName(account.chart.client)} />}
-      footer={
-        <DocumentActions title={title} clientId={claim.clientId} buildPdf={buildPdf} primaryAction="print" />
-      }
+      footer={<DocumentActions title={title} clientId={claim.clientId} buildPdf={buildPdf} />}
     >
       <Row gap="sm" paddingX="md" paddingY="sm" wrap>
         {!claim.content && (
@@ -94,7 +92,11 @@ function ClaimForm({ account, claim }: { account: BillingAccount; claim: Claim }
           </Column>
         )}
         {options.dataOnlyOffset && (
-          <Button label={t('billing.print.align')} variant="text" onPress={() => setIsAligning(true)} />
+          <Button
+            label={t('billing.print.align')}
+            variant="text"
+            onPress={() => setIsAligning(true)}
+          />
         )}
       </Row>
       <PdfPreview label={title} inputs={[content, options]} buildPdf={buildPdf} />

@@ -55,7 +55,6 @@ function LoadedSummary({ chart, episodeId }: { chart: Chart; episodeId: string }
           title={title}
           clientId={chart.client.id}
           buildPdf={buildPdf}
-          primaryAction="print"
           isDisabled={preview.data === null}
         />
       }

@@ -77,13 +77,13 @@ export function InboxScreen(): ReactElement {
           {
             label: t('inbox.unread'),
             value: unreadCount,
-            color: 'primary',
+            color: unreadCount > 0 ? 'primary' : 'textSecondary',
             onPress: () => setSection('messages'),
           },
           {
             label: t('inbox.toReview'),
             value: reviewCount,
-            color: 'warning',
+            color: reviewCount > 0 ? 'warning' : 'textSecondary',
             onPress: () => setSection('open'),
           },
         ]}

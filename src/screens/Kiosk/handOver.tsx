@@ -35,7 +35,7 @@ export function useHandOver(
 
 interface Props {
   chart: Chart;
-  /** The record header's smaller form. Otherwise it is a card's primary button. */
+  /** The record header's smaller form. Otherwise it fills a card's row. */
   isInHeader?: boolean;
 }
 
@@ -57,7 +57,8 @@ export function HandOverButton({ chart, isInHeader }: Props): ReactElement | nul
     onPress: () => handOver.run({ includesHistory }),
   };
   if (!isInHeader) {
-    return <Button {...props} grow />;
+    const isDue = hasDocuments || isHistoryDue(chart);
+    return <Button {...props} variant={isDue ? 'primary' : 'secondary'} grow />;
   }
   return isCompact ? <IconButton {...props} /> : <Button {...props} variant="secondary" />;
 }

@@ -20,6 +20,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCanWrite } from '../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
+import { useLayoutClass } from '../../styles/useLayoutClass';
 import { formatNewbornName, formatTransferTitle } from '../../services/formatting/labor';
 import { useTransferSheet } from '../Transfers/useTransferSheet';
 import { ENTRY_ICONS } from './components/entryIcons';
@@ -33,6 +34,7 @@ export function EpisodeLaborButton({
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const canWrite = useCanWrite('labors');
+  const isCompact = useLayoutClass() === 'compact';
   const birth = buildBirthChart(chart, episode);
   const { labor } = birth;
   const openLabor = (laborId: string): void =>
@@ -49,7 +51,7 @@ export function EpisodeLaborButton({
         icon={ENTRY_ICONS.heartTones}
         variant="dangerFilled"
         onPress={() => openLabor(labor.id)}
-        grow
+        grow={isCompact}
       />
     );
   }
@@ -62,7 +64,7 @@ export function EpisodeLaborButton({
       icon={ENTRY_ICONS.heartTones}
       variant="secondary"
       onPress={starting.run}
-      grow
+      grow={isCompact}
     />
   ) : null;
 }
@@ -73,10 +75,16 @@ export function EpisodeTransferButton({
 }: SlotProps['episodeActions']): ReactElement | null {
   const { t } = useTranslation();
   const canWrite = useCanWrite('transfers');
+  const isCompact = useLayoutClass() === 'compact';
   const transferSheet = useTransferSheet(buildBirthChart(chart, episode));
   return canWrite && episode.status !== 'closed' ? (
     <>
-      <Button label={t('transfer.action')} variant="secondary" onPress={transferSheet.open} grow />
+      <Button
+        label={t('transfer.action')}
+        variant="secondary"
+        onPress={transferSheet.open}
+        grow={isCompact}
+      />
       {transferSheet.element}
     </>
   ) : null;

@@ -86,9 +86,7 @@ function RequisitionActions({ chart: { client }, chart, order }: Props): ReactEl
       gestationalAge: findGestationalAge(chart, order.orderedAt, formatter.settings.timezone),
     });
   }
-  return (
-    <DocumentActions title={title} clientId={client.id} buildPdf={buildPdf} primaryAction="print" />
-  );
+  return <DocumentActions title={title} clientId={client.id} buildPdf={buildPdf} />;
 }
 
 function LoadedOrder({ chart, order }: Props): ReactElement {

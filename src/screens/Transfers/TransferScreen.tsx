@@ -75,12 +75,7 @@ function TransferView({
       }
       footer={
         isInEffect && (
-          <DocumentActions
-            title={summary.title}
-            clientId={chart.client.id}
-            buildPdf={buildPdf}
-            primaryAction="print"
-          />
+          <DocumentActions title={summary.title} clientId={chart.client.id} buildPdf={buildPdf} />
         )
       }
     >

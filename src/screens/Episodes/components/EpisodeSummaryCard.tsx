@@ -67,7 +67,7 @@ export function EpisodeSummaryCard({
             <Button
               label={t(`visit.fields.kindOptions.${visitKind}`)}
               icon={Plus}
-              grow
+              grow={isCompact}
               onPress={() =>
                 navigation.navigate(ROUTES.visit, {
                   clientId: episode.clientId,

@@ -27,7 +27,9 @@ function ReportReview({ item, report }: Props & { report: LabReport }): ReactEle
   const client = useRecord('clients', report.clientId).data;
   return (
     <>
-      {report.severity === 'critical' && <Notice tone="danger" message={t('labReport.hasCritical')} />}
+      {report.severity === 'critical' && (
+        <Notice tone="danger" message={t('labReport.hasCritical')} />
+      )}
       {client && (
         <Notice
           tone="success"
@@ -44,9 +46,9 @@ function ReportReview({ item, report }: Props & { report: LabReport }): ReactEle
         />
       )}
       <ReportDetailsCard report={report} />
-      <ReportAssignment report={report} suggestedClientIds={item.suggestedClientIds} />
       <QueryState query={results}>{loaded => <ResultPanels results={loaded} />}</QueryState>
       <ReportNotesCard report={report} />
+      <ReportAssignment report={report} suggestedClientIds={item.suggestedClientIds} />
     </>
   );
 }
