@@ -45,6 +45,11 @@ defineScreenshots('empty inbox and alert settings', async ({ createPractice, ope
   await device.press('Review', 'radio');
   await captureScreen(device, 'review-empty');
   await device.openDestination('Settings');
+  await device.press('Set alert address');
+  await device.fill({ 'Alert address': 'pager@example.com' });
+  await captureScreen(device, 'alert-address-form');
+  await device.press('Save');
+  await expect(device.getText('Your pages go to pager@example.com.')).toBeVisible();
   await device.press('Send test page');
   await expect(device.getText(/^Sent to/)).toBeVisible();
   await captureScreen(device, 'settings-test-page');

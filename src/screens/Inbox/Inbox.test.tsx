@@ -246,3 +246,18 @@ test('saving the mailbox tests it and shows the failure', async () => {
     },
   ]);
 });
+
+test('a saved alert address replaces the sign-in address', async () => {
+  const { api } = await renderPractice();
+  api.addRoute<PatchOf<'users'>>('PUT /alert-address', ({ body }) => {
+    api.store.save('users', body, api.owner.id);
+    return null;
+  });
+  await press('Settings', 'tab');
+  await press('Set alert address');
+  await fill('Alert address', 'pager@example.com');
+
+  await press('Save');
+
+  expect(await screen.findByText('Your pages go to pager@example.com.')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
@@ -11,6 +11,7 @@ import { CLINICAL_ROLES, PROVIDER_ROLES } from '../../../domain/roles';
 import { useAction } from '../../../hooks/useAction';
 import { useTestPage } from '../../../queries/pages';
 import { useHasRole, useMembership } from '../../../queries/practice';
+import { AlertAddressSheet } from './AlertAddressSheet';
 
 const TONES = { queued: 'primary', sent: 'success', failed: 'danger' } as const;
 
@@ -33,6 +34,7 @@ function PageSettings(): ReactElement {
   const { t } = useTranslation();
   const { user } = useMembership();
   const { page, sendPage } = useTestPage();
+  const [isEditingAddress, setIsEditingAddress] = useState(false);
   const sending = useAction(sendPage);
   return (
     <>
@@ -49,7 +51,12 @@ function PageSettings(): ReactElement {
           message={t(`alerts.statuses.${page.status}`, { address: page.recipient })}
         />
       )}
-      <Row>
+      <Row gap="sm" wrap>
+        <Button
+          label={t('alerts.setAddress')}
+          variant="secondary"
+          onPress={() => setIsEditingAddress(true)}
+        />
         <Button
           label={t('alerts.sendTest')}
           variant="secondary"
@@ -57,6 +64,7 @@ function PageSettings(): ReactElement {
           isBusy={sending.isRunning}
         />
       </Row>
+      {isEditingAddress && <AlertAddressSheet onClose={() => setIsEditingAddress(false)} />}
     </>
   );
 }
