@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCollection } from '../../domain/collections/registry';
 import { PROVIDER_ROLES } from '../../domain/roles';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { FormSnapshot, FormTarget } from '../../queries/formSnapshot';
 import { useHasRole } from '../../queries/practice';
 import { SIZE } from '../../styles/theme';
@@ -72,7 +72,7 @@ function LoadedForm({
   ...props
 }: Props & { snapshot: FormSnapshot; onReload(): void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { collection, recordId } = snapshot;
   const form = useRecordForm(snapshot, props);
   const canSignOff =
@@ -80,7 +80,7 @@ function LoadedForm({
     getCollection(collection).isSignable &&
     props.allowsSignOff !== false;
   const [isAskingForPin, setIsAskingForPin] = useState(false);
-  const { onSaved = () => navigation.goBack(), onDeleted = () => navigation.goBack() } = props;
+  const { onSaved = closeScreen, onDeleted = closeScreen } = props;
   const saving = useAction(
     async (isSigningOff: boolean) => (await form.save({ isSigningOff })) && onSaved(recordId),
   );

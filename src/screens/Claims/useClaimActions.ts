@@ -23,6 +23,7 @@ import {
 import type { BillingAccount, Claim, ClaimContent } from '../../domain/billing/types';
 import { buildDelete } from '../../domain/mutations';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { readBillingAccount } from '../../services/database/billingQueries';
 import type { ClaimEditorTarget } from './components/ClaimEditor';
@@ -78,6 +79,7 @@ export function useClaimActions({ account, claim, content, onEdit, onBlocked }: 
   const showAlert = useShowAlert();
   const workspace = useWorkspace();
   const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
   const correctionId = getCorrectionId(claim.id);
 
@@ -129,7 +131,7 @@ export function useClaimActions({ account, claim, content, onEdit, onBlocked }: 
     async delete() {
       if (await confirmAction('delete')) {
         await workspace.write([buildDelete('claims', claim)]);
-        navigation.goBack();
+        closeScreen();
       }
     },
   };

@@ -26,8 +26,9 @@ import { PDF_TYPE } from '../../domain/files';
 import { getFullName } from '../../domain/names';
 import type { Client } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useUserName } from '../../queries/practice';
-import { useAppNavigation, type ScreenProps } from '../../routes/types';
+import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 
 export function AttachmentScreen({ route }: ScreenProps<'Attachment'>): ReactElement {
@@ -54,7 +55,7 @@ function LoadedAttachment(props: { attachment: Attachment; client: Client }): Re
   const { t } = useTranslation();
   const formatter = useFormatter();
   const services = useServices();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { readFile } = useWorkspace();
   const buildOptions = useDocumentOptions();
   const deleteRecord = useDeleteRecord();
@@ -70,7 +71,7 @@ function LoadedAttachment(props: { attachment: Attachment; client: Client }): Re
     staleTime: Infinity,
   });
   const deletion = useAction(
-    async () => (await deleteRecord('attachments', attachment)) && navigation.goBack(),
+    async () => (await deleteRecord('attachments', attachment)) && closeScreen(),
   );
 
   async function buildPdf(): Promise<Uint8Array> {

@@ -12,7 +12,8 @@ import { buildBirthChangeUpdates } from '../../domain/labor/mutations';
 import { listNewbornRules } from '../../domain/labor/rules';
 import type { Newborn } from '../../domain/labor/types';
 import { getFullName } from '../../domain/names';
-import { useAppNavigation, type ScreenProps } from '../../routes/types';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import { formatNewbornName } from '../../services/formatting/labor';
 import { BirthLoader } from '../Labor/components/BirthLoader';
@@ -36,7 +37,7 @@ interface Props {
 /** One form, shown step by step. A save stores every step and opens the next. */
 function NewbornForm({ birth, newborn, initialStep = 'birth' }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const formatter = useFormatter();
   const { timezone } = formatter.settings;
   const [step, setStep] = useState(initialStep);
@@ -49,7 +50,7 @@ function NewbornForm({ birth, newborn, initialStep = 'birth' }: Props): ReactEle
       setStep(nextStep);
       setSaveCount(saveCount + 1);
     } else {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -9,7 +9,7 @@ import { buildResultDefaults } from '../../../domain/labs/manualEntry';
 import type { LabReport, LabResult } from '../../../domain/labs/types';
 import { buildDelete, buildUpdate } from '../../../domain/mutations';
 import { useAction } from '../../../hooks/useAction';
-import { useAppNavigation } from '../../../routes/types';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 
 interface Props {
   report: LabReport;
@@ -21,7 +21,7 @@ export function ManualReportActions({ report, results }: Props): ReactElement {
   const { t } = useTranslation();
   const { write } = useWorkspace();
   const showAlert = useShowAlert();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const [isEditing, setIsEditing] = useState(false);
   const deletion = useAction(async () => {
     const isConfirmed = await showAlert({
@@ -35,7 +35,7 @@ export function ManualReportActions({ report, results }: Props): ReactElement {
         ...results.map(result => buildDelete('labResults', result)),
         buildDelete('labReports', report),
       ]);
-      navigation.goBack();
+      closeScreen();
     }
   });
   return (
@@ -50,7 +50,11 @@ export function ManualReportActions({ report, results }: Props): ReactElement {
           sections={LAB_REPORT_SECTIONS}
           getRelatedMutations={values =>
             results.map(result =>
-              buildUpdate('labResults', result, buildResultDefaults(report.id, { ...report, ...values })),
+              buildUpdate(
+                'labResults',
+                result,
+                buildResultDefaults(report.id, { ...report, ...values }),
+              ),
             )
           }
           onClose={() => setIsEditing(false)}
