@@ -6,7 +6,7 @@ import { PROVIDER_ROLES } from '../../domain/roles';
 import { useAction } from '../../hooks/useAction';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { FormSnapshot, FormTarget } from '../../queries/formSnapshot';
-import { useHasRole } from '../../queries/practice';
+import { useCanWrite, useHasRole } from '../../queries/practice';
 import { SIZE } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Screen, ScrollContent } from '../common/Screen';
@@ -75,6 +75,7 @@ function LoadedForm({
   const closeScreen = useCloseScreen();
   const { collection, recordId } = snapshot;
   const form = useRecordForm(snapshot, props);
+  const canAddAddendum = useCanWrite('addenda');
   const canSignOff =
     useHasRole(PROVIDER_ROLES) &&
     getCollection(collection).isSignable &&
@@ -88,7 +89,9 @@ function LoadedForm({
   const deletion = useFormDeletion(form, onDeleted, props.getDeletionMutations);
 
   const footer = form.isReadOnly ? (
-    <AddendumButton collection={collection} recordId={recordId} fields={form.model.fields} />
+    canAddAddendum && (
+      <AddendumButton collection={collection} recordId={recordId} fields={form.model.fields} />
+    )
   ) : (
     <>
       {canSignOff && (

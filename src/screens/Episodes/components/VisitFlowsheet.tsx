@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type DimensionValue } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { Column, Row } from '../../../components/common/Layout';
 import { DividedList } from '../../../components/common/ListRow';
@@ -17,6 +17,9 @@ import type { DatedVisit } from '../../../domain/visits';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
 import { NOT_RECORDED, joinParts, type Formatter } from '../../../services/formatting/formatter';
 import { useLayoutClass } from '../../../styles/useLayoutClass';
+
+/** Aligns the cards' columns, whose first two vary in width from visit to visit. */
+const CARD_COLUMN_MIN_WIDTHS: readonly DimensionValue[] = ['30%', '19%'];
 
 const READINGS = [
   { key: 'bloodPressure', path: 'vitals.bpSys', flex: 1.5 },
@@ -141,8 +144,12 @@ function VisitRow({
               <RecordStatus record={visit} />
             </Row>
             <Row gap="sm" wrap justify="space-between" align="flex-start">
-              {READINGS.slice(0, 4).map(({ key, path }) => (
-                <Column key={path} align="flex-start">
+              {READINGS.slice(0, 4).map(({ key, path }, index) => (
+                <Column
+                  key={path}
+                  align="flex-start"
+                  style={{ minWidth: CARD_COLUMN_MIN_WIDTHS[index] }}
+                >
                   <Text variant="caption" color="textSecondary">
                     {t(`flowsheet.${key}`)}
                   </Text>
