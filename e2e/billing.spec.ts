@@ -6,11 +6,17 @@ async function createClaim(device: Device, name: string) {
   await device.openClient(name);
   await device.openRecordTab('Billing');
   await device.press('Select none');
-  await device.page.getByRole('checkbox', { name: /^Prenatal visit/ }).first().click();
+  await device.page
+    .getByRole('checkbox', { name: /^Prenatal visit/ })
+    .first()
+    .click();
   await device.press('Create claim');
 }
 
-test('acceptance 10: submitting a claim without a member ID names it', async ({ createPractice, openDevice }) => {
+test('acceptance 10: submitting a claim without a member ID names it', async ({
+  createPractice,
+  openDevice,
+}) => {
   const device = await openDevice();
   await device.signIn(await createPractice({ isPopulated: true }), 'admin');
   await createClaim(device, 'Noor Haddad');
@@ -24,7 +30,11 @@ test('acceptance 10: submitting a claim without a member ID names it', async ({ 
   await expect(device.page.getByRole('alert')).toHaveCount(0);
 });
 
-test('a visit becomes a claim offline, and its payment leaves the client her share', async ({ createPractice, openDevice, request }) => {
+test('a visit becomes a claim offline, and its payment leaves the client her share', async ({
+  createPractice,
+  openDevice,
+  request,
+}) => {
   const practice = await createPractice({ isPopulated: true });
   const device = await openDevice();
   await device.signIn(practice);

@@ -6,7 +6,11 @@ import { after, before, describe, test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { HeadlessDevice } from '../../dev/harness/HeadlessDevice';
 import { RealServer } from '../../dev/harness/RealServer';
-import { FIXTURES_DIRECTORY, getFixturePaths, type ReleaseManifest } from '../../dev/harness/upgradeFixtures';
+import {
+  FIXTURES_DIRECTORY,
+  getFixturePaths,
+  type ReleaseManifest,
+} from '../../dev/harness/upgradeFixtures';
 import { filterValues } from '../../src/domain/paths';
 import { countOutboxItems } from '../../src/services/database/outbox';
 
@@ -40,7 +44,9 @@ for (const release of readdirSync(FIXTURES_DIRECTORY)) {
       writeFileSync(devicePath, gunzipSync(readFileSync(paths.device)));
       const fixture = new DatabaseSync(devicePath);
       storedRows = fixture.prepare(SELECT_RECORDS).all() as StoredRow[];
-      syncedRows = fixture.prepare(`${SELECT_RECORDS} WHERE sync_state = 'synced'`).all() as StoredRow[];
+      syncedRows = fixture
+        .prepare(`${SELECT_RECORDS} WHERE sync_state = 'synced'`)
+        .all() as StoredRow[];
       fixture.close();
       device = await HeadlessDevice.create(server, manifest.practice, 'owner', manifest.deviceKey);
     });
@@ -62,7 +68,10 @@ for (const release of readdirSync(FIXTURES_DIRECTORY)) {
       await device.sync();
 
       assert.equal(pendingCount, manifest.pendingItemCount);
-      assert.deepEqual(await countOutboxItems(device.database), { pendingCount: 0, failedCount: 0 });
+      assert.deepEqual(await countOutboxItems(device.database), {
+        pendingCount: 0,
+        failedCount: 0,
+      });
     });
   });
 }

@@ -5,7 +5,11 @@ import { toInstant } from '../domain/dates';
 import { groupByDueDate, type DueGroup } from '../domain/reminders/items';
 import type { ReminderItem } from '../domain/reminders/types';
 import { useToday } from '../hooks/useNow';
-import { REMINDER_TOPICS, readDoneReminders, readOpenReminders } from '../services/database/reminderQueries';
+import {
+  REMINDER_TOPICS,
+  readDoneReminders,
+  readOpenReminders,
+} from '../services/database/reminderQueries';
 import { useLocalQuery } from './useLocalQuery';
 
 export type ReminderGroups = Record<DueGroup, ReminderItem[]>;

@@ -21,5 +21,9 @@ export function AccountLoader({ clientId, screenTitle, children }: Props): React
     return <>{content}</>;
   }
   const state = <QueryState query={query}>{() => <MissingRecord />}</QueryState>;
-  return screenTitle ? <Screen header={<StackHeader title={screenTitle} />}>{state}</Screen> : state;
+  return screenTitle ? (
+    <Screen header={<StackHeader title={screenTitle} />}>{state}</Screen>
+  ) : (
+    state
+  );
 }

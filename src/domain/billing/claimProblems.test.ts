@@ -29,13 +29,18 @@ test.each([
 ])('warns about %j (isBaby=%s) with %j', (codes, isBaby, expected) => {
   const content = buildTestContent({ 'lines.0.diagnosisCodes': codes });
 
-  expect(findClaimWarnings(content, { isBaby, fees: [] }).map(({ name }) => name)).toEqual(expected);
+  expect(findClaimWarnings(content, { isBaby, fees: [] }).map(({ name }) => name)).toEqual(
+    expected,
+  );
 });
 
 test('warns about a procedure code after its last effective date', () => {
   const fees = [{ code: '59400', effectiveTo: '2026-12-31' } as Fee];
 
-  const warnings = findClaimWarnings(buildTestContent({ 'lines.0.code': '59400' }), { isBaby: false, fees });
+  const warnings = findClaimWarnings(buildTestContent({ 'lines.0.code': '59400' }), {
+    isBaby: false,
+    fees,
+  });
 
   expect(warnings).toEqual([{ name: 'codeNotEffective', code: '59400' }]);
 });

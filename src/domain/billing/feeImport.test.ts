@@ -12,7 +12,9 @@ test.each([
   '\ufeffFees 2027\r\n\r\nCPT code;Service;Price;Start date\r\n99213; Visit ;1200.50;2027-01-01\r\n;;;\r\n',
 ])('reads the same fee from %j', text => {
   expect(readText(text)).toEqual({
-    rows: [{ code: '99213', description: 'Visit', amountCents: 120050, effectiveFrom: '2027-01-01' }],
+    rows: [
+      { code: '99213', description: 'Visit', amountCents: 120050, effectiveFrom: '2027-01-01' },
+    ],
     problems: [],
   });
 });
@@ -37,5 +39,7 @@ test('updates a fee that exists instead of adding it again', () => {
 
   const mutations = planFeeImport(readText('Code,Description,Fee\n99213,Visit,2').rows, [fee]);
 
-  expect(mutations).toMatchObject([{ kind: 'update', recordId: 'fee', payload: { amountCents: 200 } }]);
+  expect(mutations).toMatchObject([
+    { kind: 'update', recordId: 'fee', payload: { amountCents: 200 } },
+  ]);
 });

@@ -17,13 +17,34 @@ async function readBalances(charges: object[], payments: object[]) {
 }
 
 test.each([
-  [{ kind: 'payment', party: 'client' }, { client: 900, insurer: 2000 }],
-  [{ kind: 'refund', party: 'client' }, { client: 1100, insurer: 2000 }],
-  [{ kind: 'adjustment', party: 'insurer' }, { client: 1000, insurer: 1900 }],
-  [{ kind: 'transfer', party: 'insurer' }, { client: 1100, insurer: 1900 }],
-  [{ kind: 'transfer', party: 'client' }, { client: 900, insurer: 2100 }],
-  [{ kind: 'payment', party: 'insurer', amountCents: -100 }, { client: 1000, insurer: 2100 }],
-  [{ kind: 'payment', party: 'client', voidedAt: AT }, { client: 1000, insurer: 2000 }],
+  [
+    { kind: 'payment', party: 'client' },
+    { client: 900, insurer: 2000 },
+  ],
+  [
+    { kind: 'refund', party: 'client' },
+    { client: 1100, insurer: 2000 },
+  ],
+  [
+    { kind: 'adjustment', party: 'insurer' },
+    { client: 1000, insurer: 1900 },
+  ],
+  [
+    { kind: 'transfer', party: 'insurer' },
+    { client: 1100, insurer: 1900 },
+  ],
+  [
+    { kind: 'transfer', party: 'client' },
+    { client: 900, insurer: 2100 },
+  ],
+  [
+    { kind: 'payment', party: 'insurer', amountCents: -100 },
+    { client: 1000, insurer: 2100 },
+  ],
+  [
+    { kind: 'payment', party: 'client', voidedAt: AT },
+    { client: 1000, insurer: 2000 },
+  ],
 ])('the ledger and the SQL report agree on %j', async (payment, expected) => {
   const charges = [
     { party: 'client', amountCents: 1000 },

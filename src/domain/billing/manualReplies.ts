@@ -46,7 +46,9 @@ export const STATUS_FIELDS: Field[] = [
 /** Refuses a remittance that accounts for more than the claim charged, which is a typing error. */
 export function createRemittanceRule(claim: Claim): RecordRule {
   return (values): ReturnType<RecordRule> => {
-    const amounts = Object.values(AMOUNT_PATHS).map(path => ({ amountCents: Number(values[path] ?? 0) }));
+    const amounts = Object.values(AMOUNT_PATHS).map(path => ({
+      amountCents: Number(values[path] ?? 0),
+    }));
     return sumAmounts(amounts) > sumAmounts(claim.content?.lines ?? [])
       ? { paidCents: { messageKey: 'billing.remittance.exceedsClaim' } }
       : {};
@@ -76,5 +78,8 @@ export function buildRemittance(claim: Claim, values: PathValues): Mutation[] {
       }),
     );
   const isDenied = values.paidCents === 0 && (values.isDenied === true || !values.clientShareCents);
-  return [...entries, buildStatusCommand(claim, { ...values, status: isDenied ? 'denied' : 'paid' })];
+  return [
+    ...entries,
+    buildStatusCommand(claim, { ...values, status: isDenied ? 'denied' : 'paid' }),
+  ];
 }

@@ -5,7 +5,10 @@ import type { PatchOf } from '../records';
 import { suggestFlag } from './ranges';
 import type { LabOrder, LabReport } from './types';
 
-type ReportValues = Pick<LabReport, 'clientId' | 'title' | 'labName' | 'collectedAt' | 'orderNumber'>;
+type ReportValues = Pick<
+  LabReport,
+  'clientId' | 'title' | 'labName' | 'collectedAt' | 'orderNumber'
+>;
 
 /** The values that a typed result copies from its report. */
 export function buildResultDefaults(reportId: string, report: ReportValues): PatchOf<'labResults'> {

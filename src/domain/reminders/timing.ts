@@ -1,5 +1,12 @@
 import { listAmendedRecords, type Chart } from '../chart';
-import { addDays, findInstants, toCalendarDate, toInstant, type CalendarDate, type Instant } from '../dates';
+import {
+  addDays,
+  findInstants,
+  toCalendarDate,
+  toInstant,
+  type CalendarDate,
+  type Instant,
+} from '../dates';
 import { TERM_DAYS } from '../dating';
 import type { Visit } from '../records';
 
@@ -14,7 +21,11 @@ export function addMilliseconds(instant: Instant, durationMs: number): Instant {
   return toInstant(Date.parse(instant) + durationMs);
 }
 
-export function getDateAtGestation(edd: CalendarDate, weekCount: number, dayCount = 0): CalendarDate {
+export function getDateAtGestation(
+  edd: CalendarDate,
+  weekCount: number,
+  dayCount = 0,
+): CalendarDate {
   return addDays(edd, weekCount * 7 + dayCount - TERM_DAYS);
 }
 

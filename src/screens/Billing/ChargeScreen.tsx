@@ -55,14 +55,19 @@ interface Props {
   charge?: Charge;
 }
 
-function ChargeForm({ account, charge, serviceKey }: Props & { serviceKey?: string }): ReactElement {
+function ChargeForm({
+  account,
+  charge,
+  serviceKey,
+}: Props & { serviceKey?: string }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const { chart, setup } = account;
   const [isVoiding, setIsVoiding] = useState(false);
   const providers = setup.users.filter(
-    user => (user.roles.includes('provider') && !user.deactivatedAt) || user.id === charge?.providerId,
+    user =>
+      (user.roles.includes('provider') && !user.deactivatedAt) || user.id === charge?.providerId,
   );
 
   // Fixed at opening: once the charge is saved, its service is no longer unbilled.
@@ -125,7 +130,11 @@ function ChargeForm({ account, charge, serviceKey }: Props & { serviceKey?: stri
 }
 
 /** A voided charge, or one that a submitted claim holds. */
-function LockedCharge({ account, charge, claim }: Props & { charge: Charge; claim?: Claim }): ReactElement {
+function LockedCharge({
+  account,
+  charge,
+  claim,
+}: Props & { charge: Charge; claim?: Claim }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { client } = account.chart;
@@ -137,7 +146,9 @@ function LockedCharge({ account, charge, claim }: Props & { charge: Charge; clai
     />
   );
   return (
-    <Screen header={<StackHeader title={t('billing.charge.name')} subtitle={getFullName(client)} />}>
+    <Screen
+      header={<StackHeader title={t('billing.charge.name')} subtitle={getFullName(client)} />}
+    >
       <ScrollContent maxWidth={SIZE.formWidth}>
         {charge.voidedAt ? (
           <Notice tone="warning" message={t('billing.charge.voided')} />

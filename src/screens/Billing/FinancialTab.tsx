@@ -69,7 +69,11 @@ function FinancialDetails({ account }: { account: BillingAccount }): ReactElemen
             message={t('billing.financial.unknownPayer')}
             action={
               canAddPayer && (
-                <Button label={t('billing.payer.add')} variant="text" onPress={() => setSheet('payer')} />
+                <Button
+                  label={t('billing.payer.add')}
+                  variant="text"
+                  onPress={() => setSheet('payer')}
+                />
               )
             }
           />

@@ -26,7 +26,10 @@ export function BillingSettingsScreen(): ReactElement {
   const header = (
     <StackHeader title={t('billing.settings.title')}>
       <TabStrip
-        tabs={Object.keys(SECTIONS).map(value => ({ value, label: t(`billing.settings.${value}`) }))}
+        tabs={Object.keys(SECTIONS).map(value => ({
+          value,
+          label: t(`billing.settings.${value}`),
+        }))}
         value={sectionName}
         onChange={value => setSectionName(value as SectionName)}
       />

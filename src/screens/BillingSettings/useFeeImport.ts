@@ -52,7 +52,10 @@ export function useFeeImport(fees: readonly Fee[]): Action<[]> {
       joinParts(row.code, row.description, formatter.formatMoney(row.amountCents ?? 0)),
     );
     const isConfirmed = await showAlert({
-      title: t('billing.feeImport.confirm', { addedCount, updatedCount: mutations.length - addedCount }),
+      title: t('billing.feeImport.confirm', {
+        addedCount,
+        updatedCount: mutations.length - addedCount,
+      }),
       message: listFirstLines(lines),
       confirmLabel: t('billing.feeImport.confirmAction'),
     });

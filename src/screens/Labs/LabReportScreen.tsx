@@ -121,7 +121,9 @@ function LoadedReport({ chart, report }: { chart: Chart; report: LabReport }): R
           autoFocus={!edited.id}
           getHints={values => getFlagHints(t, values)}
           deriveValues={deriveResultFlag}
-          renderExtra={() => edited.id !== undefined && <ResultTrend chart={chart} result={edited} />}
+          renderExtra={() =>
+            edited.id !== undefined && <ResultTrend chart={chart} result={edited} />
+          }
           saveLabel={t('labResult.save')}
           deleteLabel={t('common.delete')}
           onClose={() => setEdited(null)}
@@ -137,7 +139,9 @@ function ReviewNotice({ report }: { report: LabReport }): ReactElement | null {
   const name = useUserName(report.reviewedBy);
   if (!needsReview(report)) {
     const time = report.reviewedAt && formatter.formatDateTime(report.reviewedAt);
-    return time ? <Notice tone="success" message={t('labReport.reviewed', { name, time })} /> : null;
+    return time ? (
+      <Notice tone="success" message={t('labReport.reviewed', { name, time })} />
+    ) : null;
   }
   if (report.severity === 'critical') {
     return <Notice tone="danger" message={t('labReport.hasCritical')} />;

@@ -47,7 +47,12 @@ export function LabsTab({ chart }: { chart: Chart }): ReactElement {
                 onPress={() => setOpenSheet('results')}
                 grow
               />
-              <Button label={t('labs.order')} icon={Plus} onPress={() => setOpenSheet('order')} grow />
+              <Button
+                label={t('labs.order')}
+                icon={Plus}
+                onPress={() => setOpenSheet('order')}
+                grow
+              />
             </Row>
           )}
         </Row>
@@ -73,7 +78,11 @@ export function LabsTab({ chart }: { chart: Chart }): ReactElement {
         />
       )}
       {reports.length === 0 && openOrders.length === 0 && (
-        <EmptyState icon={FlaskConical} title={t('labs.emptyTitle')} message={t('labs.emptyMessage')} />
+        <EmptyState
+          icon={FlaskConical}
+          title={t('labs.emptyTitle')}
+          message={t('labs.emptyMessage')}
+        />
       )}
       {pastOrders.length > 0 &&
         (showsPastOrders ? (

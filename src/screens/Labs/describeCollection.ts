@@ -7,7 +7,11 @@ import type { LabReport, LabResult } from '../../domain/labs/types';
 import { joinParts, type Formatter } from '../../services/formatting/formatter';
 
 /** In days, or null when the client was not pregnant at `instant`. */
-export function findGestationalAge(chart: Chart, instant: Instant, timezone: string): number | null {
+export function findGestationalAge(
+  chart: Chart,
+  instant: Instant,
+  timezone: string,
+): number | null {
   const date = toCalendarDate(instant, timezone);
   const ages = listRecords(chart, 'episodes')
     .filter(episode => date <= (findPregnancyEndDate(chart, episode, timezone) ?? date))

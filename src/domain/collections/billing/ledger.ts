@@ -70,7 +70,11 @@ export const CHARGES = defineCollection({
       // Any well-formed code is accepted, and is its own label.
       diagnosisCodes: { type: 'multiChoice', options: [], optionLabels: {} },
       serviceKind: { type: 'choice', ...SERVICE_KIND_OPTIONS },
-      coveredServices: { type: 'multiChoice', ...SERVICE_KIND_OPTIONS, isVisible: values => values.coveredServices != null },
+      coveredServices: {
+        type: 'multiChoice',
+        ...SERVICE_KIND_OPTIONS,
+        isVisible: values => values.coveredServices != null,
+      },
     }),
     ...VOID_FIELDS,
   ],
@@ -100,41 +104,49 @@ export function buildChargeSections(providers: readonly { id: string; name: stri
     },
   });
   const sections = [
-    { fields: pickChargeFields('serviceDate', 'description', 'code', 'modifiers', 'revenueCode', 'units', 'amountCents', 'coveredServices') },
+    {
+      fields: pickChargeFields(
+        'serviceDate',
+        'description',
+        'code',
+        'modifiers',
+        'revenueCode',
+        'units',
+        'amountCents',
+        'coveredServices',
+      ),
+    },
     { fields: [...pickChargeFields('party', 'placeOfService'), ...providerFields] },
   ];
   return { sections, diagnosisSection: { fields: pickChargeFields('diagnosisCodes') } };
 }
 
 export const PAYMENT_FIELDS = defineFields('billing.payment.fields', {
-      kind: {
-        type: 'choice',
-        options: ['payment', 'refund', 'adjustment', 'transfer'],
-        isRequired: true,
-        width: 'full',
-      },
-      amountCents: { ...AMOUNT, min: 1 },
-      party: PARTY,
-      method: {
-        type: 'choice',
-        options: ['cash', 'check', 'card', 'bankTransfer', 'other'],
-        isRequired: true,
-        isVisible: values => values.kind === 'payment' || values.kind === 'refund',
-      },
-      at: { type: 'dateTime', isRequired: true },
-      reference: { type: 'text' },
-      note: { type: 'text' },
-    });
+  kind: {
+    type: 'choice',
+    options: ['payment', 'refund', 'adjustment', 'transfer'],
+    isRequired: true,
+    width: 'full',
+  },
+  amountCents: { ...AMOUNT, min: 1 },
+  party: PARTY,
+  method: {
+    type: 'choice',
+    options: ['cash', 'check', 'card', 'bankTransfer', 'other'],
+    isRequired: true,
+    isVisible: values => values.kind === 'payment' || values.kind === 'refund',
+  },
+  at: { type: 'dateTime', isRequired: true },
+  reference: { type: 'text' },
+  note: { type: 'text' },
+});
 
 export const PAYMENTS = defineCollection({
   name: 'payments',
   labelKey: 'billing.payment.name',
   writerRoles: ADMIN_ROLES,
   isDeletable: false,
-  fields: [
-    ...PAYMENT_FIELDS,
-    ...VOID_FIELDS,
-  ],
+  fields: [...PAYMENT_FIELDS, ...VOID_FIELDS],
   getIndexValues: payment => ({
     clientId: payment.clientId,
     parentId: payment.claimId,

@@ -47,10 +47,19 @@ export function BalanceList({ query }: { query: UseQueryResult<AgedBalance[]> })
         ...[item.balanceCents, ...item.agedCents].map(cents => cents / 100),
       ]),
     ];
-    return shareFile(buildCsvFile(title, [formatCsvRows(rows)]), { action: 'export', subject: title });
+    return shareFile(buildCsvFile(title, [formatCsvRows(rows)]), {
+      action: 'export',
+      subject: title,
+    });
   });
 
-  function renderBalance({ clientId, name, balanceCents, agedCents, ...item }: AgedBalance): ReactElement {
+  function renderBalance({
+    clientId,
+    name,
+    balanceCents,
+    agedCents,
+    ...item
+  }: AgedBalance): ReactElement {
     const oldestGroup = AGE_GROUPS.filter((_, index) => agedCents[index] > 0).at(-1);
     return (
       <Card paddingY="xs">
@@ -69,7 +78,9 @@ export function BalanceList({ query }: { query: UseQueryResult<AgedBalance[]> })
     <Column paddingX="md" paddingY="xs">
       <Card
         title={title}
-        action={<Button label={t('billing.ledger.export')} variant="text" onPress={exporting.run} />}
+        action={
+          <Button label={t('billing.ledger.export')} variant="text" onPress={exporting.run} />
+        }
       >
         <SegmentedControl
           label={title}

@@ -34,7 +34,9 @@ function suggestCodes({ chart }: BillingAccount, values: PathValues): string[] {
   const gestationDays =
     serviceDate && isPregnant ? calculateGestationalAge(episode?.edd, serviceDate) : null;
   return [
-    ...listDiagnosisCodes(listPostedCharges(chart).filter(charge => charge.serviceDate === serviceDate)),
+    ...listDiagnosisCodes(
+      listPostedCharges(chart).filter(charge => charge.serviceDate === serviceDate),
+    ),
     ...(gestationDays === null ? [] : [getGestationCode(gestationDays)]),
   ];
 }

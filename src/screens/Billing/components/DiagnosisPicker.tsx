@@ -22,7 +22,12 @@ interface Props {
   onChange(codes: string[]): void;
 }
 
-export function DiagnosisPicker({ codes, suggestedCodes, isDisabled, onChange }: Props): ReactElement {
+export function DiagnosisPicker({
+  codes,
+  suggestedCodes,
+  isDisabled,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const typedCode = normalizeDiagnosisCode(query);
@@ -59,7 +64,9 @@ export function DiagnosisPicker({ codes, suggestedCodes, isDisabled, onChange }:
           />
         ))}
       </DividedList>
-      {isDisabled && codes.length === 0 && <Text color="textSecondary">{t('common.notRecorded')}</Text>}
+      {isDisabled && codes.length === 0 && (
+        <Text color="textSecondary">{t('common.notRecorded')}</Text>
+      )}
       {!isDisabled && codes.length >= MAX_LINE_DIAGNOSES && (
         <Text variant="label" color="textSecondary">
           {t('billing.diagnoses.full')}

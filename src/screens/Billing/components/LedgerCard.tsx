@@ -58,7 +58,10 @@ export function LedgerCard({ client, entries }: Props): ReactElement {
     const netCents = entry.change.client + entry.change.insurer;
     const isTransfer = entry.payment?.kind === 'transfer';
     const details = entry.charge
-      ? joinParts(describeProcedure(entry.charge), t(`billing.billedTo.${record.party ?? 'client'}`))
+      ? joinParts(
+          describeProcedure(entry.charge),
+          t(`billing.billedTo.${record.party ?? 'client'}`),
+        )
       : describePaymentDetails(formatter, entry.payment);
     return (
       <AmountRow

@@ -35,7 +35,12 @@ export function PaymentDetailSheet({ payment, onClose }: Props): ReactElement {
   }
   const footer = !payment.voidedAt && (
     <Row gap="sm" wrap>
-      <Button label={t('billing.void.action')} variant="danger" onPress={() => setIsVoiding(true)} grow />
+      <Button
+        label={t('billing.void.action')}
+        variant="danger"
+        onPress={() => setIsVoiding(true)}
+        grow
+      />
       {hasReceipt && <Button label={t('billing.documents.receipt')} onPress={openReceipt} grow />}
     </Row>
   );

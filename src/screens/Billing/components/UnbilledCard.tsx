@@ -13,7 +13,11 @@ import { useFormatter } from '../../../contexts/RegionalContext';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { getServiceKey } from '../../../domain/billing/services';
 import type { BillingAccount } from '../../../domain/billing/types';
-import { listBillableItems, planBilling, type BillableItem } from '../../../domain/billing/unbilled';
+import {
+  listBillableItems,
+  planBilling,
+  type BillableItem,
+} from '../../../domain/billing/unbilled';
 import { useAction } from '../../../hooks/useAction';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
 import { joinParts } from '../../../services/formatting/formatter';

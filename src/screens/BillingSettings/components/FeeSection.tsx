@@ -24,7 +24,11 @@ export function FeeSection({ setup }: { setup: BillingSetup }): ReactElement {
   return (
     <>
       {setup.fees.length === 0 ? (
-        <EmptyState icon={ListChecks} title={t('billing.fee.emptyTitle')} message={t('billing.fee.emptyMessage')}>
+        <EmptyState
+          icon={ListChecks}
+          title={t('billing.fee.emptyTitle')}
+          message={t('billing.fee.emptyMessage')}
+        >
           <Button {...addProps} />
           <Button {...importProps} variant="secondary" />
         </EmptyState>

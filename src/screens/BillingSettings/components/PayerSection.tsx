@@ -17,7 +17,11 @@ export function PayerSection({ setup }: { setup: BillingSetup }): ReactElement {
   return (
     <>
       {setup.payers.length === 0 ? (
-        <EmptyState icon={Landmark} title={t('billing.payer.emptyTitle')} message={t('billing.payer.emptyMessage')}>
+        <EmptyState
+          icon={Landmark}
+          title={t('billing.payer.emptyTitle')}
+          message={t('billing.payer.emptyMessage')}
+        >
           <Button {...addProps} />
         </EmptyState>
       ) : (

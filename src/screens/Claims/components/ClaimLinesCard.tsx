@@ -24,7 +24,10 @@ export function ClaimLinesCard({ clientId, content, onEdit }: Props): ReactEleme
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const editButton = onEdit && (
-    <EditButton label={t('billing.claim.chooseCharges')} onPress={() => onEdit({ name: 'charges' })} />
+    <EditButton
+      label={t('billing.claim.chooseCharges')}
+      onPress={() => onEdit({ name: 'charges' })}
+    />
   );
   return (
     <Card title={t('billing.claim.services')} gap="none" action={editButton}>
@@ -45,7 +48,11 @@ export function ClaimLinesCard({ clientId, content, onEdit }: Props): ReactEleme
             onPress={onEdit && (() => navigation.navigate(ROUTES.charge, { clientId, chargeId }))}
           />
         ))}
-        <AmountRow title={t('billing.claim.total')} cents={sumAmounts(content.lines)} color="primary" />
+        <AmountRow
+          title={t('billing.claim.total')}
+          cents={sumAmounts(content.lines)}
+          color="primary"
+        />
       </DividedList>
     </Card>
   );

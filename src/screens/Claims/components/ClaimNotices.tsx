@@ -30,7 +30,9 @@ export function ClaimNotices({ account, claim, content }: Props): ReactElement {
     const message = state === 'replaced' || state === 'held' ? null : claim.responseText;
     return <Notice tone={CLAIM_TONES[state]} message={message ?? explanation} />;
   }
-  const earlierResponse = account.claims.find(({ id }) => id === claim.replacesClaimId)?.responseText;
+  const earlierResponse = account.claims.find(
+    ({ id }) => id === claim.replacesClaimId,
+  )?.responseText;
   const warnings = findClaimWarnings(content, {
     isBaby: account.chart.client.type === 'newborn',
     fees: account.setup.fees,
@@ -46,13 +48,19 @@ export function ClaimNotices({ account, claim, content }: Props): ReactElement {
         />
       )}
       {claim.replacesClaimId && (
-        <Notice message={[t('billing.claim.isCorrection'), earlierResponse].filter(Boolean).join('\n')} />
+        <Notice
+          message={[t('billing.claim.isCorrection'), earlierResponse].filter(Boolean).join('\n')}
+        />
       )}
       {account.setup.profile?.isTestMode && (
         <Notice tone="warning" message={t('billing.profile.fields.isTestMode')} />
       )}
       {warnings.map(({ name, code }) => (
-        <Notice key={`${name}:${code}`} tone="warning" message={t(`billing.warnings.${name}`, { code })} />
+        <Notice
+          key={`${name}:${code}`}
+          tone="warning"
+          message={t(`billing.warnings.${name}`, { code })}
+        />
       ))}
     </>
   );

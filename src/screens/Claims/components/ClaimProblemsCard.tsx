@@ -39,7 +39,13 @@ interface ProblemRow {
   onPress(): void;
 }
 
-export function ClaimProblemsCard({ account, content, problems, isError, onEdit }: Props): ReactElement {
+export function ClaimProblemsCard({
+  account,
+  content,
+  problems,
+  isError,
+  onEdit,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
@@ -59,14 +65,18 @@ export function ClaimProblemsCard({ account, content, problems, isError, onEdit 
       return {
         key: `${provider.userId}.${name}`,
         title: describeProblem(problem, name),
-        subtitle: account.setup.users.find(user => user.id === provider.userId)?.name ?? t('user.unknown'),
+        subtitle:
+          account.setup.users.find(user => user.id === provider.userId)?.name ?? t('user.unknown'),
         onPress: () => onEdit({ name: 'provider', userId: provider.userId }),
       };
     }
     return {
       key: problem.field,
       title: describeProblem(problem, name),
-      subtitle: joinParts(line.description, line.serviceDate && formatter.formatDate(line.serviceDate)),
+      subtitle: joinParts(
+        line.description,
+        line.serviceDate && formatter.formatDate(line.serviceDate),
+      ),
       onPress: () =>
         problem.cause === 'claimed'
           ? onEdit({ name: 'charges' })

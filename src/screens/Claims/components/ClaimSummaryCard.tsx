@@ -24,7 +24,10 @@ export function ClaimSummaryCard({ claim, content, onEdit }: Props): ReactElemen
   const { t } = useTranslation();
   const subscriber = content.subscriber ?? content.patient;
 
-  function renderEditButton(labelKey: string, name: 'paymentMethod' | 'policy' | 'details'): ReactElement | undefined {
+  function renderEditButton(
+    labelKey: string,
+    name: 'paymentMethod' | 'policy' | 'details',
+  ): ReactElement | undefined {
     return onEdit && <EditButton label={t(labelKey)} onPress={() => onEdit({ name })} />;
   }
 
@@ -54,7 +57,9 @@ export function ClaimSummaryCard({ claim, content, onEdit }: Props): ReactElemen
         <Divider />
         <Row gap="sm">
           {renderValues({
-            'billing.problems.owners.policy': [subscriber.firstName, subscriber.lastName].join(' ').trim(),
+            'billing.problems.owners.policy': [subscriber.firstName, subscriber.lastName]
+              .join(' ')
+              .trim(),
             'billing.coverage.fields.groupNumber': content.groupNumber,
             'billing.coverage.fields.authorizationNumber': content.authorizationNumber,
           })}

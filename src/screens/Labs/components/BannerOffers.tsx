@@ -41,7 +41,10 @@ function OfferCard({ offer }: { offer: BannerOffer }): ReactElement {
   const { write } = useWorkspace();
   const canWrite = useCanWrite('episodes');
   const acceptance = useAction(() => write([offer.mutation]));
-  const field = findField(offer.mutation.collection, offer.kind === 'gbs' ? 'gbsStatus' : 'bloodType');
+  const field = findField(
+    offer.mutation.collection,
+    offer.kind === 'gbs' ? 'gbsStatus' : 'bloodType',
+  );
   const title = t(`labs.offers.${offer.kind}`, {
     value: field && formatter.formatFieldValue(field, offer.value),
   });

@@ -20,7 +20,9 @@ export function LabOrderRow({ order }: { order: LabOrder }): ReactElement {
         order.status === 'cancelled' ? t('labOrder.fields.statusOptions.cancelled') : order.labName,
         order.syncState !== 'synced' && t(`record.${order.syncState}`),
       )}
-      trailing={order.isUrgent ? <Chip label={t('labOrder.fields.isUrgent')} tone="warning" /> : null}
+      trailing={
+        order.isUrgent ? <Chip label={t('labOrder.fields.isUrgent')} tone="warning" /> : null
+      }
       onPress={() =>
         navigation.navigate(ROUTES.labOrder, { clientId: order.clientId, orderId: order.id })
       }

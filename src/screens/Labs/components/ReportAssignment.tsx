@@ -53,7 +53,11 @@ export function ReportAssignment({ report, suggestedClientIds }: Props): ReactEl
       {queued && <Notice tone="danger" message={describeErrorCode(t, queued.errorCode ?? '')} />}
       {report.clientId ? (
         <Row gap="sm" wrap>
-          <Button label={t('labReport.reassign')} variant="secondary" onPress={() => setIsPicking(true)} />
+          <Button
+            label={t('labReport.reassign')}
+            variant="secondary"
+            onPress={() => setIsPicking(true)}
+          />
           <Button label={t('labReport.remove')} variant="dangerText" onPress={removal.run} />
         </Row>
       ) : (

@@ -40,7 +40,10 @@ export function ReportDetailsCard({ report, children }: Props): ReactElement {
     <Card title={t('labReport.details')}>
       <DetailList details={details} />
       {report.documentProblem && (
-        <Notice tone="warning" message={t(`labReport.documentProblems.${report.documentProblem}`)} />
+        <Notice
+          tone="warning"
+          message={t(`labReport.documentProblems.${report.documentProblem}`)}
+        />
       )}
       {fileIds.length > 0 || children ? (
         <Row gap="sm" wrap>
@@ -52,7 +55,9 @@ export function ReportDetailsCard({ report, children }: Props): ReactElement {
               })}
               icon={FileText}
               variant="secondary"
-              onPress={() => navigation.navigate(ROUTES.labDocument, { reportId: report.id, fileId })}
+              onPress={() =>
+                navigation.navigate(ROUTES.labDocument, { reportId: report.id, fileId })
+              }
             />
           ))}
           {children}

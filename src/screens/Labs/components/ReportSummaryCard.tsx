@@ -21,7 +21,13 @@ const MIN_ROW_COUNT = 3;
 const MAX_ROW_COUNT = 8;
 
 /** A report's flagged results, filled up with its first other ones. */
-export function ReportSummaryCard({ chart, report }: { chart: Chart; report: LabReport }): ReactElement {
+export function ReportSummaryCard({
+  chart,
+  report,
+}: {
+  chart: Chart;
+  report: LabReport;
+}): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();

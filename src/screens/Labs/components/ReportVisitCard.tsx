@@ -17,7 +17,13 @@ import { useAction } from '../../../hooks/useAction';
 import { useCanWrite } from '../../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
 
-export function ReportVisitCard({ chart, report }: { chart: Chart; report: LabReport }): ReactElement {
+export function ReportVisitCard({
+  chart,
+  report,
+}: {
+  chart: Chart;
+  report: LabReport;
+}): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
@@ -60,7 +66,11 @@ export function ReportVisitCard({ chart, report }: { chart: Chart; report: LabRe
           onClose={() => setIsPicking(false)}
           footer={
             attached && (
-              <Button label={t('labReport.detach')} variant="secondary" onPress={() => attachment.run(null)} />
+              <Button
+                label={t('labReport.detach')}
+                variant="secondary"
+                onPress={() => attachment.run(null)}
+              />
             )
           }
         >

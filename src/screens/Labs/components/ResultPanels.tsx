@@ -38,7 +38,9 @@ function PanelCard({ panel, results, onPress }: Props & { panel: Panel }): React
       <DividedList>
         {shown.map(result => {
           const earlierVersions = listEarlierVersions(result, results);
-          const row = <ResultRow key={result.id} result={result} earlierVersions={earlierVersions} />;
+          const row = (
+            <ResultRow key={result.id} result={result} earlierVersions={earlierVersions} />
+          );
           return onPress ? (
             <Touchable key={result.id} onPress={() => onPress(result)}>
               {row}

@@ -7,7 +7,11 @@ import { useFormatter } from '../../../contexts/RegionalContext';
 import { listRecords, type Chart } from '../../../domain/chart';
 import { toInstant } from '../../../domain/dates';
 import { listSameTestResults } from '../../../domain/labs/grouping';
-import { calculateTicks, parseNumericValue, parseReferenceRange } from '../../../domain/labs/ranges';
+import {
+  calculateTicks,
+  parseNumericValue,
+  parseReferenceRange,
+} from '../../../domain/labs/ranges';
 import { getResultSeverity, getResultTime } from '../../../domain/labs/results';
 import type { LabResult } from '../../../domain/labs/types';
 import { describeCollection } from '../describeCollection';
@@ -25,7 +29,9 @@ function buildPoints(results: readonly LabResult[]): ChartPoint[] {
     const y = parseNumericValue(result.value);
     const severity = getResultSeverity(result);
     const x = Date.parse(getResultTime(result));
-    return y === null ? [] : [{ x, y, severity: severity ? POINT_SEVERITIES[severity] : undefined }];
+    return y === null
+      ? []
+      : [{ x, y, severity: severity ? POINT_SEVERITIES[severity] : undefined }];
   });
 }
 
@@ -38,7 +44,8 @@ export function ResultTrend({ chart, result }: Props): ReactElement {
   const range = parseReferenceRange(result.referenceRange);
   const limits = [range?.low, range?.high].filter(limit => limit !== undefined);
   const xValues = [...new Set([points.at(0)?.x ?? 0, points.at(-1)?.x ?? 0])];
-  const yTicks = points.length > 0 ? calculateTicks([...points.map(point => point.y), ...limits]) : [];
+  const yTicks =
+    points.length > 0 ? calculateTicks([...points.map(point => point.y), ...limits]) : [];
   const band = { low: range?.low ?? yTicks[0], high: range?.high ?? yTicks[yTicks.length - 1] };
   return (
     <>
@@ -54,7 +61,11 @@ export function ResultTrend({ chart, result }: Props): ReactElement {
       )}
       <DividedList>
         {[...results].reverse().map(item => (
-          <ResultRow key={item.id} result={item} title={describeCollection(formatter, chart, item)} />
+          <ResultRow
+            key={item.id}
+            result={item}
+            title={describeCollection(formatter, chart, item)}
+          />
         ))}
       </DividedList>
       {results.length < 2 && <Text color="textSecondary">{t('labResult.noTrend')}</Text>}

@@ -24,7 +24,12 @@ export function VisitLabsCard({ chart, visit }: Props): ReactElement {
   const orders = listRecords(chart, 'labOrders').filter(order => order.visitId === visit.id);
   const reports = listRecords(chart, 'labReports').filter(report => report.visitId === visit.id);
   const action = canOrder && (
-    <Button label={t('labs.order')} icon={Plus} variant="text" onPress={() => setIsOrdering(true)} />
+    <Button
+      label={t('labs.order')}
+      icon={Plus}
+      variant="text"
+      onPress={() => setIsOrdering(true)}
+    />
   );
   return (
     <>

@@ -12,7 +12,10 @@ import { ReminderRow } from './ReminderRow';
 import { useReminderActions } from './useReminderActions';
 
 /** The client's open reminders, under her latest pregnancy. */
-export function ClientRemindersCard({ chart, episode }: SlotProps['episodeSections']): ReactElement | null {
+export function ClientRemindersCard({
+  chart,
+  episode,
+}: SlotProps['episodeSections']): ReactElement | null {
   const { t } = useTranslation();
   const groups = useOpenReminders().data;
   const actions = useReminderActions();

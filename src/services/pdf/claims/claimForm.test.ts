@@ -48,10 +48,16 @@ test('the printer offset moves the data from its grid position', async () => {
   const dataOnlyOffset = { rightMm: 2.54, downMm: -2.54 };
   const onGrid = findWord(await buildClaimForm(buildTestContent(), DATA_ONLY), 'ABC123456');
 
-  const moved = findWord(await buildClaimForm(buildTestContent(), { ...OPTIONS, dataOnlyOffset }), 'ABC123456');
+  const moved = findWord(
+    await buildClaimForm(buildTestContent(), { ...OPTIONS, dataOnlyOffset }),
+    'ABC123456',
+  );
 
   expect(onGrid.left).toBeCloseTo(22 + 7.2 * 49);
-  expect([moved.left - onGrid.left, moved.top - onGrid.top]).toEqual([expect.closeTo(7.2), expect.closeTo(-7.2)]);
+  expect([moved.left - onGrid.left, moved.top - onGrid.top]).toEqual([
+    expect.closeTo(7.2),
+    expect.closeTo(-7.2),
+  ]);
 });
 
 test('sets a long member ID smaller instead of cutting it', async () => {

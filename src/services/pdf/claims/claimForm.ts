@@ -1,4 +1,12 @@
-import { PDFDocument, PageSizes, PrintScaling, StandardFonts, degrees, rgb, type PDFEmbeddedPage } from 'pdf-lib';
+import {
+  PDFDocument,
+  PageSizes,
+  PrintScaling,
+  StandardFonts,
+  degrees,
+  rgb,
+  type PDFEmbeddedPage,
+} from 'pdf-lib';
 import type { ClaimContent } from '../../../domain/billing/types';
 import type { CalendarDate } from '../../../domain/dates';
 import { layOutCms1500 } from './cms1500';

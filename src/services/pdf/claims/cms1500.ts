@@ -86,13 +86,11 @@ function buildClaimCells(content: ClaimContent, diagnosisCodes: string[]): Cell[
     [36, 1, fitText(content.note, 48)],
     [36, 57, 'X'],
     [37, 42, '0'],
-    ...diagnosisCodes.map(
-      (code, index): Cell => [
-        38 + Math.floor(index / 4),
-        3 + 13 * (index % 4),
-        fitText(code.replace('.', ''), 7),
-      ],
-    ),
+    ...diagnosisCodes.map((code, index): Cell => [
+      38 + Math.floor(index / 4),
+      3 + 13 * (index % 4),
+      fitText(code.replace('.', ''), 7),
+    ]),
     [38, 50, isOriginal ? '' : FREQUENCY_CODES[content.frequency]],
     [38, 62, isOriginal ? '' : fitText(content.originalClaimNumber, 50), 18],
     [40, 50, fitText(content.authorizationNumber, 50), 29],

@@ -10,7 +10,13 @@ import {
   splitPages,
   type ClaimLayout,
 } from './shapes';
-import { FIRST_SERVICE_ROW, SERVICE_ROW_COUNT, buildUb04Artwork, getColumnX, getRowY } from './ub04Artwork';
+import {
+  FIRST_SERVICE_ROW,
+  SERVICE_ROW_COUNT,
+  buildUb04Artwork,
+  getColumnX,
+  getRowY,
+} from './ub04Artwork';
 
 type Cell = [row: number, column: number, text: string | null | undefined, width?: number];
 
