@@ -7,21 +7,25 @@ const HEIGHT_BY_WIDTH: Record<number, number> = {
   390: 844,
   507: 834,
   834: 1194,
+  // A phone in landscape.
+  844: 390,
   1194: 834,
 };
 const WIDTHS = (process.env.WIDTHS ?? '320,390,507,834,1194').split(',').map(Number);
 const THEMES = (process.env.THEMES ?? 'light,dark').split(',') as ('light' | 'dark')[];
+const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);
+const OUTPUT_DIRECTORY = FONT_SCALE === 1 ? 'screenshots' : `screenshots/font-scale-${FONT_SCALE}`;
 
 type TestFixtures = Pick<
   Parameters<Parameters<typeof test>[2]>[0],
   'createPractice' | 'openDevice' | 'openPage'
 >;
 
-/** Runs `walk` once per width. WIDTHS and THEMES in the environment narrow a run. */
+/** Runs `walk` once per width. WIDTHS, THEMES and FONT_SCALE in the environment configure a run. */
 export function defineScreenshots(title: string, walk: (fixtures: TestFixtures) => Promise<void>) {
   for (const width of WIDTHS) {
     test.describe(`${width}`, () => {
-      test.use({ viewport: { width, height: HEIGHT_BY_WIDTH[width] } });
+      test.use({ viewport: { width, height: HEIGHT_BY_WIDTH[width] }, fontScale: FONT_SCALE });
       test(title, ({ createPractice, openDevice, openPage }) =>
         walk({ createPractice, openDevice, openPage }),
       );
@@ -41,7 +45,7 @@ export async function captureScreen({ page }: { page: Page }, name: string) {
       await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
     });
     await page.screenshot({
-      path: `screenshots/${name}-${page.viewportSize()?.width}-${theme}.png`,
+      path: `${OUTPUT_DIRECTORY}/${name}-${page.viewportSize()?.width}-${theme}.png`,
     });
     if (process.env.AXE !== 'off') {
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
