@@ -54,14 +54,30 @@ export async function countUploads(
 
 export async function insertUpload(
   transaction: Transaction,
-  upload: Omit<Upload, 'state' | 'errorCode'>,
+  upload: Omit<Upload, 'state' | 'errorCode'> & { bytes: Uint8Array },
 ): Promise<void> {
   await transaction.query(
     `INSERT INTO files (id, client_id, name, content_type, sha256, state, stored_at)
      VALUES (?, ?, ?, ?, ?, 'pending', ?)`,
     [upload.id, upload.clientId, upload.name, upload.contentType, upload.sha256, upload.storedAt],
   );
+  await transaction.query('INSERT INTO upload_contents (id, content) VALUES (?, ?)', [
+    upload.id,
+    upload.bytes,
+  ]);
   transaction.markChanged(OUTBOX_TOPIC, QUEUED_TOPIC);
+}
+
+/** Null once the file has been uploaded or discarded. */
+export async function readUploadContent(
+  reader: SqlReader,
+  fileId: string,
+): Promise<Uint8Array | null> {
+  const [row] = await reader.query<{ content: ArrayBuffer | Uint8Array }>(
+    'SELECT content FROM upload_contents WHERE id = ?',
+    [fileId],
+  );
+  return row ? new Uint8Array(row.content) : null;
 }
 
 export async function insertDownload(
@@ -86,6 +102,9 @@ export async function setUploadState(
     errorCode,
     fileId,
   ]);
+  if (state === 'uploaded' || state === 'discarded') {
+    await transaction.query('DELETE FROM upload_contents WHERE id = ?', [fileId]);
+  }
   transaction.markChanged(OUTBOX_TOPIC);
 }
 

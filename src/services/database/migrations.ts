@@ -92,6 +92,8 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX files_by_state ON files (state)',
     'CREATE TABLE local_state (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
+  // A second copy of each file that the server lacks, because the file directory has no fsync.
+  ['CREATE TABLE upload_contents (id TEXT PRIMARY KEY, content BLOB NOT NULL)'],
 ];
 
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -9,6 +9,7 @@ import {
   insertUpload,
   readOfflineFileIds,
   readStoredFileIds,
+  readUploadContent,
 } from '../database/fileRows';
 import type { FileDirectory, PdfServices } from '../platform/fileServices';
 import type { SyncContext } from '../sync/context';
@@ -22,7 +23,10 @@ export interface FileContext extends SyncContext, Pick<PdfServices, 'calculateSh
   directory: FileDirectory;
 }
 
-/** This device's files. Content is written before its row, so a row always has content. */
+/**
+ * This device's files. Content is written before its row. A power cut can still lose a recent write
+ * to the directory, so the database also holds a new file until the server has it.
+ */
 export class FileStore {
   /** Keeps the removal of untracked content from running between those two writes. */
   private readonly queue = new TaskQueue();
@@ -58,7 +62,7 @@ export class FileStore {
   /** Reads the local copy, or else downloads one. A `FileError` says why neither is available. */
   async readFile(fileId: string): Promise<Uint8Array> {
     try {
-      return (await this.context.directory.read(fileId)) ?? (await this.storeDownload(fileId));
+      return (await this.readLocalFile(fileId)) ?? (await this.storeDownload(fileId));
     } catch (error) {
       if (error instanceof ApiError && error.status === null) {
         throw new FileError('notDownloaded');
@@ -67,6 +71,20 @@ export class FileStore {
         ? new FileError('notUploaded')
         : error;
     }
+  }
+
+  /** Null when this device has no intact copy. Rewrites content that the directory lost. */
+  async readLocalFile(fileId: string): Promise<Uint8Array | null> {
+    const { database, directory } = this.context;
+    const storedBytes = await directory.read(fileId);
+    if (storedBytes) {
+      return storedBytes;
+    }
+    const bytes = await readUploadContent(database, fileId);
+    if (bytes) {
+      await this.queue.run(() => directory.write(fileId, bytes));
+    }
+    return bytes;
   }
 
   async storeDownload(fileId: string): Promise<Uint8Array> {

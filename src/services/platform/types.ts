@@ -3,10 +3,10 @@ import type { ComponentType } from 'react';
 import type { Storage } from 'redux-persist';
 import type { Unsubscribe } from '../events';
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 export interface SqlConnection {
-  /** Runs one statement and returns its rows. */
+  /** Runs one statement and returns its rows. A BLOB is an `ArrayBuffer` or a `Uint8Array`. */
   execute(sql: string, parameters: readonly SqlValue[]): Promise<unknown[]>;
   close(): Promise<void>;
 }

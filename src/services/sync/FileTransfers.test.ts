@@ -9,6 +9,7 @@ import { buildCommand, buildCreate } from '../../domain/mutations';
 import { eraseReplica } from '../database/eraseReplica';
 import {
   discardUpload,
+  readUploadContent,
   readUploads,
   requeueUploadedFiles,
   retryUpload,
@@ -69,6 +70,30 @@ describe('uploads', () => {
     device.server.setNetworkMode('online');
     await device.transferAfterRestart();
     expect(device.serverFiles.get(fileId)).toEqual(BYTES);
+  });
+
+  test('a file that a power cut removed from the directory is still uploaded', async () => {
+    const device = await createFileDevice();
+    const fileId = await device.saveFile();
+    await device.directory.remove(fileId);
+    await device.transferAfterRestart();
+    expect(device.serverFiles.get(fileId)).toEqual(BYTES);
+  });
+
+  test('a file that a power cut removed from the directory opens offline after its upload', async () => {
+    const device = await createFileDevice();
+    const fileId = await device.saveFile();
+    await device.directory.remove(fileId);
+    await device.transferAfterRestart();
+    device.server.setNetworkMode('offline');
+    expect(await device.store.readFile(fileId)).toEqual(BYTES);
+  });
+
+  test('the database drops its copy of an uploaded file', async () => {
+    const device = await createFileDevice();
+    const fileId = await device.saveFile();
+    await device.transfer();
+    expect(await readUploadContent(device.database, fileId)).toBeNull();
   });
 
   test('a pending upload counts as unsynced work', async () => {

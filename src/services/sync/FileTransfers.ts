@@ -98,7 +98,7 @@ export class FileTransfers {
 
   /** Returns the error that concerns this file alone, or null when the server has the file. */
   private async sendFile(upload: Upload): Promise<Pick<ApiError, 'code' | 'isTransient'> | null> {
-    const bytes = await this.context.directory.read(upload.id);
+    const bytes = await this.store.readLocalFile(upload.id);
     if (!bytes) {
       return { code: 'file_unreadable', isTransient: false };
     }
