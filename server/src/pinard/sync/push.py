@@ -3,6 +3,7 @@
 from pinard.accounts.authentication import Principal
 from pinard.accounts.authorship import load_device_authors, resolve_author
 from pinard.errors import ApiError
+from pinard.labor.outcomes import reconcile_outcomes
 from pinard.sync.batch import WriteBatch
 from pinard.sync.mutation import Mutation, MutationResult
 from pinard.sync.schemas import PushItem
@@ -38,5 +39,7 @@ def apply_push_items(
                 author=author,
             )
         )
-    results = iter(apply_mutations(batch, [item for item in entries if isinstance(item, Mutation)]))
+    mutations = [entry for entry in entries if isinstance(entry, Mutation)]
+    results = iter(apply_mutations(batch, mutations))
+    reconcile_outcomes(batch, mutations)
     return [next(results) if isinstance(entry, Mutation) else entry for entry in entries]
