@@ -3,8 +3,8 @@ import { createTestDevice } from '../../../dev/testing/createTestDevice';
 import SHARED from '../../../test-cases/outcomes.json';
 import { deriveChildClientId } from '../../domain/labor/ids';
 import { buildCreate, buildDelete, type Mutation } from '../../domain/mutations';
-import { readBirthUpdates } from './birthUpdates';
 import { readRecord } from './recordQueries';
+import { saveMutations } from './saveMutations';
 
 const BIRTH_AT = '2027-03-10T08:05:00.000Z';
 
@@ -18,9 +18,9 @@ async function createLaborDevice(episode = {}, labor = {}) {
   const device = await createTestDevice(server);
   await device.sync();
 
-  async function write(mutation: Mutation) {
-    await device.write(mutation);
-    await device.write(...(await readBirthUpdates(device.database, [mutation])));
+  function write(mutation: Mutation) {
+    const context = { authorId: server.owner.id, createdAt: new Date().toISOString() };
+    return device.database.transact(transaction => saveMutations(transaction, [mutation], context));
   }
   return {
     database: device.database,

@@ -4,7 +4,7 @@ import { isLikelyDuplicate, normalizeText, parseSearchTerms } from '../../domain
 import type { SqlReader } from './Database';
 import { parseRecord, type DocumentRow } from './recordQueries';
 
-export const DUE_SOON_DAYS = 30;
+const DUE_SOON_DAYS = 30;
 
 /** A labor that was left open does not outlast its episode. */
 const SELECT_LABORING_CLIENTS = `

@@ -4,10 +4,9 @@ import type { Mutation } from '../../domain/mutations';
 import { createApiClient, type ApiClient } from '../api/client';
 import type { Database, Transaction } from '../database/Database';
 import { eraseReplica } from '../database/eraseReplica';
-import { writeMutations } from '../database/localWrites';
 import { openDatabase } from '../database/openDatabase';
 import { pruneAcknowledgedItems } from '../database/outboxResults';
-import { readBirthUpdates } from '../database/birthUpdates';
+import { saveMutations } from '../database/saveMutations';
 import { FileStore } from '../files/FileStore';
 import type { FileServices } from '../platform/fileServices';
 import type { CoreServices } from '../platform/types';
@@ -21,7 +20,7 @@ export interface Workspace {
   database: Database;
   api: ApiClient;
   scheduler: SyncScheduler;
-  /** Commits `mutations`, their `readBirthUpdates` and `alsoWrite` in one durable transaction. */
+  /** Commits `mutations`, and the work of `alsoWrite`, in one durable transaction. */
   write(
     mutations: readonly Mutation[],
     alsoWrite?: (transaction: Transaction) => Promise<void>,
@@ -68,12 +67,10 @@ export async function openWorkspace(
   const buildWrite =
     (mutations: readonly Mutation[], alsoWrite?: (transaction: Transaction) => Promise<void>) =>
     async (transaction: Transaction): Promise<void> => {
-      const writeContext = { authorId: profile.userId, createdAt: toInstant(clock.now()) };
-      await writeMutations(transaction, mutations, writeContext);
-      const birthUpdates = await readBirthUpdates(transaction, mutations);
-      if (birthUpdates.length > 0) {
-        await writeMutations(transaction, birthUpdates, writeContext);
-      }
+      await saveMutations(transaction, mutations, {
+        authorId: profile.userId,
+        createdAt: toInstant(clock.now()),
+      });
       await alsoWrite?.(transaction);
     };
 
