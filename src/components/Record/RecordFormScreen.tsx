@@ -86,7 +86,7 @@ function LoadedForm({
     async (isSigningOff: boolean) => (await form.save({ isSigningOff })) && onSaved(recordId),
   );
   const signOffRequest = useAction(async () => setIsAskingForPin((await form.validate()) !== null));
-  const deletion = useFormDeletion(form, onDeleted, props.getDeletionMutations);
+  const deletion = useFormDeletion(form, onDeleted);
 
   const footer = form.isReadOnly ? (
     canAddAddendum && (

@@ -53,7 +53,7 @@ function LoadedForm({
   const { t } = useTranslation();
   const { collection, recordId } = snapshot;
   const form = useRecordForm(snapshot, props);
-  const deletion = useFormDeletion(form, props.onClose, props.getDeletionMutations);
+  const deletion = useFormDeletion(form, props.onClose);
   const closing = useAction(async () => (await form.confirmDiscard()) && props.onClose());
   const saving = useAction(async () => {
     if (await form.save()) {

@@ -59,19 +59,12 @@ export function useDeleteRecord(): (
 }
 
 /** Deletes the record of an open form. Null when the form has nothing to delete. */
-export function useFormDeletion(
-  form: RecordForm,
-  onDeleted: () => void,
-  getRelatedMutations?: () => Mutation[],
-): Action<[]> | null {
+export function useFormDeletion(form: RecordForm, onDeleted: () => void): Action<[]> | null {
   const { collection, recordId, baseVersion, isNew } = form.snapshot;
   const record = useRecord(collection, recordId).data;
   const deleteRecord = useDeleteRecord();
   const deletion = useAction(async () => {
-    if (
-      record &&
-      (await deleteRecord(collection, { ...record, version: baseVersion }, getRelatedMutations?.()))
-    ) {
+    if (record && (await deleteRecord(collection, { ...record, version: baseVersion }))) {
       await form.discardDraft();
       onDeleted();
     }

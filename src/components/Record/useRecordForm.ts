@@ -21,8 +21,6 @@ export interface RecordFormOptions {
   confirmSave?(values: PathValues, isNew: boolean): Promise<boolean>;
   /** Further writes that commit together with the record. */
   getRelatedMutations?(values: PathValues, recordId: string): Mutation[];
-  /** Further writes that commit together with the record's deletion. */
-  getDeletionMutations?(): Mutation[];
   /** Replaces the default writes, for a form whose fields are not the record's own. */
   buildMutations?(values: PathValues): Mutation[];
   isReadOnly?: boolean;

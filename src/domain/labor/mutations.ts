@@ -1,14 +1,7 @@
 import { toCalendarDate, type Instant } from '../dates';
-import { buildOutcomePatch } from '../episodes';
 import { buildCreate, buildDelete, buildUpdate, type Mutation } from '../mutations';
 import type { Client, PatchOf } from '../records';
-import {
-  findOpenTransfer,
-  getLaborStatus,
-  listEpisodeRecords,
-  type BirthChart,
-  type LaborChart,
-} from './birthChart';
+import { getLaborStatus, listEpisodeRecords, type BirthChart, type LaborChart } from './birthChart';
 import {
   deriveChildClientId,
   deriveLaborId,
@@ -24,47 +17,6 @@ import {
   type Newborn,
   type Transfer,
 } from './types';
-
-/** The times that decide the status of the episode and the labor. Null means "did not happen". */
-interface Milestones {
-  birthAt: Instant | null;
-  transferAt: Instant | null;
-}
-
-/** Brings the episode and the labor in line with the milestones, after `changes` to them. */
-export function buildStatusUpdates(
-  birth: BirthChart,
-  changes: Partial<Milestones>,
-  timezone: string,
-): Mutation[] {
-  const { episode, labor } = birth;
-  const { birthAt, transferAt }: Milestones = {
-    birthAt: birth.newborns.find(newborn => !newborn.isAttendedElsewhere)?.birthAt ?? null,
-    transferAt: findOpenTransfer(birth.transfers)?.decidedAt ?? null,
-    ...changes,
-  };
-  const outcomeAt = transferAt ?? birthAt;
-  const birthOutcome = birthAt ? 'delivered' : null;
-  const patch = buildOutcomePatch(
-    transferAt ? 'transferred' : birthOutcome,
-    outcomeAt && toCalendarDate(outcomeAt, timezone),
-  );
-  const mutations: Mutation[] = [];
-  const isEndedOtherwise = episode.outcome === 'loss' || episode.outcome === 'leftCare';
-  const isOutcomeChanged =
-    patch.outcome !== (episode.outcome ?? null) ||
-    patch.outcomeDate !== (episode.outcomeDate ?? null);
-  if (isOutcomeChanged && !isEndedOtherwise) {
-    const status = episode.status === 'closed' && patch.outcome ? 'closed' : patch.status;
-    mutations.push(buildUpdate('episodes', episode, { ...patch, status }));
-  }
-  const birthStatus = birthAt ? 'born' : 'active';
-  const status = transferAt ? 'transferred' : birthStatus;
-  if (labor && !labor.signedOff && ![status, 'stopped'].includes(getLaborStatus(labor))) {
-    mutations.push(buildUpdate('labors', labor, { status }));
-  }
-  return mutations;
-}
 
 export function findNextLaborId({ chart, episode }: BirthChart): string {
   return findUnusedId(listEpisodeRecords(chart, 'labors', episode.id), attemptIndex =>
@@ -108,7 +60,7 @@ export function listUnusedBirthOrders({ chart, episode }: BirthChart): number[] 
   );
 }
 
-function buildNewborn(
+export function buildNewborn(
   { episode }: BirthChart,
   values: PatchOf<'newborns'> & Pick<Newborn, 'birthOrder' | 'birthAt'>,
 ): Mutation {
@@ -117,28 +69,6 @@ function buildNewborn(
     { clientId: episode.clientId, episodeId: episode.id, ...values },
     deriveNewbornId(episode.id, values.birthOrder),
   );
-}
-
-export function buildBirth(
-  birth: BirthChart,
-  values: Pick<Newborn, 'birthOrder' | 'birthAt'>,
-  timezone: string,
-): Mutation[] {
-  const birthAt = birth.attendedNewborns[0]?.birthAt ?? values.birthAt;
-  return [buildNewborn(birth, values), ...buildStatusUpdates(birth, { birthAt }, timezone)];
-}
-
-/** The status updates that follow when `newborn` gets the time `birthAt`, or with null is deleted. */
-export function buildBirthChangeUpdates(
-  birth: BirthChart,
-  newborn: Newborn,
-  birthAt: Instant | null,
-  timezone: string,
-): Mutation[] {
-  const [firstBirthAt = null] = birth.newborns
-    .filter(other => !other.isAttendedElsewhere)
-    .flatMap(other => (other.id === newborn.id ? birthAt : other.birthAt) ?? []);
-  return buildStatusUpdates(birth, { birthAt: firstBirthAt }, timezone);
 }
 
 /** `defaultName` is the first name of a baby who has none yet. */
@@ -181,33 +111,14 @@ function getMaternalPhase({ labor, newborns }: BirthChart): Transfer['phase'] {
 export function buildTransfer(
   birth: BirthChart,
   { newbornId, decidedAt }: { newbornId?: string; decidedAt: Instant },
-  timezone: string,
-): Mutation[] {
+): Mutation {
   const { clientId, id: episodeId } = birth.episode;
   const phase = newbornId ? 'newborn' : getMaternalPhase(birth);
-  return [
-    buildCreate(
-      'transfers',
-      { clientId, episodeId, newbornId, phase, decidedAt },
-      findNextTransferId(birth, newbornId),
-    ),
-    ...(newbornId ? [] : buildStatusUpdates(birth, { transferAt: decidedAt }, timezone)),
-  ];
-}
-
-/** The status updates that follow when `transfer` gets `decidedAt`, or with null is withdrawn. */
-export function buildTransferChangeUpdates(
-  birth: BirthChart,
-  transfer: Transfer,
-  decidedAt: Instant | null,
-  timezone: string,
-): Mutation[] {
-  if (transfer.newbornId || transfer.cancelledAt) {
-    return [];
-  }
-  const otherTransfer = findOpenTransfer(birth.transfers.filter(({ id }) => id !== transfer.id));
-  const transferAt = decidedAt ?? otherTransfer?.decidedAt ?? null;
-  return buildStatusUpdates(birth, { transferAt }, timezone);
+  return buildCreate(
+    'transfers',
+    { clientId, episodeId, newbornId, phase, decidedAt },
+    findNextTransferId(birth, newbornId),
+  );
 }
 
 /** Creates the babies that a hospital outcome reports, and passes its edits on to their drafts. */

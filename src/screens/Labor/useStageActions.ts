@@ -5,9 +5,8 @@ import { useFormatter } from '../../contexts/RegionalContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import type { LaborChart } from '../../domain/labor/birthChart';
 import {
-  buildBirth,
-  buildBirthChangeUpdates,
   buildEntryValues,
+  buildNewborn,
   buildStageUndo,
   listUnusedBirthOrders,
 } from '../../domain/labor/mutations';
@@ -34,7 +33,6 @@ export function useStageActions(birth: LaborChart): StageActions {
   const showAlert = useShowAlert();
   const deleteRecord = useDeleteRecord();
   const formatter = useFormatter();
-  const { timezone } = formatter.settings;
 
   async function writeStep(mutations: Mutation[]): Promise<void> {
     await workspace.write(mutations);
@@ -62,16 +60,13 @@ export function useStageActions(birth: LaborChart): StageActions {
         confirmLabel: t('labor.anotherBabyConfirm'),
       }));
     if (isConfirmed) {
-      await writeStep(buildBirth(birth, { birthOrder, birthAt }, timezone));
+      await writeStep([buildNewborn(birth, { birthOrder, birthAt })]);
     }
   });
 
   const undoing = useTimedAction((now, target: UndoTarget) =>
     target.stage === 'birth'
-      ? deleteRecord('newborns', target.newborn, [
-          ...buildStageUndo(birth, [], now),
-          ...buildBirthChangeUpdates(birth, target.newborn, null, timezone),
-        ])
+      ? deleteRecord('newborns', target.newborn, buildStageUndo(birth, [], now))
       : workspace.write(buildStageUndo(birth, target.entries, now)),
   );
 

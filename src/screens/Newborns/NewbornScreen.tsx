@@ -8,7 +8,6 @@ import { useFormatter } from '../../contexts/RegionalContext';
 import type { Amended } from '../../domain/chart';
 import { NEWBORN_SECTIONS } from '../../domain/collections/labor/newborns';
 import type { BirthChart } from '../../domain/labor/birthChart';
-import { buildBirthChangeUpdates } from '../../domain/labor/mutations';
 import { listNewbornRules } from '../../domain/labor/rules';
 import type { Newborn } from '../../domain/labor/types';
 import { getFullName } from '../../domain/names';
@@ -39,7 +38,6 @@ function NewbornForm({ birth, newborn, initialStep = 'birth' }: Props): ReactEle
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const formatter = useFormatter();
-  const { timezone } = formatter.settings;
   const [step, setStep] = useState(initialStep);
   const [saveCount, setSaveCount] = useState(0);
   const steps = listNewbornSteps(newborn);
@@ -92,12 +90,6 @@ function NewbornForm({ birth, newborn, initialStep = 'birth' }: Props): ReactEle
       deriveValues={(_, isSigningOff) =>
         isSigningOff ? { childClientId: newborn.childClientId } : {}
       }
-      getRelatedMutations={values =>
-        values.birthAt === newborn.birthAt
-          ? []
-          : buildBirthChangeUpdates(birth, newborn, String(values.birthAt), timezone)
-      }
-      getDeletionMutations={() => buildBirthChangeUpdates(birth, newborn, null, timezone)}
       allowsSignOff={!nextStep}
       saveLabel={t(nextStep ? 'newborn.saveAndContinue' : 'newborn.saveAndClose')}
       deleteLabel={step === 'birth' ? t('newborn.delete') : undefined}

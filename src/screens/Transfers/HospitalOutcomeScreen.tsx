@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafetyBanner } from '../../components/Chart/SafetyBanner';
 import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
-import { useRegionalSettings } from '../../contexts/RegionalContext';
 import { findRecord } from '../../domain/chart';
 import {
   HOSPITAL_BIRTH_SECTION,
@@ -12,7 +11,7 @@ import {
 } from '../../domain/collections/labor/transfers';
 import { countBabies, type BirthChart } from '../../domain/labor/birthChart';
 import { deriveHospitalOutcomeId } from '../../domain/labor/ids';
-import { buildHospitalBirths, buildStatusUpdates } from '../../domain/labor/mutations';
+import { buildHospitalBirths } from '../../domain/labor/mutations';
 import { createHospitalBirthRule } from '../../domain/labor/rules';
 import type { Transfer } from '../../domain/labor/types';
 import { getFullName } from '../../domain/names';
@@ -37,7 +36,6 @@ function HospitalOutcomeForm({
   transfer: Transfer;
 }): ReactElement {
   const { t } = useTranslation();
-  const { timezone } = useRegionalSettings();
   const { chart, episode } = birth;
   const recordId = deriveHospitalOutcomeId(transfer.id);
   const outcome = findRecord(chart, 'hospitalOutcomes', recordId);
@@ -67,11 +65,9 @@ function HospitalOutcomeForm({
       ]}
       getRules={() => (asksForBirth ? [createHospitalBirthRule(transfer)] : [])}
       getHints={() => ({ birthAt: t('hospitalOutcome.createsNewborn') })}
-      getRelatedMutations={values => [
-        ...(asksForBirth ? buildHospitalBirths(birth, buildDocument(values), outcome) : []),
-        // A labor that was started after the transfer is still active.
-        ...(isMother ? buildStatusUpdates(birth, {}, timezone) : []),
-      ]}
+      getRelatedMutations={values =>
+        asksForBirth ? buildHospitalBirths(birth, buildDocument(values), outcome) : []
+      }
       deleteLabel={t('visit.delete')}
     />
   );

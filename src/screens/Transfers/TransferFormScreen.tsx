@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafetyBanner } from '../../components/Chart/SafetyBanner';
 import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
-import { useRegionalSettings } from '../../contexts/RegionalContext';
 import { TRANSFER_SECTIONS } from '../../domain/collections/labor/transfers';
-import { buildTransferChangeUpdates } from '../../domain/labor/mutations';
 import { getFullName } from '../../domain/names';
 import { useAppNavigation, type ScreenProps } from '../../routes/types';
 import { BirthLoader } from '../Labor/components/BirthLoader';
@@ -12,7 +10,6 @@ import { BirthLoader } from '../Labor/components/BirthLoader';
 export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { timezone } = useRegionalSettings();
   const { clientId, transferId } = route.params;
   return (
     <BirthLoader clientId={clientId} collection="transfers" recordId={transferId} outlivesDeletion>
@@ -33,10 +30,6 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>): Reac
                 }
               : {}
           }
-          getRelatedMutations={values =>
-            buildTransferChangeUpdates(birth, transfer, String(values.decidedAt), timezone)
-          }
-          getDeletionMutations={() => buildTransferChangeUpdates(birth, transfer, null, timezone)}
           deleteLabel={t('visit.delete')}
           onDeleted={() => navigation.pop(2)}
         />

@@ -43,9 +43,7 @@ export function useTransferSheet(birth: BirthChart): {
   }
 
   const transferring = useTimedAction(async (decidedAt, newbornId?: string) => {
-    await workspace.write(
-      buildTransfer(birth, { newbornId, decidedAt }, formatter.settings.timezone),
-    );
+    await workspace.write([buildTransfer(birth, { newbornId, decidedAt })]);
     openTransfer(findNextTransferId(birth, newbornId));
   });
 

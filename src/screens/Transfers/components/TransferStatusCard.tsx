@@ -15,7 +15,6 @@ import { CANCELLATION_FIELDS } from '../../../domain/collections/labor/transfers
 import { toInstant } from '../../../domain/dates';
 import type { BirthChart } from '../../../domain/labor/birthChart';
 import { deriveHospitalOutcomeId } from '../../../domain/labor/ids';
-import { buildTransferChangeUpdates } from '../../../domain/labor/mutations';
 import type { Transfer } from '../../../domain/labor/types';
 import { buildUpdate } from '../../../domain/mutations';
 import { useCanWrite } from '../../../queries/practice';
@@ -113,9 +112,6 @@ export function TransferStatusCard({
           sections={[{ fields: CANCELLATION_FIELDS }]}
           autoFocus
           deriveValues={() => ({ cancelledAt: toInstant(clock.now()) })}
-          getRelatedMutations={() =>
-            buildTransferChangeUpdates(birth, transfer, null, formatter.settings.timezone)
-          }
           saveLabel={t('transfer.cancel')}
           onClose={() => setIsCancelling(false)}
         />
