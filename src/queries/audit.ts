@@ -8,15 +8,20 @@ import {
   type AuditFilter,
 } from '../services/database/auditLog';
 import { OUTBOX_TOPIC } from '../services/database/outbox';
-import { getAuditSubjectId } from '../services/formatting/audit';
+import { getAuditSubjectId, redactAuditEntry } from '../services/formatting/audit';
+import { useRoles } from './practice';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useClientAudit(clientId: string, limit: number): UseQueryResult<AuditEntry[]> {
   const { deviceId } = useWorkspace().profile;
+  const roles = useRoles();
   return useLocalQuery({
-    key: ['clientAudit', clientId, limit],
+    key: ['clientAudit', clientId, limit, roles],
     topics: [AUDIT_TOPIC, OUTBOX_TOPIC],
-    read: database => readClientAudit(database, { clientId, deviceId, limit }),
+    async read(database) {
+      const entries = await readClientAudit(database, { clientId, deviceId, limit });
+      return entries.map(entry => redactAuditEntry(entry, roles));
+    },
     keepsPreviousData: true,
   });
 }
@@ -30,13 +35,18 @@ interface AuditLogPage {
 
 export function useAuditLog(filter: AuditFilter, limit: number): UseQueryResult<AuditLogPage> {
   const localDeviceId = useWorkspace().profile.deviceId;
+  const roles = useRoles();
   return useLocalQuery({
-    key: ['auditLog', filter, limit],
+    key: ['auditLog', filter, limit, roles],
     topics: [AUDIT_TOPIC, OUTBOX_TOPIC],
     async read(database) {
       const entries = await readAuditLog(database, { filter, localDeviceId, limit });
       const names = await readAuditNames(database, entries.map(getAuditSubjectId));
-      return { entries, names, isPartial: await isAuditLogPartial(database) };
+      return {
+        entries: entries.map(entry => redactAuditEntry(entry, roles)),
+        names,
+        isPartial: await isAuditLogPartial(database),
+      };
     },
     keepsPreviousData: true,
   });

@@ -19,8 +19,12 @@ export function usePractice(): Practice {
   return useMembership().practice;
 }
 
+export function useRoles(): readonly Role[] {
+  return useMembership().user.roles;
+}
+
 export function useHasRole(allowedRoles: readonly Role[]): boolean {
-  return hasAnyRole(useMembership().user.roles, allowedRoles);
+  return hasAnyRole(useRoles(), allowedRoles);
 }
 
 export function useCanWrite(collection: CollectionName): boolean {

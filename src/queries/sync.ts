@@ -10,7 +10,9 @@ import {
   readOutboxItems,
   type OutboxItem,
 } from '../services/database/outbox';
+import { redactAuditEntry } from '../services/formatting/audit';
 import { SYNC_KEYS } from '../services/sync/context';
+import { useRoles } from './practice';
 import { useLocalState } from './records';
 import { useLocalQuery } from './useLocalQuery';
 
@@ -45,8 +47,9 @@ export function useSyncCounts(): SyncCounts {
 
 /** The first entries of each list; `useSyncCounts` has the totals. */
 export function useSyncLists(): UseQueryResult<SyncLists> {
+  const roles = useRoles();
   return useLocalQuery({
-    key: ['syncLists'],
+    key: ['syncLists', roles],
     topics: [OUTBOX_TOPIC, AUDIT_TOPIC],
     read: async database => ({
       pendingItems: await readOutboxItems(
@@ -57,7 +60,9 @@ export function useSyncLists(): UseQueryResult<SyncLists> {
       failedItems: await readOutboxItems(database, "state = 'failed' ORDER BY sequence LIMIT ?", [
         LIST_LIMIT,
       ]),
-      conflicts: await readConflicts(database, LIST_LIMIT),
+      conflicts: (await readConflicts(database, LIST_LIMIT)).map(event =>
+        redactAuditEntry(event, roles),
+      ),
       uploads: await readUploads(database, `${IS_UNACKNOWLEDGED} ORDER BY state, rowid LIMIT ?`, [
         LIST_LIMIT,
       ]),

@@ -18,6 +18,8 @@ export interface CollectionDefinition<Name extends CollectionName = CollectionNa
   /** Locale key of the name of one record, such as "Visit". */
   labelKey: string;
   writerRoles: readonly Role[];
+  /** Who is shown its values, in the chart, the audit trail and exports. Default: all staff. */
+  readerRoles?: readonly Role[];
   /** Every field that users see, in display order. */
   fields: readonly Field[];
   rules?: readonly RecordRule[];

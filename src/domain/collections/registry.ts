@@ -1,5 +1,6 @@
 import type { Field } from '../fields/definition';
-import type { CollectionName } from '../records';
+import type { CollectionName, Role } from '../records';
+import { STAFF_ROLES, hasAnyRole } from '../roles';
 import { ADDENDA } from './addenda';
 import { CLIENTS } from './clients';
 import type { CollectionDefinition } from './definition';
@@ -50,4 +51,8 @@ export function getCollection(name: CollectionName): CollectionDefinition {
 
 export function findField(collection: string, path: string): Field | undefined {
   return findCollection(collection)?.fields.find(field => field.path === path);
+}
+
+export function canReadCollection(collection: string, roles: readonly Role[]): boolean {
+  return hasAnyRole(roles, findCollection(collection)?.readerRoles ?? STAFF_ROLES);
 }

@@ -1,6 +1,7 @@
 import { findField } from '../../domain/collections/registry';
 import { formatInstant } from '../../domain/dates';
 import type { NamedFile } from '../../domain/files';
+import { ADMIN_ROLES } from '../../domain/roles';
 import { processInChunks, type ProgressListener } from '../chunks';
 import type { AuditEntry } from '../database/audit';
 import {
@@ -11,7 +12,7 @@ import {
   type AuditLogRequest,
 } from '../database/auditLog';
 import type { SqlReader } from '../database/Database';
-import { describeAuditAction, getAuditSubjectId } from '../formatting/audit';
+import { describeAuditAction, getAuditSubjectId, redactAuditEntry } from '../formatting/audit';
 import { UserFacingError } from '../formatting/errors';
 import type { Formatter } from '../formatting/formatter';
 import { buildCsvFile, formatCsvRows, type CsvCell } from './csv';
@@ -45,7 +46,8 @@ function buildRows(
     names.get(getAuditSubjectId(entry) ?? ''),
   ];
   const status = entry.status === 'applied' ? '' : t(`audit.statuses.${entry.status}`);
-  const rows = entry.changes.flatMap(change => {
+  // The file leaves the app, so it holds only what an admin may read, whoever exports it.
+  const rows = redactAuditEntry(entry, ADMIN_ROLES).changes.flatMap(change => {
     const field = findField(entry.recordType, change.field);
     if (!field) {
       return [];

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
-import { findCollection } from '../../domain/collections/registry';
+import { canReadCollection, findCollection } from '../../domain/collections/registry';
+import type { Role } from '../../domain/records';
 import type { AuditEntry } from '../database/audit';
 
 const ACCESS_ACTIONS = ['print', 'email', 'export'];
@@ -17,4 +18,12 @@ export function getAuditSubjectId(entry: AuditEntry): string | null {
   const isAdministration =
     ['users', 'devices'].includes(entry.recordType) && entry.recordId !== entry.userId;
   return isAdministration ? entry.recordId : entry.clientId;
+}
+
+/** Keeps who wrote the record and when. The changed paths go too, since they imply the answers. */
+export function redactAuditEntry<Entry extends AuditEntry>(
+  entry: Entry,
+  roles: readonly Role[],
+): Entry {
+  return canReadCollection(entry.recordType, roles) ? entry : { ...entry, changes: [] };
 }

@@ -43,6 +43,7 @@ export const CONFIDENTIAL_HISTORIES = defineCollection({
   name: 'confidentialHistories',
   labelKey: 'confidentialHistory.name',
   writerRoles: CLINICAL_ROLES,
+  readerRoles: CLINICAL_ROLES,
   // Keeps the answers out of `Chart`, and so out of everything that is built from one.
   isPaged: true,
   fields: defineFields('confidentialHistory.fields', {
