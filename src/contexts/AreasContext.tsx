@@ -1,8 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { IconComponent } from '../components/common/Icon';
 import type { Chart } from '../domain/chart';
-import type { Client, CollectionName, Episode, RecordOf, Role, Visit } from '../domain/records';
-import type { AppNavigation, RootStackParamList, ScreenProps, TabParamList } from '../routes/types';
+import type { Client, Episode, RecordOf, Role, Visit } from '../domain/records';
+import type { RootStackParamList, ScreenProps, TabParamList } from '../routes/types';
 import { createRequiredContext } from './createRequiredContext';
 
 /** The points at which one area's screen shows the components of others, with their props. */
@@ -37,7 +37,7 @@ export interface NavigationItem {
   useBadgeCount?(): number;
 }
 
-export interface RecordTab {
+interface RecordTab {
   key: string;
   labelKey: string;
   icon: IconComponent;
@@ -47,21 +47,12 @@ export interface RecordTab {
   isVisible?(chart: Chart, roles: readonly Role[]): boolean;
 }
 
-export interface RecordLink {
-  recordId: string;
-  clientId: string;
-}
-
 /** What one area of the product adds to the navigator and to shared screens. */
 export interface Area {
   screens?: { [Name in keyof RootStackParamList]?: ComponentType<ScreenProps<Name>> };
   navigationItems?: readonly NavigationItem[];
   recordTabs?: readonly RecordTab[];
   slots?: { [Name in keyof SlotProps]?: readonly ComponentType<SlotProps[Name]>[] };
-  /** Opens a record's form, for Edit on the Sync screen. */
-  recordOpeners?: {
-    [Name in CollectionName]?: (navigation: AppNavigation, link: RecordLink) => void;
-  };
 }
 
 export const [AreasContext, useAreas] = createRequiredContext<readonly Area[]>('AreasContext');

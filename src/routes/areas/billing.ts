@@ -46,12 +46,4 @@ export const BILLING_AREA: Area = {
       isVisible: (_chart, roles) => hasAnyRole(roles, ADMIN_ROLES),
     },
   ],
-  recordOpeners: {
-    charges: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.charge, { clientId, chargeId: recordId }),
-    claims: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.claim, { clientId, claimId: recordId }),
-    coverages: (navigation, { clientId }) =>
-      navigation.navigate(ROUTES.clientRecord, { clientId, tab: 'financial' }),
-  },
 };

@@ -63,11 +63,4 @@ export const CORE_AREA: Area = {
       component: AuditTab,
     },
   ],
-  recordOpeners: {
-    clients: (navigation, { clientId }) => navigation.navigate(ROUTES.clientForm, { clientId }),
-    episodes: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.episodeForm, { clientId, episodeId: recordId }),
-    visits: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.visit, { clientId, visitId: recordId }),
-  },
 };

@@ -16,8 +16,4 @@ export const FILES_AREA: Area = {
   slots: {
     clientHeaderActions: [ChartHeaderActions],
   },
-  recordOpeners: {
-    attachments: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.attachment, { clientId, attachmentId: recordId }),
-  },
 };

@@ -1,17 +1,13 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Footprints from 'lucide-react-native/icons/footprints';
-import type { Area, RecordLink } from '../../contexts/AreasContext';
+import type { Area } from '../../contexts/AreasContext';
 import { listRecords } from '../../domain/chart';
 import { CareNoteScreen } from '../../screens/History/CareNoteScreen';
 import { HistoryFormScreen } from '../../screens/History/HistoryFormScreen';
 import { HistoryTab } from '../../screens/History/HistoryTab';
 import { PriorPregnanciesTab } from '../../screens/History/PriorPregnanciesTab';
 import { hasPregnancyTabs } from '../../domain/episodes';
-import { ROUTES, type AppNavigation } from '../types';
-
-function createTabOpener(tab: string): (navigation: AppNavigation, link: RecordLink) => void {
-  return (navigation, { clientId }) => navigation.navigate(ROUTES.clientRecord, { clientId, tab });
-}
+import { ROUTES } from '../types';
 
 export const HISTORY_AREA: Area = {
   screens: { [ROUTES.historyForm]: HistoryFormScreen, [ROUTES.careNote]: CareNoteScreen },
@@ -33,15 +29,4 @@ export const HISTORY_AREA: Area = {
         hasPregnancyTabs(chart) || listRecords(chart, 'priorPregnancies').length > 0,
     },
   ],
-  recordOpeners: {
-    allergies: createTabOpener('history'),
-    medications: createTabOpener('history'),
-    healthHistories: createTabOpener('history'),
-    confidentialHistories: createTabOpener('history'),
-    priorPregnancies: createTabOpener('priorPregnancies'),
-    criticalEvents: createTabOpener('visits'),
-    visitDoses: createTabOpener('visits'),
-    careNotes: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.careNote, { clientId, noteId: recordId }),
-  },
 };

@@ -31,12 +31,4 @@ export const LABOR_AREA: Area = {
     episodeSections: [EpisodeBirthCard],
     demographicsSections: [ChildBirthCard],
   },
-  recordOpeners: {
-    labors: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.labor, { clientId, laborId: recordId }),
-    newborns: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.newborn, { clientId, newbornId: recordId }),
-    transfers: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.transfer, { clientId, transferId: recordId }),
-  },
 };

@@ -21,12 +21,4 @@ export const LABS_AREA: Area = {
     visitSections: [VisitLabsCard],
     reviewItemActions: [LabReviewActions],
   },
-  recordOpeners: {
-    labOrders: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.labOrder, { clientId, orderId: recordId }),
-    labReports: (navigation, { clientId, recordId }) =>
-      navigation.navigate(ROUTES.labReport, { clientId, reportId: recordId }),
-    labResults: (navigation, { clientId }) =>
-      navigation.navigate(ROUTES.clientRecord, { clientId, tab: 'labs' }),
-  },
 };

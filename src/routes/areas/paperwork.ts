@@ -28,8 +28,4 @@ export const PAPERWORK_AREA: Area = {
     clientBadges: [UnsignedBadge],
     clientHeaderActions: [HandOverHeaderAction],
   },
-  recordOpeners: {
-    documentTemplates: (navigation, { recordId }) =>
-      navigation.navigate(ROUTES.templateEditor, { templateId: recordId }),
-  },
 };

@@ -34,5 +34,4 @@ export const PRACTICE_AREA: Area = {
     emptyClientListActions: [SetupActions],
     workspaceTasks: [DeactivationGuard, ProfileNameUpdater, UnlockRecorder],
   },
-  recordOpeners: { practices: navigation => navigation.navigate(ROUTES.practiceSettings) },
 };

@@ -25,8 +25,4 @@ export const REMINDERS_AREA: Area = {
     background: [ReminderNotificationLink],
     episodeFooterSections: [ClientRemindersCard],
   },
-  recordOpeners: {
-    reminders: navigation =>
-      navigation.navigate(ROUTES.tabs, { screen: ROUTES.reminders }, { pop: true }),
-  },
 };

@@ -9,8 +9,9 @@ import { Notice } from '../../../components/common/Notice';
 import { Text } from '../../../components/common/Text';
 import { useShowAlert } from '../../../contexts/AlertContext';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
-import { findCollection, findField } from '../../../domain/collections/registry';
+import { canReadCollection, findCollection, findField } from '../../../domain/collections/registry';
 import { useAction } from '../../../hooks/useAction';
+import { useRoles } from '../../../queries/practice';
 import { convertItemToEntry } from '../../../services/database/audit';
 import { readOutboxItems, type OutboxItem } from '../../../services/database/outbox';
 import {
@@ -18,6 +19,7 @@ import {
   findDependentItems,
   retryItems,
 } from '../../../services/database/outboxResults';
+import { redactAuditEntry } from '../../../services/formatting/audit';
 import { describeErrorCode } from '../../../services/formatting/errors';
 import { OpenRecordButton } from './OpenRecordButton';
 
@@ -84,10 +86,11 @@ function OutboxItemView({
 }): ReactElement {
   const { t } = useTranslation();
   const { profile } = useWorkspace();
+  const roles = useRoles();
   return (
     <Column paddingY="md">
       <AuditEntryView
-        entry={convertItemToEntry(item, profile.deviceId)}
+        entry={redactAuditEntry(convertItemToEntry(item, profile.deviceId), roles)}
         title={item.labelKey ? t(item.labelKey) : undefined}
         showsChanges={item.state === 'failed'}
         showsClient
@@ -123,7 +126,8 @@ function FailedItem({ item }: { item: OutboxItem }): ReactElement {
       await database.transact(transaction => discardItems(transaction, [item, ...dependents]));
     }
   });
-  const field = findField(item.collection, item.errorField ?? '');
+  const isReadable = canReadCollection(item.collection, useRoles());
+  const field = isReadable ? findField(item.collection, item.errorField ?? '') : undefined;
   const cause = describeErrorCode(t, item.errorCode ?? 'unknown');
   return (
     <OutboxItemView item={item}>
