@@ -3,6 +3,7 @@
 Identifiers, dates and instants are validated strings, so a dumped model is a JSON document.
 """
 
+import re
 from datetime import UTC, date, datetime
 from typing import Annotated
 
@@ -16,6 +17,8 @@ MIN_YEAR = 1900
 MAX_YEAR = 2200
 TEXT_PATTERN = r"^[^\x00]*$"
 RECORD_ID_PATTERN = r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$"
+# The output of `format_instant`.
+NORMALIZED_INSTANT = re.compile(r"[0-9-]{10}T([01][0-9]|2[0-3]):[0-9]{2}:[0-9]{2}\.[0-9]{3}Z")
 
 
 class ApiModel(BaseModel):
@@ -44,7 +47,7 @@ def normalize_instant(text: str) -> str:
     if instant.tzinfo is None:
         raise ValueError("instant has no UTC offset")
     check_year(instant.year)
-    return format_instant(instant)
+    return text if NORMALIZED_INSTANT.fullmatch(text) else format_instant(instant)
 
 
 def check_calendar_date(text: str) -> str:

@@ -2,10 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from typing import Any
 
 import jwt
-from sqlalchemy import and_, bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Row, and_, bindparam, select, update
 
 from pinard.accounts.models import AuthSession
 from pinard.context import AppContext
@@ -20,7 +20,19 @@ PRACTICE_SELECTION_TIMEOUT = timedelta(minutes=15)
 LAST_USED_RESOLUTION = timedelta(minutes=1)
 
 SESSION_QUERY = (
-    select(AuthSession, User, Device.revoked_at)
+    select(
+        AuthSession.id,
+        AuthSession.practice_id,
+        AuthSession.device_id,
+        AuthSession.last_used_at,
+        AuthSession.ended_at,
+        # Null until a practice is selected.
+        User.id.label("user_id"),
+        User.roles,
+        User.deactivated_at,
+        Device.revoked_at,
+    )
+    .select_from(AuthSession)
     .outerjoin(
         User, and_(User.practice_id == AuthSession.practice_id, User.id == AuthSession.account_id)
     )
@@ -54,40 +66,41 @@ def issue_token(settings: Settings, auth_session: AuthSession) -> str:
     return jwt.encode({"sid": auth_session.id}, load_signing_key(settings))
 
 
-def load_auth_session(
-    session: Session, settings: Settings, token: str
-) -> tuple[AuthSession, User | None]:
-    """Return the live session that `token` names, with its user once a practice is selected."""
+def check_token(context: AppContext, token: str) -> Row[*tuple[Any, ...]]:
+    """Return the `SESSION_QUERY` row of the live session that `token` names, and record its use."""
+    key = load_signing_key(context.settings)
     try:
-        session_id = jwt.decode(token.encode(errors="replace"), load_signing_key(settings))["sid"]
+        parameters = {"session_id": jwt.decode(token.encode(errors="replace"), key)["sid"]}
     except jwt.InvalidTokenError:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid") from None
-    row = session.execute(SESSION_QUERY, {"session_id": session_id}).one_or_none()
-    if row is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "session is unknown")
-    auth_session, user, revoked_at = row
-    if revoked_at is not None:
-        raise ApiError(ErrorCode.DEVICE_REVOKED, f"device_id={auth_session.device_id} is revoked")
-    if user and user.deactivated_at:
-        raise ApiError(ErrorCode.USER_DEACTIVATED, f"user_id={user.id} is deactivated")
-    now = datetime.now(UTC)
-    timeout = IDLE_TIMEOUT if user else PRACTICE_SELECTION_TIMEOUT
-    if auth_session.ended_at or now - auth_session.last_used_at > timeout:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
-    if user and now - auth_session.last_used_at > LAST_USED_RESOLUTION:
-        auth_session.last_used_at = now
-    return auth_session, user
+    # Every request runs this, and a transaction would add two round trips.
+    with context.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        row = connection.execute(SESSION_QUERY, parameters).one_or_none()
+        if row is None:
+            raise ApiError(ErrorCode.UNAUTHENTICATED, "session is unknown")
+        if row.revoked_at is not None:
+            raise ApiError(ErrorCode.DEVICE_REVOKED, f"device_id={row.device_id} is revoked")
+        if row.deactivated_at is not None:
+            raise ApiError(ErrorCode.USER_DEACTIVATED, f"user_id={row.user_id} is deactivated")
+        now = datetime.now(UTC)
+        timeout = IDLE_TIMEOUT if row.user_id else PRACTICE_SELECTION_TIMEOUT
+        if row.ended_at or now - row.last_used_at > timeout:
+            raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
+        if row.user_id and now - row.last_used_at > LAST_USED_RESOLUTION:
+            connection.execute(
+                update(AuthSession).where(AuthSession.id == row.id).values(last_used_at=now)
+            )
+    return row
 
 
 def authenticate_token(context: AppContext, token: str) -> Principal:
-    with context.sessions.begin() as session:
-        auth_session, user = load_auth_session(session, context.settings, token)
-    if user is None or auth_session.device_id is None:
+    row = check_token(context, token)
+    if row.user_id is None or row.device_id is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session has no selected practice")
     return Principal(
-        session_id=auth_session.id,
-        practice_id=user.practice_id,
-        user_id=user.id,
-        device_id=auth_session.device_id,
-        roles=frozenset(map(Role, user.roles)),
+        session_id=row.id,
+        practice_id=row.practice_id,
+        user_id=row.user_id,
+        device_id=row.device_id,
+        roles=frozenset(map(Role, row.roles)),
     )

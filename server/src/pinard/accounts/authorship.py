@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from pinard.accounts.authentication import Principal
@@ -11,8 +11,17 @@ from pinard.errors import ApiError, ErrorCode
 from pinard.practices.models import User
 from pinard.roles import STAFF_ROLES, Role
 from pinard.schemas import format_instant
-from pinard.sync.documents import select_scoped
 from pinard.sync.mutation import Author
+
+DEVICE_USER_QUERY = select(User.id, User.roles, User.deactivated_at).where(
+    User.practice_id == bindparam("practice_id"),
+    User.id.in_(
+        select(AuthSession.account_id).where(
+            AuthSession.practice_id == bindparam("practice_id"),
+            AuthSession.device_id == bindparam("device_id"),
+        )
+    ),
+)
 
 
 class DeviceAuthor(NamedTuple):
@@ -22,12 +31,8 @@ class DeviceAuthor(NamedTuple):
 
 def load_device_authors(session: Session, principal: Principal) -> dict[str, DeviceAuthor]:
     """Return the staff who have ever signed in on the principal's device, by user id."""
-    account_ids = select(AuthSession.account_id).where(
-        AuthSession.practice_id == principal.practice_id,
-        AuthSession.device_id == principal.device_id,
-    )
-    users = session.scalars(
-        select_scoped(User, principal.practice_id).where(User.id.in_(account_ids))
+    users = session.connection().execute(
+        DEVICE_USER_QUERY, {"practice_id": principal.practice_id, "device_id": principal.device_id}
     )
     return {
         user.id: DeviceAuthor(

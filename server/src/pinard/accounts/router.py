@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 from fastapi import APIRouter, Request
 
 from pinard.accounts import password_router, service
-from pinard.accounts.authentication import issue_token, load_auth_session
+from pinard.accounts.authentication import check_token, issue_token
 from pinard.accounts.dependencies import AnyPrincipal, BearerToken
 from pinard.accounts.models import AuthSession
 from pinard.accounts.passwords import hash_token, verify_password
@@ -64,8 +64,9 @@ def log_in(body: LoginRequest, request: Request, context: Context) -> LoginRespo
 def select_practice(
     body: SelectPracticeRequest, token: BearerToken, context: Context
 ) -> SelectPracticeResponse:
+    login_id = check_token(context, token).id
     with context.sessions.begin() as session:
-        login, _ = load_auth_session(session, context.settings, token)
+        login = session.get_one(AuthSession, login_id)
         user = session.get(User, (body.practice_id, login.account_id))
     if user is None or user.deactivated_at is not None:
         raise ApiError(ErrorCode.FORBIDDEN, f"not a member of practice_id={body.practice_id}")

@@ -7,7 +7,6 @@ from datetime import UTC, datetime
 from typing import Any
 
 import orjson
-from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from pinard.context import AppContext
@@ -19,19 +18,21 @@ from pinard.schemas import format_instant
 from pinard.sync.definition import CollectionDefinition, Document, RecordKey
 from pinard.sync.models import PracticeCounter
 from pinard.sync.mutation import Author, EventStatus, RecordState, decode_stamps, encode_stamps
-from pinard.sync.statements import EVENT_INSERT, EVENT_LOOKUP, build_record_lookup, build_upsert
+from pinard.sync.statements import (
+    COUNTER_LOCK,
+    COUNTER_UPDATE,
+    EVENT_INSERT,
+    EVENT_LOOKUP,
+    build_record_lookup,
+    build_upsert,
+)
 
 
 class WriteBatch:
     def __init__(self, session: Session, practice_id: str) -> None:
         self.session = session
         self.practice_id = practice_id
-        # FOR NO KEY UPDATE: inserts that only reference the practice must not wait for the lock.
-        self.version: int = session.execute(
-            select(PracticeCounter.version)
-            .where(PracticeCounter.practice_id == practice_id)
-            .with_for_update(key_share=True)
-        ).scalar_one()
+        self.version: int = session.execute(COUNTER_LOCK, {"counter_id": practice_id}).scalar_one()
         self.initial_version = self.version
         self.received_at = format_instant(datetime.now(UTC))
         self.changed_collections: set[str] = set()
@@ -53,7 +54,7 @@ class WriteBatch:
             rows = self.session.execute(
                 build_record_lookup(definition), {"practice_id": self.practice_id, "ids": ids}
             )
-            for field_versions, text in rows:
+            for field_versions, text in rows.all():
                 record = orjson.loads(text)
                 key = RecordKey(collection, record["id"])
                 self._states[key] = parse_state(definition, record, field_versions)
@@ -153,9 +154,7 @@ class WriteBatch:
             connection.execute(build_upsert(COLLECTIONS[collection].table), {"rows": rows})
         connection.execute(EVENT_INSERT, {"rows": self._event_rows})
         connection.execute(
-            update(PracticeCounter)
-            .where(PracticeCounter.practice_id == self.practice_id)
-            .values(version=self.version)
+            COUNTER_UPDATE, {"counter_id": self.practice_id, "version": self.version}
         )
         self._dirty_states = {}
         self._event_rows = []

@@ -185,11 +185,12 @@ class MutationRules:
 
         values = flatten_document(definition, document)
         # Defaults count as written when they change.
-        paths = [*written, *(path for path in values if values[path] != self.current.get(path))]
+        current = self.current
+        paths = [*written, *[path for path, value in values.items() if value != current.get(path)]]
         if is_replacement:
-            paths += self.current
+            paths += current
         for group in definition.atomic_groups:
-            if any(path in paths for path in group):
+            if not set(group).isdisjoint(paths):
                 paths += group
         return document, {
             path: values.get(path) for path in paths if path not in definition.derived_fields

@@ -18,7 +18,8 @@ def apply_mutations(batch: WriteBatch, mutations: Sequence[Mutation]) -> list[Mu
     """Apply `mutations` in order. A rejected one writes nothing and does not stop the rest."""
     batch.load_event_statuses(mutation.id for mutation in mutations)
     batch.load_records(mutation.key for mutation in mutations)
-    batch.load_records([key for item in mutations for key in list_parent_keys(batch, item)])
+    parent_keys = {key for item in mutations for key in list_parent_keys(batch, item)}
+    batch.load_records(key for key in parent_keys if re.fullmatch(RECORD_ID_PATTERN, key.record_id))
     results = []
     for mutation in mutations:
         try:
@@ -36,21 +37,21 @@ def apply_mutation(batch: WriteBatch, mutation: Mutation) -> EventStatus:
     authorize_mutation(definition, mutation)
     decision = MutationRules(batch, definition, mutation).decide()
 
-    state = decision.state
+    key, state = mutation.key, decision.state
     status: EventStatus = "conflict" if decision.has_conflict else "applied"
     # The version advances even when the write lost, so that the sender pulls the winner.
     state.version = batch.append_event(
         event_id=mutation.id,
         action=decision.action,
-        key=mutation.key,
+        key=key,
         author=mutation.author,
-        client_id=find_client_id(batch, mutation.key, state.document),
+        client_id=find_client_id(batch, key, state.document),
         at=mutation.created_at,
         sequence=mutation.sequence,
         status=status,
         changes=decision.changes,
     )
-    batch.put_record(mutation.key, state)
+    batch.put_record(key, state)
     if state.deleted_at is None:
         restore_deleted_parents(batch, mutation, state.document)
     for addendum in decision.addenda:
@@ -63,5 +64,5 @@ def list_parent_keys(batch: WriteBatch, mutation: Mutation) -> Iterator[RecordKe
     state = batch.get_record(mutation.key)
     for field, collection in COLLECTIONS[mutation.collection].parent_collections.items():
         parent_id = mutation.payload.get(field) or (state and state.document.get(field))
-        if isinstance(parent_id, str) and re.fullmatch(RECORD_ID_PATTERN, parent_id):
+        if isinstance(parent_id, str):
             yield RecordKey(collection, parent_id)

@@ -1,4 +1,4 @@
-"""The bulk statements of the write path. Each takes its rows as one parameter."""
+"""The statements of the write path, built once. A bulk one takes its rows as one parameter."""
 
 from functools import cache
 from typing import Any, cast
@@ -13,12 +13,13 @@ from sqlalchemy import (
     literal_column,
     select,
     true,
+    update,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB, Insert, insert
+from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 
 from pinard.sync.definition import CollectionDefinition
 from pinard.sync.documents import build_json_column
-from pinard.sync.models import AuditEvent
+from pinard.sync.models import AuditEvent, PracticeCounter
 
 
 def build_lookup(table: Table, *columns: ColumnElement[Any]) -> Select[Any, Any]:
@@ -28,13 +29,13 @@ def build_lookup(table: Table, *columns: ColumnElement[Any]) -> Select[Any, Any]
     statistics, PostgreSQL scans all of the practice's rows.
     """
     ids = (
-        func.unnest(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False))))
+        func.jsonb_array_elements_text(bindparam("ids", type_=JSONB))
         .table_valued("id")
         .render_derived()
     )
     row = (
         select(*columns)
-        .where(table.c.practice_id == bindparam("practice_id"), table.c.id == ids.c.id)
+        .where(table.c.practice_id == bindparam("practice_id"), table.c.id == ids.c.id.cast(Uuid))
         .correlate(ids)
         .limit(1)
         .lateral()
@@ -72,3 +73,13 @@ def build_upsert(table: Table) -> Insert:
 EVENT_TABLE = cast(Table, AuditEvent.__table__)
 EVENT_LOOKUP = build_lookup(EVENT_TABLE, EVENT_TABLE.c.id, EVENT_TABLE.c.status)
 EVENT_INSERT = build_insert(EVENT_TABLE)
+
+# FOR NO KEY UPDATE: inserts that only reference the practice must not wait for the lock.
+COUNTER_LOCK = (
+    select(PracticeCounter.version)
+    .where(PracticeCounter.practice_id == bindparam("counter_id"))
+    .with_for_update(key_share=True)
+)
+COUNTER_UPDATE = update(PracticeCounter).where(
+    PracticeCounter.practice_id == bindparam("counter_id")
+)
