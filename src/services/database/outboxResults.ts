@@ -1,5 +1,6 @@
 import { DAY_MS, toInstant } from '../../domain/dates';
 import { flattenDocument } from '../../domain/paths';
+import type { RecordKey } from '../../domain/records';
 import type { Transaction } from './Database';
 import {
   IS_UNACKNOWLEDGED,
@@ -44,13 +45,38 @@ export async function storeItemResults(
     ],
   );
   transaction.markChanged(OUTBOX_TOPIC);
-  const acknowledgedItems = results.filter(result => !result.error).map(result => result.item);
+  const syncedKeys = await markRecordsSynced(
+    transaction,
+    results.map(result => result.item),
+  );
+  const remaining = results.filter(({ item }) => !syncedKeys.has(formatRecordKey(item)));
+  const acknowledgedItems = remaining.filter(result => !result.error).map(result => result.item);
   await supersedeEarlierItems(transaction, acknowledgedItems);
   await refreshRecords(
     transaction,
-    results.map(result => result.item),
+    remaining.map(result => result.item),
     acknowledgedItems,
   );
+}
+
+/**
+ * A pending record already shows all its items, so it needs no new projection once the last is
+ * acknowledged. Returns the `formatRecordKey` of each such record.
+ */
+async function markRecordsSynced(
+  transaction: Transaction,
+  keys: readonly RecordKey[],
+): Promise<Set<string>> {
+  const rows = await transaction.query<RecordKey>(
+    `UPDATE records SET sync_state = 'synced', server_document = NULL
+     WHERE (collection, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))
+       AND sync_state = 'pending'
+       AND NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = records.id AND +${IS_UNACKNOWLEDGED})
+     RETURNING collection, id AS recordId`,
+    [JSON.stringify(keys.map(key => [key.collection, key.recordId]))],
+  );
+  transaction.markChanged(...new Set(rows.map(row => row.collection)));
+  return new Set(rows.map(formatRecordKey));
 }
 
 async function supersedeEarlierItems(
