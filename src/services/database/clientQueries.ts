@@ -65,6 +65,11 @@ function buildFilterCondition(
   }
 }
 
+/** GLOB scans faster than `instr` and LIKE. Brackets make its three special characters literal. */
+function buildSubstringPattern(term: string): string {
+  return `*${term.replace(/[*?[]/g, '[$&]')}*`;
+}
+
 async function readClientEntries(
   reader: SqlReader,
   request: ClientListRequest,
@@ -90,11 +95,11 @@ async function readClientEntries(
           AND episode.status != 'closed' AND episode.is_deleted = 0
         ORDER BY episode.sort_key DESC LIMIT 1) AS birth
      FROM records AS client ${isInLabor ? '' : 'INDEXED BY records_by_search_text'}
-     WHERE collection = 'clients' AND ${noIndex}is_deleted = 0 AND search_text IS NOT NULL
-       ${terms.map(() => 'AND instr(search_text, ?)').join(' ')} AND ${condition}
+     WHERE collection = 'clients' AND ${noIndex}is_deleted = 0
+       ${terms.map(() => 'AND search_text GLOB ?').join(' ')} AND ${condition}
        AND id ${isInLabor ? 'IN' : 'NOT IN'} (${SELECT_LABORING_CLIENTS})
      ORDER BY ${noIndex}sort_key LIMIT ?`,
-    [...terms, ...parameters, request.limit],
+    [...terms.map(buildSubstringPattern), ...parameters, request.limit],
   );
   return rows.map(row => ({
     client: parseRecord<'clients'>(row),
@@ -142,8 +147,7 @@ export async function findDuplicateClients(
   const lastName = normalizeText(candidate.lastName);
   const rows = await reader.query<DocumentRow>(
     `SELECT document, sync_state FROM records INDEXED BY records_by_search_text
-     WHERE collection = 'clients' AND is_deleted = 0 AND search_text IS NOT NULL
-       AND sort_key >= ? AND sort_key < ?`,
+     WHERE collection = 'clients' AND is_deleted = 0 AND sort_key >= ? AND sort_key < ?`,
     [lastName, `${lastName}!`],
   );
   return rows.map(parseRecord<'clients'>).filter(client => isLikelyDuplicate(client, candidate));

@@ -24,6 +24,9 @@ test.each([
   ['5551234', ['Pike']],
   ['3/1/1990', ['López']],
   ['sanchez maeve', []],
+  ['p*e', []],
+  ['p?ke', []],
+  ['[p]ike', []],
 ])('searching for %s finds %j', async (query, expectedNames) => {
   const { database } = await createDeviceWithClients();
 

@@ -42,8 +42,8 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX records_by_client ON records (client_id, collection, sort_key) WHERE client_id IS NOT NULL',
     'CREATE INDEX records_by_parent ON records (parent_id, collection, sort_key) WHERE parent_id IS NOT NULL',
     'CREATE INDEX records_by_status ON records (collection, status, is_deleted, sort_key)',
-    `CREATE INDEX records_by_search_text ON records (collection, is_deleted, sort_key, status, search_text, id)
-      WHERE search_text IS NOT NULL`,
+    `CREATE INDEX records_by_search_text ON records (sort_key, search_text, status, id)
+      WHERE collection = 'clients' AND is_deleted = 0`,
     // For a command, collection holds its path and record_id its id.
     `CREATE TABLE outbox (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,
