@@ -11,6 +11,8 @@ export function createNodeSqlDriver(directory?: string): SqlDriver {
       const database =
         memoryDatabases.get(name) ??
         new DatabaseSync(directory ? join(directory, name) : ':memory:');
+      // op-sqlite's SQLCipher build keeps temporary data in memory.
+      database.exec('PRAGMA temp_store = MEMORY');
       if (!directory) {
         memoryDatabases.set(name, database);
       }
