@@ -33,6 +33,7 @@ interface ServerAddress {
 export class HeadlessDevice {
   intercept = PASS_THROUGH;
   isSocketSilent = false;
+  socketFrameCount = 0;
   clockSkewMs = 0;
   readonly clock = { now: () => Date.now() + this.clockSkewMs };
   database!: Database;
@@ -43,10 +44,15 @@ export class HeadlessDevice {
 
   private readonly transport: ApiTransport = {
     openSocket: (url, handlers) =>
-      networkTransport.openSocket(
-        url,
-        this.isSocketSilent ? { ...handlers, onMessage: () => undefined } : handlers,
-      ),
+      networkTransport.openSocket(url, {
+        ...handlers,
+        onMessage: text => {
+          this.socketFrameCount += 1;
+          if (!this.isSocketSilent) {
+            handlers.onMessage(text);
+          }
+        },
+      }),
     sendRequest: request => this.intercept(request, () => networkTransport.sendRequest(request)),
   };
 

@@ -5,6 +5,7 @@ import { HeadlessDevice, PASS_THROUGH } from '../../dev/harness/HeadlessDevice';
 import { waitUntil } from '../../dev/harness/processes';
 import { createId } from '../../src/domain/ids';
 import { buildCreate } from '../../src/domain/mutations';
+import { readClientAudit } from '../../src/services/database/audit';
 import { countOutboxItems } from '../../src/services/database/outbox';
 import { countRecords } from '../../src/services/database/recordQueries';
 import {
@@ -16,11 +17,20 @@ import {
   syncAll,
 } from './support';
 
-const createScenario = registerServer(12);
+const createScenario = registerServer(14);
 const EMPTY_OUTBOX = { pendingCount: 0, failedCount: 0 };
 
 function buildClients(count: number) {
   return Array.from({ length: count }, () => buildCreate('clients', CLIENT));
+}
+
+function recordRequestPaths(device: HeadlessDevice) {
+  const paths: unknown[] = [];
+  device.intercept = (request, send) => {
+    paths.push(request.url);
+    return send();
+  };
+  return paths;
 }
 
 test('a device that pulls between concurrent commits receives every one', async () => {
@@ -110,6 +120,36 @@ test('a timed retry uploads an item when nothing else triggers a sync', async co
     20_000,
   );
   assert.equal(first.intercept, PASS_THROUGH);
+});
+
+test("another device's change and its audit event arrive in one request", async () => {
+  const { first, second, clientId } = await createScenario();
+  await editClient(first, clientId, { phone: 'edited' });
+  await first.sync();
+  const paths = recordRequestPaths(second);
+
+  await second.sync();
+
+  const [entry] = await readClientAudit(second.database, { clientId, deviceId: '', limit: 1 });
+  assert.equal(entry.changes[0].newValue, 'edited');
+  assert.deepEqual(paths, ['/sync/pull']);
+});
+
+test("the notification of a device's own commit starts no second sync", async context => {
+  const { first, clientId } = await createScenario();
+  const scheduler = first.startScheduler();
+  context.after(() => scheduler.stop());
+  let isSyncing = true;
+  scheduler.statusChanges.subscribe(status => (isSyncing = status.isSyncing));
+  await waitUntil('the socket opens', async () => first.socketFrameCount === 1);
+  await waitUntil('the first sync ends', async () => !isSyncing);
+  const paths = recordRequestPaths(first);
+
+  await editClient(first, clientId, { phone: 'edited' });
+
+  await waitUntil('the commit is announced', async () => first.socketFrameCount === 2);
+  await waitUntil('the sync ends', async () => !isSyncing);
+  assert.deepEqual(paths, ['/sync/push', '/sync/pull']);
 });
 
 test('40 MB of queued items drain', async () => {

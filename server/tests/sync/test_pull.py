@@ -33,6 +33,24 @@ def test_page_ends_at_the_limit(http, device):
     assert (len(page["changes"]), page["cursor"], page["hasMore"]) == (2, 2, True)
 
 
+def test_pull_carries_the_audit_events_after_audit_since(http, device):
+    parameters = {"auditSince": 2}
+
+    page = http.get("/sync/pull", params=parameters, headers=device.headers).json()
+
+    expected = http.get("/sync/audit", params={"since": 2}, headers=device.headers).json()
+    assert page["audit"] == expected
+    assert expected["events"][0]["version"] == 3
+
+
+def test_pull_omits_audit_events_that_exceed_the_limit(http, device):
+    parameters = {"auditSince": 0, "limit": 2}
+
+    page = http.get("/sync/pull", params=parameters, headers=device.headers).json()
+
+    assert "audit" not in page
+
+
 def test_unknown_checkpoint_returns_409(http, device):
     response = http.get(
         "/sync/pull", params={"checkpoint": f"1.{create_id()}"}, headers=device.headers

@@ -15,7 +15,7 @@ export async function pushItems(
 
 export async function fetchChanges(
   client: ApiClient,
-  params: { since: number; checkpoint: string | null },
+  params: { since: number; checkpoint: string | null; auditSince?: number },
 ): Promise<Schemas['PullResponse']> {
   return (await client.get('/sync/pull', { params })).data;
 }

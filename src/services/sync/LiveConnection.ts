@@ -5,8 +5,8 @@ interface LiveConnectionOptions {
   transport: ApiTransport;
   serverUrl: string;
   token: string;
-  /** Called on connecting and after each commit on the server. */
-  onCommit(): void;
+  /** Called on connecting and after each commit on the server. Only staff are told the `version`. */
+  onCommit(version?: number): void;
 }
 
 /** Keeps a WebSocket open between `open` and `close`, reconnecting with backoff. */
@@ -25,9 +25,9 @@ export class LiveConnection {
     const { transport, serverUrl, token, onCommit } = this.options;
     const socket = transport.openSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`, {
       onOpen: () => socket.send(JSON.stringify({ token })),
-      onMessage: () => {
+      onMessage: frame => {
         this.failureCount = 0;
-        onCommit();
+        onCommit(JSON.parse(frame).version);
       },
       onClose: () => {
         if (this.socket !== socket) {

@@ -47,6 +47,7 @@ export class SyncScheduler {
   private isRequested = false;
   private isStopped = true;
   private failureCount = 0;
+  private pulledVersion = 0;
 
   constructor(private readonly options: SchedulerOptions) {
     const { services, serverUrl, token } = options;
@@ -54,7 +55,7 @@ export class SyncScheduler {
       transport: services.transport,
       serverUrl,
       token,
-      onCommit: () => this.requestSync(),
+      onCommit: version => this.syncToVersion(version),
     });
   }
 
@@ -93,6 +94,16 @@ export class SyncScheduler {
     }
   }
 
+  /** The running sync usually brings `version`, as it does for this device's own commit. */
+  private async syncToVersion(version = Infinity): Promise<void> {
+    while (this.running) {
+      await this.running;
+    }
+    if (version > this.pulledVersion || this.failureCount > 0) {
+      this.requestSync();
+    }
+  }
+
   private pause(): void {
     this.isStopped = true;
     clearTimeout(this.timer);
@@ -116,10 +127,12 @@ export class SyncScheduler {
   private async runOnce(): Promise<void> {
     this.updateStatus({ isSyncing: true, pulledRecordCount: 0 });
     try {
-      const { clockSkewMs, hasMore } = await runSync(this.options.context, pulledRecordCount =>
-        this.updateStatus({ pulledRecordCount }),
+      const { clockSkewMs, version, hasMore } = await runSync(
+        this.options.context,
+        pulledRecordCount => this.updateStatus({ pulledRecordCount }),
       );
       this.failureCount = 0;
+      this.pulledVersion = version;
       this.isRequested ||= hasMore;
       this.updateStatus({ isSyncing: false, errorCode: null, clockSkewMs });
       this.options.onSynced?.();

@@ -1,7 +1,8 @@
 import { toInstant } from '../../domain/dates';
-import type { StoredDocument } from '../../domain/records';
+import type { Schemas, StoredDocument } from '../../domain/records';
 import { fetchAuditEvents, fetchChanges } from '../api/sync';
 import { storeAuditEvents } from '../database/audit';
+import type { Transaction } from '../database/Database';
 import { readLocalState, writeLocalState } from '../database/localState';
 import { projectRecords } from '../database/projection';
 import { SYNC_KEYS, type SyncContext } from './context';
@@ -12,6 +13,10 @@ const MAX_AUDIT_PAGES_PER_SYNC = 5;
 export interface PullResult {
   /** The device's clock minus the server's. */
   clockSkewMs: number;
+  /** The practice's version that the records have reached. */
+  version: number;
+  /** Whether the audit events up to `version` came with the records. */
+  isAuditCurrent: boolean;
 }
 
 /** axios sends a request in a later task, which would otherwise wait for the page's processing. */
@@ -26,6 +31,8 @@ export async function pullRecords(
   let nextPage = fetchChanges(api, {
     since: (await readLocalState<number>(database, SYNC_KEYS.recordCursor)) ?? 0,
     checkpoint: await readLocalState<string>(database, SYNC_KEYS.checkpoint),
+    // Absent on a first sync, which shows the records before it loads their history.
+    auditSince: (await readLocalState<number>(database, SYNC_KEYS.auditCursor)) ?? undefined,
   });
   let recordCount = 0;
   for (;;) {
@@ -49,6 +56,9 @@ export async function pullRecords(
       );
       await writeLocalState(transaction, SYNC_KEYS.recordCursor, page.cursor);
       await writeLocalState(transaction, SYNC_KEYS.checkpoint, page.checkpoint);
+      if (page.audit) {
+        await storeAuditPage(transaction, page.audit);
+      }
       if (!page.hasMore) {
         await writeLocalState(transaction, SYNC_KEYS.lastSyncAt, toInstant(receivedAtMs));
       }
@@ -56,8 +66,21 @@ export async function pullRecords(
     recordCount += page.changes.length;
     onProgress(recordCount);
     if (!page.hasMore) {
-      return { clockSkewMs: receivedAtMs - Date.parse(page.serverTime) };
+      const clockSkewMs = receivedAtMs - Date.parse(page.serverTime);
+      return { clockSkewMs, version: page.cursor, isAuditCurrent: Boolean(page.audit) };
     }
+  }
+}
+
+async function storeAuditPage(
+  transaction: Transaction,
+  page: Schemas['AuditResponse'],
+): Promise<void> {
+  if (page.events.length > 0) {
+    await storeAuditEvents(transaction, page.events);
+    await writeLocalState(transaction, SYNC_KEYS.auditCursor, page.cursor);
+    // The page can hold events that are newer than the checkpoint of the last pull.
+    await writeLocalState(transaction, SYNC_KEYS.checkpoint, page.checkpoint);
   }
 }
 
@@ -66,14 +89,7 @@ export async function pullAuditEvents({ database, api }: SyncContext): Promise<b
   let since = (await readLocalState<number>(database, SYNC_KEYS.auditCursor)) ?? 0;
   for (let pageIndex = 0; pageIndex < MAX_AUDIT_PAGES_PER_SYNC; pageIndex++) {
     const page = await fetchAuditEvents(api, since);
-    if (page.events.length > 0) {
-      await database.transact(async transaction => {
-        await storeAuditEvents(transaction, page.events);
-        await writeLocalState(transaction, SYNC_KEYS.auditCursor, page.cursor);
-        // The page can hold events that are newer than the checkpoint of the last pull.
-        await writeLocalState(transaction, SYNC_KEYS.checkpoint, page.checkpoint);
-      });
-    }
+    await database.transact(transaction => storeAuditPage(transaction, page));
     if (!page.hasMore) {
       return false;
     }

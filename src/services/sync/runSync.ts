@@ -1,7 +1,7 @@
 import { ApiError } from '../api/client';
 import { readLocalState } from '../database/localState';
 import { SYNC_KEYS, type SyncContext } from './context';
-import { pullAuditEvents, pullRecords } from './pull';
+import { pullAuditEvents, pullRecords, type PullResult } from './pull';
 import { pushOutbox } from './push';
 import {
   beginRestoreRecovery,
@@ -9,8 +9,7 @@ import {
   requeueUnconfirmedCommands,
 } from './restoreRecovery';
 
-export interface SyncResult {
-  clockSkewMs: number;
+export interface SyncResult extends Pick<PullResult, 'clockSkewMs' | 'version'> {
   hasMore: boolean;
 }
 
@@ -43,9 +42,9 @@ async function pushAndPull(
   onProgress?: ProgressListener,
 ): Promise<SyncResult> {
   await pushOutbox(context);
-  const { clockSkewMs } = await pullRecords(context, onProgress);
+  const { clockSkewMs, version, isAuditCurrent } = await pullRecords(context, onProgress);
   if (await readLocalState<boolean>(context.database, SYNC_KEYS.isRecovering)) {
     await context.database.transact(finishRestoreRecovery);
   }
-  return { clockSkewMs, hasMore: await pullAuditEvents(context) };
+  return { clockSkewMs, version, hasMore: !isAuditCurrent && (await pullAuditEvents(context)) };
 }

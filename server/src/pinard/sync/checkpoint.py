@@ -2,8 +2,8 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import BigInteger, bindparam, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import BigInteger, Connection, bindparam, select
+from sqlalchemy.orm import aliased
 
 from pinard.errors import ApiError, ErrorCode
 from pinard.sync.models import AuditEvent
@@ -36,14 +36,14 @@ class Checkpoint(NamedTuple):
         return f"{self.version}.{self.event_id}"
 
 
-def read_checkpoint(session: Session, practice_id: str, seen: str | None = None) -> Checkpoint:
+def read_checkpoint(
+    connection: Connection, practice_id: str, seen: str | None = None
+) -> Checkpoint:
     """Name the practice's newest event. Raise when the device's checkpoint `seen` names none."""
     seen_version, _, expected_event_id = (seen or "0").partition(".")
     parameters = {"practice_id": practice_id, "seen_version": int(seen_version)}
     # Creating a practice writes its first event, so there is always a row.
-    version, event_id, seen_event_id = (
-        session.connection().execute(CHECKPOINT_QUERY, parameters).one()
-    )
+    version, event_id, seen_event_id = connection.execute(CHECKPOINT_QUERY, parameters).one()
     if seen and seen_event_id != expected_event_id:
         raise ApiError(ErrorCode.CHECKPOINT_MISMATCH, f"checkpoint={seen} names no event")
     return Checkpoint(version, event_id)

@@ -5,8 +5,17 @@ from functools import cache
 from typing import Any, cast
 
 import orjson
-from sqlalchemy import BigInteger, Integer, Select, Table, bindparam, literal, select, union_all
-from sqlalchemy.orm import Session
+from sqlalchemy import (
+    BigInteger,
+    Connection,
+    Integer,
+    Select,
+    Table,
+    bindparam,
+    literal,
+    select,
+    union_all,
+)
 
 from pinard.registry import COLLECTIONS
 from pinard.schemas import format_instant
@@ -62,10 +71,9 @@ def build_document_query(table: Table) -> Select[int, str]:
 
 
 def read_changes(
-    session: Session, *, practice_id: str, since: int, limit: int, latest: Checkpoint
+    connection: Connection, *, practice_id: str, since: int, limit: int, latest: Checkpoint
 ) -> dict[str, Any]:
-    """Return a `PullResponse` for orjson. `session` must read from one snapshot."""
-    connection = session.connection()
+    """Return a `PullResponse` for orjson. `connection` must read from one snapshot."""
     parameters = {"practice_id": practice_id, "since": since, "row_limit": limit + 1}
     # For a device that is nearly current, one index names the changed collections.
     is_recent = latest.version - since <= limit
@@ -76,7 +84,7 @@ def read_changes(
     changes: dict[int, dict[str, Any]] = {}
     for collection in {name for _, name in versions[:limit]} & COLLECTIONS.keys():
         query = build_document_query(COLLECTIONS[collection].table)
-        for version, text in connection.execute(query, parameters | {"cursor": cursor}):
+        for version, text in connection.execute(query, parameters | {"cursor": cursor}).all():
             changes[version] = {"collection": collection, "record": orjson.Fragment(text)}
     return {
         "changes": [changes[version] for version in sorted(changes)],
@@ -88,7 +96,7 @@ def read_changes(
 
 
 def read_audit_events(
-    session: Session, *, practice_id: str, since: int, limit: int, latest: Checkpoint
+    connection: Connection, *, practice_id: str, since: int, limit: int, latest: Checkpoint
 ) -> dict[str, Any]:
     """Return an `AuditResponse` for orjson, with the events up to `latest`."""
     parameters = {
@@ -97,7 +105,8 @@ def read_audit_events(
         "cursor": latest.version,
         "row_limit": limit + 1,
     }
-    rows = session.connection().execute(build_document_query(EVENT_TABLE), parameters).all()
+    query = build_document_query(EVENT_TABLE)
+    rows = connection.execute(query, parameters).all() if latest.version > since else []
     page = rows[:limit]
     return {
         "events": [orjson.Fragment(text) for _, text in page],

@@ -24,6 +24,7 @@ from pinard.sync.schemas import (
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 Since = Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)]
+AuditSince = Annotated[int | None, Query(alias="auditSince", ge=0, le=MAX_SAFE_INTEGER)]
 PageSize = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
 
 
@@ -41,10 +42,11 @@ def push_changes(request: PushRequest, principal: StaffPrincipal, context: Conte
             f"item_count={len(request.items)} exceeds MAX_PUSH_ITEMS={MAX_PUSH_ITEMS}",
         )
     with open_write_batch(context, principal.practice_id) as batch:
-        read_checkpoint(batch.session, principal.practice_id, request.checkpoint)
+        connection = batch.session.connection()
+        read_checkpoint(connection, principal.practice_id, request.checkpoint)
         results = apply_push_items(batch, principal, request.items)
         batch.flush()
-        checkpoint = str(read_checkpoint(batch.session, principal.practice_id))
+        checkpoint = str(read_checkpoint(connection, principal.practice_id))
     return PushResponse(
         checkpoint=checkpoint, results=[PushResult(**result._asdict()) for result in results]
     )
@@ -57,13 +59,19 @@ def pull_changes(
     since: Since = 0,
     limit: PageSize = MAX_PAGE_SIZE,
     checkpoint: Annotated[str, Query(pattern=CHECKPOINT_PATTERN)] = "",
+    audit_since: AuditSince = None,
 ) -> Response:
-    with context.sessions.begin() as session:
-        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        latest = read_checkpoint(session, principal.practice_id, checkpoint)
+    practice_id = principal.practice_id
+    connection = context.engine.connect().execution_options(isolation_level="REPEATABLE READ")
+    with connection, connection.begin():
+        latest = read_checkpoint(connection, practice_id, checkpoint)
         page = read_changes(
-            session, practice_id=principal.practice_id, since=since, limit=limit, latest=latest
+            connection, practice_id=practice_id, since=since, limit=limit, latest=latest
         )
+        if audit_since is not None and latest.version - audit_since <= limit:
+            page["audit"] = read_audit_events(
+                connection, practice_id=practice_id, since=audit_since, limit=limit, latest=latest
+            )
     return build_json_response(page)
 
 
@@ -71,9 +79,9 @@ def pull_changes(
 def pull_audit_events(
     principal: StaffPrincipal, context: Context, since: Since = 0, limit: PageSize = MAX_PAGE_SIZE
 ) -> Response:
-    with context.sessions.begin() as session:
-        latest = read_checkpoint(session, principal.practice_id)
+    with context.engine.begin() as connection:
+        latest = read_checkpoint(connection, principal.practice_id)
         page = read_audit_events(
-            session, practice_id=principal.practice_id, since=since, limit=limit, latest=latest
+            connection, practice_id=principal.practice_id, since=since, limit=limit, latest=latest
         )
     return build_json_response(page)

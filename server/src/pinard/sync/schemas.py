@@ -82,14 +82,6 @@ class PushResponse(ApiModel):
     results: list[PushResult]
 
 
-class PullResponse(ApiModel):
-    changes: list[Change]
-    cursor: int
-    has_more: bool
-    checkpoint: str
-    server_time: Instant
-
-
 class AuditChange(ApiModel):
     field: str
     old_value: Any
@@ -119,3 +111,13 @@ class AuditResponse(ApiModel):
     checkpoint: str
     cursor: int
     has_more: bool
+
+
+class PullResponse(ApiModel):
+    changes: list[Change]
+    cursor: int
+    has_more: bool
+    checkpoint: str
+    server_time: Instant
+    # Every event after `auditSince`, when the request has one and they fit in one page.
+    audit: AuditResponse | None = None
