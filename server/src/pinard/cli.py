@@ -26,9 +26,9 @@ from pinard.settings import DatabaseSettings, Settings
 from pinard.sync.mutation import SERVER_AUTHOR
 
 MAX_WEBSOCKET_FRAME_BYTES = 4096
-# A worker answers no health check while it imports the app, which can exceed 5 s on a busy host.
 # Longer than a proxy keeps an idle connection, so that none is closed as a request arrives.
 KEEP_ALIVE_SECONDS = 130
+# A worker answers no health check while it imports the app, which can exceed 5 s on a busy host.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 app = typer.Typer(help="Pinard practice server.", pretty_exceptions_enable=False)
