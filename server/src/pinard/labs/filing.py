@@ -124,6 +124,18 @@ class ReportFiler:
             self._orders[order["orderNumber"]].append(order)
         batch.load_records(RecordKey("labReports", report["id"]) for report in stored_reports)
         batch.load_records(RecordKey("labResults", result["id"]) for result in stored_results)
+        batch.load_records(
+            RecordKey("clients", client.id)
+            for report in reports
+            for client in client_index.find_identified(
+                report.patient, self._list_order_client_ids(report)
+            )
+        )
+        batch.load_records(
+            RecordKey("labOrders", order["id"])
+            for orders in self._orders.values()
+            for order in orders
+        )
 
     def file_report(self, report: Report) -> None:
         report_id, unmatched = self._find_or_create_report(report)
@@ -155,6 +167,9 @@ class ReportFiler:
         orders = self._orders.get(report.order_number.upper(), [])
         return [order for order in orders if client_id in (None, order["clientId"])]
 
+    def _list_order_client_ids(self, report: Report) -> list[str]:
+        return [order["clientId"] for order in self._list_orders(report)]
+
     def _list_results(self, report_id: str) -> list[Document]:
         return [
             get_document(self._batch, "labResults", result_id) | {"id": result_id}
@@ -170,8 +185,7 @@ class ReportFiler:
                 return report_id, None
 
         patient = report.patient
-        order_client_ids = [order["clientId"] for order in self._list_orders(report)]
-        match = self._client_index.match_patient(patient, order_client_ids)
+        match = self._client_index.match_patient(patient, self._list_order_client_ids(report))
         values = identity | {
             "title": build_title(report.panels),
             "orderNumber": shorten_text(report.order_number),

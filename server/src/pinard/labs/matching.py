@@ -75,15 +75,18 @@ class ClientIndex:
             self._by_last_name[candidate.last_name].append(candidate)
             self._by_dob[candidate.dob].append(candidate)
 
-    def match_patient(self, patient: Patient, order_client_ids: list[str]) -> str | Unmatched:
+    def find_identified(self, patient: Patient, order_client_ids: list[str]) -> list[Candidate]:
         """`order_client_ids` are the clients who have an order with the report's order number."""
-        identified = list(
+        return list(
             dict.fromkeys(
                 candidate
                 for identifier in (*order_client_ids, *patient.identifiers)
                 for candidate in self._by_identifier.get(normalize_text(identifier), ())
             )
         )
+
+    def match_patient(self, patient: Patient, order_client_ids: list[str]) -> str | Unmatched:
+        identified = self.find_identified(patient, order_client_ids)
         last_name = normalize_text(patient.last_name)
         same_birthday = self._by_dob.get(patient.dob, []) if patient.dob else []
         agreeing = [item for item in same_birthday if last_name and item.last_name == last_name]
