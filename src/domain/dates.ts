@@ -43,8 +43,23 @@ export function countMonthsBetween(start: CalendarDate, end: CalendarDate): numb
   return moment.utc(end).diff(moment.utc(start), 'months');
 }
 
+/**
+ * `YYYY-MM-DD HH:mm:ss` on the clocks of `timezone`; empty for an invalid `instant`. Reports and
+ * exports call it for every record, and a zoned moment costs several times as much.
+ */
+export function formatWallTime(instant: Instant, timezone: string): string {
+  const epochMs = Date.parse(instant);
+  if (Number.isNaN(epochMs)) {
+    return '';
+  }
+  const minutesBehindUtc = moment.tz.zone(timezone)?.utcOffset(epochMs) ?? 0;
+  return toInstant(epochMs - minutesBehindUtc * MINUTE_MS)
+    .slice(0, 19)
+    .replace('T', ' ');
+}
+
 export function toCalendarDate(instant: Instant, timezone: string): CalendarDate {
-  return moment.tz(Date.parse(instant), timezone).format(ISO_DATE_FORMAT);
+  return formatWallTime(instant, timezone).slice(0, 10);
 }
 
 export function formatCalendarDate(date: CalendarDate, pattern: string): string {

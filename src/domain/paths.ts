@@ -9,10 +9,12 @@ export function isJsonObject(value: unknown): value is JsonObject {
 
 export function flattenDocument(document: object): PathValues {
   const values: PathValues = {};
-  for (const [field, value] of Object.entries(document)) {
+  // Without a JIT, destructuring the pairs of Object.entries costs twice as much.
+  for (const field of Object.keys(document)) {
+    const value = (document as JsonObject)[field];
     if (isJsonObject(value)) {
-      for (const [key, nestedValue] of Object.entries(value)) {
-        values[`${field}.${key}`] = nestedValue;
+      for (const key of Object.keys(value)) {
+        values[`${field}.${key}`] = value[key];
       }
     } else {
       values[field] = value;
@@ -27,11 +29,14 @@ export function applyPathValues<Document extends object>(
   values: PathValues,
 ): Document {
   const result = { ...document } as JsonObject;
-  for (const [path, value] of Object.entries(values)) {
-    const [field, key] = path.split('.');
-    const parent = result[field];
-    result[field] =
-      key === undefined ? value : { ...(isJsonObject(parent) ? parent : {}), [key]: value };
+  for (const path of Object.keys(values)) {
+    if (path.includes('.')) {
+      const [field, key] = path.split('.');
+      const parent = result[field];
+      result[field] = { ...(isJsonObject(parent) ? parent : {}), [key]: values[path] };
+    } else {
+      result[path] = values[path];
+    }
   }
   return result as Document;
 }
@@ -48,7 +53,13 @@ export function filterValues(
   values: PathValues,
   isKept: (path: string, value: unknown) => boolean,
 ): PathValues {
-  return Object.fromEntries(Object.entries(values).filter(([path, value]) => isKept(path, value)));
+  const keptValues: PathValues = {};
+  for (const path of Object.keys(values)) {
+    if (isKept(path, values[path])) {
+      keptValues[path] = values[path];
+    }
+  }
+  return keptValues;
 }
 
 export function pickChangedValues(base: PathValues, values: PathValues): PathValues {

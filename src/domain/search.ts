@@ -14,6 +14,9 @@ const LETTERS_WITHOUT_DECOMPOSITION: Record<string, string> = {
 
 /** Removes case, accents and punctuation, so that "obrien" matches "O'Brien". */
 export function normalizeText(text: string): string {
+  if (/^[A-Za-z]*$/.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .toLowerCase()
     .normalize('NFD')

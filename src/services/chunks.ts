@@ -9,11 +9,11 @@ export type ProgressListener = (fraction: number) => void;
 export async function processInChunks<Item, Result>(
   items: readonly Item[],
   process: (chunk: Item[]) => Result | Promise<Result>,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (let start = 0; start < items.length; start += CHUNK_SIZE) {
-    onProgress(start / items.length);
+    onProgress?.(start / items.length);
     await yieldToInterface();
     results.push(await process(items.slice(start, start + CHUNK_SIZE)));
   }

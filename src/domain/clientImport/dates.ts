@@ -89,7 +89,7 @@ export function findOrderEvidence(texts: readonly string[]): OrderEvidence | nul
   const impliedOrders = new Set<DateOrder>();
   let example: string | undefined;
   let ambiguousExample: string | undefined;
-  for (const text of texts) {
+  for (const text of new Set(texts)) {
     const parts = splitDate(text);
     if (parts?.needsOrder) {
       const [first, second] = parts.numbers;

@@ -8,6 +8,8 @@ export const MAX_IMPORT_ROWS = 20_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_CHARACTER_COUNT = 100_000;
+/** Anything but printable ASCII, a space that is not between words, or a leading quote or `=`. */
+const NEEDS_CLEANING = /[^ -~]|^[ "'=]| {2}| $/;
 
 export interface TableRow {
   /** Counted from 1, as a spreadsheet shows it. */
@@ -47,7 +49,7 @@ function decodeText(bytes: Uint8Array): string | null {
 
 /** Also undoes what exports add to keep a cell as text: `="0123"` and `'+1 555`. */
 function cleanCell(cell: string): string {
-  if (cell === '') {
+  if (!NEEDS_CLEANING.test(cell)) {
     return cell;
   }
   return removeUnstorableCharacters(cell)

@@ -17,7 +17,10 @@ export function listExportFields(collection: CollectionName): Field[] {
 export function getExportValue(field: Field, values: PathValues): unknown {
   const value = values[field.path];
   const isEmpty = value == null || value === '' || (Array.isArray(value) && value.length === 0);
+  if (isEmpty) {
+    return null;
+  }
   // The due date is derived while its input is hidden.
   const isCurrent = field.path === 'edd' || (field.isVisible?.(values) ?? true);
-  return isEmpty || !isCurrent ? null : value;
+  return isCurrent ? value : null;
 }

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { createTestDevice } from '../../../dev/testing/createTestDevice';
 import { buildAccessEvent } from '../../domain/accessEvents';
+import { MINUTE_MS, toInstant } from '../../domain/dates';
 import { buildCreate, buildDelete } from '../../domain/mutations';
 import type { AuditEvent } from '../../domain/records';
 import { i18n } from '../../locales/i18n';
@@ -55,6 +56,8 @@ test.each<[AuditFilter, number[]]>([
   [{ clientId: 'jon' }, [2]],
   [{ userId: 'kim' }, [3]],
   [{ deviceId: 'bag' }, [4]],
+  [{ userId: 'rosa', deviceId: 'clinic' }, [2, 1, 5]],
+  [{ userId: 'kim', deviceId: 'bag' }, []],
   [{ until: '2025-03-10T12:00:00.000Z' }, [5]],
   [{ from: '2025-03-10T12:00:00.000Z', userId: 'rosa', clientId: 'ada' }, [4, 1]],
 ])('filter %j lists its events by the time that they happened', async (filter, versions) => {
@@ -94,6 +97,17 @@ test('exports a change in the practice time zone, with a formula kept as text', 
       'New value': "'=1+1",
     },
   ]);
+});
+
+test('exports more than one chunk of events, newest first', async () => {
+  const events = Array.from({ length: 600 }, (_, index) =>
+    buildEvent(index + 1, { recordId: `record-${index}`, at: toInstant(-index * MINUTE_MS) }),
+  );
+  const { database } = await createDevice(events);
+
+  const recordIds = (await exportLog(database)).map(row => Object.values(row).at(-1));
+
+  expect(recordIds).toEqual(events.map(event => event.recordId));
 });
 
 test('exports the name of a deleted client', async () => {

@@ -1,6 +1,7 @@
 import type { Instant } from '../../domain/dates';
 import { getFullName } from '../../domain/names';
 import type { AuditEvent } from '../../domain/records';
+import { processInChunks } from '../chunks';
 import { SYNC_KEYS } from '../sync/context';
 import { IS_AUDITED_ITEM, convertItemToEntry, type AuditEntry } from './audit';
 import type { SqlReader } from './Database';
@@ -9,6 +10,8 @@ import { readOutboxItems } from './outbox';
 
 /** Records are pulled before their events, so a smaller lag is part of every sync. */
 const MAX_AUDIT_LAG = 1000;
+const NEWEST_FIRST = 'ORDER BY at DESC, version DESC';
+const NO_LIMIT = -1;
 
 export interface AuditFilter {
   clientId?: string;
@@ -67,6 +70,20 @@ async function readUnsyncedEntries(
   return items.map(item => convertItemToEntry(item, localDeviceId));
 }
 
+function parseEvent(row: { document: string }): AuditEvent {
+  return JSON.parse(row.document);
+}
+
+function mergeEntries(unsyncedEntries: AuditEntry[], events: AuditEvent[]): AuditEntry[] {
+  if (unsyncedEntries.length === 0) {
+    return events;
+  }
+  const eventIds = new Set(events.map(event => event.id));
+  return [...unsyncedEntries.filter(entry => !eventIds.has(entry.id)), ...events].sort(
+    (first, second) => Number(first.at < second.at) - Number(first.at > second.at),
+  );
+}
+
 /** The newest `limit` matching events and unsynced items, by the time that they happened. */
 export async function readAuditLog(
   reader: SqlReader,
@@ -75,14 +92,32 @@ export async function readAuditLog(
   const unsyncedEntries = await readUnsyncedEntries(reader, request);
   const [source, parameters] = buildEventSource(request.filter);
   const rows = await reader.query<{ document: string }>(
-    `SELECT document FROM ${source} ORDER BY at DESC, version DESC LIMIT ?`,
+    `SELECT document FROM ${source} ${NEWEST_FIRST} LIMIT ?`,
     [...parameters, request.limit],
   );
-  const events = rows.map((row): AuditEvent => JSON.parse(row.document));
-  const eventIds = new Set(events.map(event => event.id));
-  return [...unsyncedEntries.filter(entry => !eventIds.has(entry.id)), ...events]
-    .sort((first, second) => Number(first.at < second.at) - Number(first.at > second.at))
-    .slice(0, request.limit);
+  return mergeEntries(unsyncedEntries, rows.map(parseEvent)).slice(0, request.limit);
+}
+
+/** `readAuditLog` without a limit. It reads in chunks, between which other queries run. */
+export async function readWholeAuditLog(
+  reader: SqlReader,
+  request: Omit<AuditLogRequest, 'limit'>,
+): Promise<AuditEntry[]> {
+  const unsyncedEntries = await readUnsyncedEntries(reader, { ...request, limit: NO_LIMIT });
+  const [source, parameters] = buildEventSource(request.filter);
+  const [{ versions }] = await reader.query<{ versions: string }>(
+    `SELECT json_group_array(version) AS versions FROM (SELECT version FROM ${source} ${NEWEST_FIRST})`,
+    parameters,
+  );
+  const chunks = await processInChunks(JSON.parse(versions), async chunk => {
+    const rows = await reader.query<{ document: string }>(
+      `SELECT document FROM json_each(?) AS item CROSS JOIN audit_events ON version = item.value
+       ORDER BY item.key`,
+      [JSON.stringify(chunk)],
+    );
+    return rows.map(parseEvent);
+  });
+  return mergeEntries(unsyncedEntries, chunks.flat());
 }
 
 export async function countAuditEvents(reader: SqlReader, filter: AuditFilter): Promise<number> {

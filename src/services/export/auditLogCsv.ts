@@ -1,5 +1,6 @@
+import type { TFunction } from 'i18next';
 import { findField } from '../../domain/collections/registry';
-import { formatInstant } from '../../domain/dates';
+import { formatWallTime } from '../../domain/dates';
 import type { NamedFile } from '../../domain/files';
 import { ADMIN_ROLES } from '../../domain/roles';
 import { processInChunks, type ProgressListener } from '../chunks';
@@ -7,14 +8,14 @@ import type { AuditEntry } from '../database/audit';
 import {
   countAuditEvents,
   isAuditLogPartial,
-  readAuditLog,
   readAuditNames,
+  readWholeAuditLog,
   type AuditLogRequest,
 } from '../database/auditLog';
 import type { SqlReader } from '../database/Database';
 import { describeAuditAction, getAuditSubjectId, redactAuditEntry } from '../formatting/audit';
 import { UserFacingError } from '../formatting/errors';
-import type { Formatter } from '../formatting/formatter';
+import { Formatter } from '../formatting/formatter';
 import { buildCsvFile, formatCsvRows, type CsvCell } from './csv';
 
 export const MAX_EXPORTED_EVENTS = 50_000;
@@ -31,6 +32,18 @@ const COLUMNS = [
   'recordId',
 ];
 
+/** Translating takes longer than the rest of a row, and a log repeats few labels. */
+function cacheTranslations(t: TFunction): TFunction {
+  const cache = new Map<string, unknown>();
+  return ((...parameters: Parameters<TFunction>) => {
+    const key = JSON.stringify(parameters);
+    if (!cache.has(key)) {
+      cache.set(key, t(...parameters));
+    }
+    return cache.get(key);
+  }) as TFunction;
+}
+
 /** One row per changed field, and one for an entry that changes none. */
 function buildRows(
   formatter: Formatter,
@@ -39,7 +52,7 @@ function buildRows(
 ): CsvCell[][] {
   const { t } = formatter;
   const leadingCells = [
-    formatInstant(entry.at, formatter.settings.timezone, 'YYYY-MM-DD HH:mm:ss'),
+    formatWallTime(entry.at, formatter.settings.timezone),
     entry.userId ? (names.get(entry.userId) ?? t('user.unknown')) : t('user.system'),
     names.get(entry.deviceId ?? ''),
     describeAuditAction(t, entry),
@@ -79,15 +92,16 @@ export async function buildAuditLogCsv(
   if (total > MAX_EXPORTED_EVENTS) {
     throw new UserFacingError(t('auditLog.tooLarge', { total, limit: MAX_EXPORTED_EVENTS }));
   }
-  const entries = await readAuditLog(reader, { ...request, limit: Number.MAX_SAFE_INTEGER });
+  const entries = await readWholeAuditLog(reader, request);
   const names = await readAuditNames(
     reader,
     entries.flatMap(entry => [entry.userId, entry.deviceId, getAuditSubjectId(entry)]),
   );
   const header = COLUMNS.map(column => t(`auditLog.columns.${column}`, { ...formatter.settings }));
+  const cachingFormatter = new Formatter(cacheTranslations(t), formatter.settings);
   const chunks = await processInChunks(
     entries,
-    chunk => formatCsvRows(chunk.flatMap(entry => buildRows(formatter, entry, names))),
+    chunk => formatCsvRows(chunk.flatMap(entry => buildRows(cachingFormatter, entry, names))),
     onProgress,
   );
   return buildCsvFile(t('auditLog.title'), [formatCsvRows([header]), ...chunks]);

@@ -1,4 +1,4 @@
-import { formatInstant } from '../../domain/dates';
+import { formatWallTime } from '../../domain/dates';
 import { getExportValue } from '../../domain/export/fields';
 import type { Field } from '../../domain/fields/definition';
 import type { PathValues } from '../../domain/paths';
@@ -20,7 +20,7 @@ export interface CsvColumn<Row> {
 /** In the practice's time zone, in a form that a spreadsheet reads as a date in any locale. */
 export function formatCsvInstant({ formatter }: CsvContext, instant: unknown): CsvCell {
   return typeof instant === 'string'
-    ? formatInstant(instant, formatter.settings.timezone, 'YYYY-MM-DD HH:mm')
+    ? formatWallTime(instant, formatter.settings.timezone).slice(0, 'YYYY-MM-DD HH:mm'.length)
     : null;
 }
 

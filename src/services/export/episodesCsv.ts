@@ -10,6 +10,7 @@ import { BABY_LETTERS, type Newborn } from '../../domain/labor/types';
 import { flattenDocument, type PathValues } from '../../domain/paths';
 import type { CollectionName } from '../../domain/records';
 import type { DateRange } from '../../domain/reports/range';
+import { processInChunks } from '../chunks';
 import type { SqlReader } from '../database/Database';
 import { readPeople } from '../database/exportQueries';
 import { readReportEpisodes } from '../database/reportQueries';
@@ -161,9 +162,11 @@ export async function buildEpisodesCsv(
     .flatMap(birth => birth.newborns)
     .reduce((count, newborn) => Math.max(count, newborn.birthOrder), 1);
   const columns = buildColumns({ formatter, people: await readPeople(reader, []) }, babyCount);
-  const rows = births.map(buildRow).map(row => columns.map(column => column.getCell(row)));
+  const chunks = await processInChunks(births, chunk =>
+    formatCsvRows(chunk.map(buildRow).map(row => columns.map(column => column.getCell(row)))),
+  );
   return {
-    chunks: [formatCsvRows([columns.map(column => column.header), ...rows])],
-    rowCount: rows.length,
+    chunks: [formatCsvRows([columns.map(column => column.header)]), ...chunks],
+    rowCount: births.length,
   };
 }
