@@ -1,8 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { Suspense, lazy, useEffect, useState, type ReactElement } from 'react';
+import { LoadingState } from '../src/components/common/States';
 import { PasswordScreen } from './account/PasswordScreen';
 import { SignInScreen } from './account/SignInScreen';
-import { PortalSession } from './PortalSession';
 import { readStoredToken, storeToken } from './services/tokenStorage';
+
+/** Sign-in does not wait for the signed-in pages, which download while it is shown. */
+const sessionModule = import('./PortalSession');
+const PortalSession = lazy(async () => ({ default: (await sessionModule).PortalSession }));
 
 function readLinkToken(): string | null {
   return new URLSearchParams(location.hash.slice(1)).get('token');
@@ -29,7 +33,9 @@ export function PortalApp(): ReactElement {
     return <PasswordScreen key={linkToken} linkToken={linkToken} onDone={changeSession} />;
   }
   return token ? (
-    <PortalSession key={token} token={token} onEnd={() => changeSession(null)} />
+    <Suspense fallback={<LoadingState />}>
+      <PortalSession key={token} token={token} onEnd={() => changeSession(null)} />
+    </Suspense>
   ) : (
     <SignInScreen onSignedIn={changeSession} />
   );

@@ -12,7 +12,7 @@
   </head>
   <body>
     <noscript>Turn on JavaScript to use the client portal.</noscript>
-    <div id="root"></div>
+    <div id="root"><p class="loading" role="status">Loading…</p></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -1,3 +1,4 @@
+import './preloadFonts';
 import { createRoot } from 'react-dom/client';
 import { BaseProviders } from '../src/components/Shell/BaseProviders';
 import { AlertProvider } from '../src/contexts/AlertContext';

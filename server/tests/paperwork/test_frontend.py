@@ -49,3 +49,28 @@ def test_hashed_asset_is_immutable(built_server):
 
 def test_unknown_path_has_the_api_error_shape(built_server):
     assert built_server.get("/portal/unknown").json()["error"]["code"] == "not_found"
+
+
+@pytest.fixture
+def precompressed_url(built_server, portal_directory):
+    (portal_directory / "assets" / "index-a1b2.js.br").write_bytes(b"\x3b")
+    return "/portal/assets/index-a1b2.js"
+
+
+def test_asset_is_sent_precompressed_under_its_own_type(built_server, precompressed_url):
+    headers = built_server.head(precompressed_url, headers={"Accept-Encoding": "gzip, br"}).headers
+
+    assert (headers["content-encoding"], headers["content-type"]) == ("br", "text/javascript")
+
+
+@pytest.mark.parametrize("encodings", ["identity", "br;q=0"])
+def test_browser_without_brotli_gets_the_plain_asset(built_server, precompressed_url, encodings):
+    response = built_server.get(precompressed_url, headers={"Accept-Encoding": encodings})
+
+    assert (response.status_code, response.headers.get("content-encoding")) == (200, None)
+
+
+def test_asset_without_a_brotli_copy_is_sent_plain(built_server):
+    response = built_server.get("/portal/assets/index-a1b2.js", headers={"Accept-Encoding": "br"})
+
+    assert (response.status_code, response.headers.get("content-encoding")) == (200, None)
