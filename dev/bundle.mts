@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { globSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { dirname, join, relative, resolve } from 'node:path';
+import { checkStartupImports } from './startupImports.mts';
 
 const OUTPUT_DIRECTORY = 'dist/native';
 const PLATFORMS = ['ios', 'android'] as const;
@@ -119,6 +120,7 @@ function buildPortal(): void {
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+['index.js', 'portal/main.tsx'].forEach(checkStartupImports);
 checkAutolinking();
 PLATFORMS.forEach(bundlePlatform);
 buildPortal();
