@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import type { Plugin } from 'vite';
 
-/** The highest quality, 11, saves a further 8% and takes twenty times as long. */
+/** The highest quality, 11, saves a further 8% and takes over twenty times as long. */
 const OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 /** Writes `<name>.br` beside each built file. The server sends it to a browser that accepts it. */
