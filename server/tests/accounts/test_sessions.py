@@ -106,3 +106,9 @@ def test_socket_closes_on_an_invalid_token(http):
             socket.receive_json()
 
     assert disconnect.value.code == 4401
+
+
+def test_devices_that_report_one_name_get_distinct_labels(device, other_device):
+    labels = [record["label"] for record in device.pull("devices")]
+
+    assert sorted(labels) == ["iPad", "iPad 2"]

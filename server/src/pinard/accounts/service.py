@@ -8,10 +8,11 @@ from pinard.accounts.passwords import hash_password
 from pinard.accounts.schemas import PracticeSummary
 from pinard.errors import ApiError, ErrorCode
 from pinard.identifiers import create_id, derive_id
-from pinard.practices.models import Practice, User
+from pinard.practices.models import Device, Practice, User
 from pinard.schemas import format_instant
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import RecordKey
+from pinard.sync.documents import select_scoped
 from pinard.sync.mutation import Author, Mutation
 from pinard.sync.service import apply_mutation
 
@@ -78,6 +79,17 @@ def end_sessions(session: Session, *conditions: ColumnElement[bool]) -> None:
     )
 
 
+def choose_device_label(batch: WriteBatch, reported_label: str) -> str:
+    """Number a label that is in use: iOS reports only the model, such as "iPad", to an app."""
+    labels = select_scoped(Device, batch.practice_id).with_only_columns(Device.label)
+    used_labels = set(batch.session.scalars(labels))
+    label, number = reported_label, 1
+    while label in used_labels:
+        number += 1
+        label = f"{reported_label} {number}"
+    return label
+
+
 def start_practice_session(batch: WriteBatch, login: AuthSession) -> AuthSession:
     """Register or reinstate the device of `login`, audit the sign-in and return a new session."""
     device_id = derive_id(batch.practice_id, login.device_key_hash)
@@ -85,7 +97,7 @@ def start_practice_session(batch: WriteBatch, login: AuthSession) -> AuthSession
     device = batch.get_record(RecordKey("devices", device_id))
     payload: dict[str, str | None] = {}
     if device is None:
-        payload["label"] = login.device_label
+        payload["label"] = choose_device_label(batch, login.device_label)
     elif revoked_at := device.document.get("revokedAt"):
         # Only a password entered after the revocation reinstates a device.
         if login.practice_id is not None or format_instant(login.created_at) < revoked_at:

@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import Config from 'react-native-config';
-import { getDeviceName } from 'react-native-device-info';
+import { getDeviceName, getModel } from 'react-native-device-info';
 import type { AppServices } from '../AppServices';
 import { networkTransport } from '../networkTransport';
 import { createCrashReporter } from './crashReporter';
@@ -15,6 +15,12 @@ import { createNativeFileServices } from './fileServices';
 import { createNativePdfViewServices } from './pdfViewServices';
 import { createNativeNotificationServices } from './notificationServices';
 import { createNativeKeepAwakeServices } from './keepAwakeServices';
+
+/** Android answers "unknown" when the device has no name that the app may read. */
+async function getDeviceLabel(): Promise<string> {
+  const name = await getDeviceName();
+  return name === 'unknown' ? getModel() : name;
+}
 
 export function createNativeServices(): AppServices {
   // The default reachability check calls a third-party host; a sync request is the real test.
@@ -32,7 +38,7 @@ export function createNativeServices(): AppServices {
       subscribe: listener =>
         NetInfo.addEventListener(state => listener(state.isConnected !== false)),
     },
-    deviceIdentity: { getLabel: getDeviceName },
+    deviceIdentity: { getLabel: getDeviceLabel },
     crashReporter: createCrashReporter(Config.BUGSNAG_API_KEY),
     clock: { now: Date.now },
     transport: disableHttpCache(__DEV__ ? networkTransport : requireHttps(networkTransport)),
