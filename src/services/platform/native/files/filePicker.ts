@@ -1,4 +1,4 @@
-import { stat } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, readdir, stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -19,6 +19,8 @@ const PICKER_TYPES: Record<DocumentKind, string[]> = {
   csv: [types.csv, types.plainText].flat(),
 };
 
+const PHOTO_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+
 /** Reads the unencrypted copy that a picker left in the cache, and deletes it. */
 async function consumeCopy(fileUri: string, maxBytes?: number): Promise<Uint8Array> {
   const path = convertUriToPath(fileUri);
@@ -27,6 +29,15 @@ async function consumeCopy(fileUri: string, maxBytes?: number): Promise<Uint8Arr
     return await readBytes(path);
   } finally {
     await removePath(path);
+  }
+}
+
+/** On Android the photo picker writes a second unencrypted copy, whose path it does not return. */
+async function removePhotoCopies(): Promise<void> {
+  for (const name of await readdir(CachesDirectoryPath)) {
+    if (name.startsWith(PHOTO_COPY_PREFIX)) {
+      await removePath(`${CachesDirectoryPath}/${name}`);
+    }
   }
 }
 
@@ -78,7 +89,8 @@ export const nativeFilePicker: FilePicker = {
     if (!asset?.uri) {
       throw new FileError('unreadable');
     }
+    const bytes = await consumeCopy(asset.uri).finally(removePhotoCopies);
     // The picker's own name for the copy is a random id.
-    return { name: '', contentType: asset.type ?? JPEG_TYPE, bytes: await consumeCopy(asset.uri) };
+    return { name: '', contentType: asset.type ?? JPEG_TYPE, bytes };
   },
 };
