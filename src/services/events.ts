@@ -10,6 +10,10 @@ export class Emitter<Event> {
     };
   }
 
+  hasListeners(): boolean {
+    return this.listeners.size > 0;
+  }
+
   emit(event: Event): void {
     [...this.listeners].forEach(listener => listener(event));
   }

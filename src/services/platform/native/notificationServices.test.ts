@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import notifee, { AndroidImportance } from 'react-native-notify-kit';
+import notifee, { AndroidImportance, EventType } from 'react-native-notify-kit';
 import { HOUR_MS, toInstant } from '../../../domain/dates';
 import { createNativeNotificationServices } from './notificationServices';
 
@@ -70,4 +70,17 @@ test('the background connection on Android is a foreground service', async () =>
   await createNativeNotificationServices().backgroundConnection?.start(TEXT);
 
   expect(getDisplayed().android).toMatchObject({ channelId: 'onCall', asForegroundService: true });
+});
+
+test('a tap that launched the app reaches each listener that mounts after unlocking', async () => {
+  const { notifications } = createNativeNotificationServices();
+  const [handleEvent] = jest.mocked(notifee.onBackgroundEvent).mock.lastCall!;
+  await handleEvent({ type: EventType.PRESS, detail: { notification: { id: 'urgent' } } });
+
+  const pressedIds = await Promise.all([
+    new Promise(notifications.subscribeToPresses),
+    new Promise(notifications.subscribeToPresses),
+  ]);
+
+  expect(pressedIds).toEqual(['urgent', 'urgent']);
 });

@@ -88,17 +88,34 @@ function convertPermission({ authorizationStatus }: NotificationSettings): Notif
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
-function createNotifications(): Notifications {
+/** A tap can launch the app, which has no listener until it is unlocked, so the last one waits. */
+function listenForPresses(): Notifications['subscribeToPresses'] {
   const presses = new Emitter<string>();
-  const scheduleQueue = new TaskQueue();
-  async function emitPress({ type, detail }: Event): Promise<void> {
-    if (type === EventType.PRESS && detail.notification?.id) {
-      presses.emit(detail.notification.id);
+  let waitingId: string | null = null;
+  function emitWaitingPress(): void {
+    if (waitingId !== null && presses.hasListeners()) {
+      const id = waitingId;
+      waitingId = null;
+      presses.emit(id);
     }
   }
-  notifee.onForegroundEvent(emitPress);
-  notifee.onBackgroundEvent(emitPress);
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS && detail.notification?.id) {
+      waitingId = detail.notification.id;
+      emitWaitingPress();
+    }
+  }
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+  return listener => {
+    // The other listeners subscribe, and the navigator becomes ready, in the same commit.
+    setTimeout(emitWaitingPress, 0);
+    return presses.subscribe(listener);
+  };
+}
 
+function createNotifications(): Notifications {
+  const scheduleQueue = new TaskQueue();
   return {
     getPermission: async () => convertPermission(await notifee.getNotificationSettings()),
     async requestPermission() {
@@ -124,7 +141,7 @@ function createNotifications(): Notifications {
           });
         }
       }),
-    subscribeToPresses: listener => presses.subscribe(listener),
+    subscribeToPresses: listenForPresses(),
   };
 }
 
