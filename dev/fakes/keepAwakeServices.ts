@@ -1,6 +1,6 @@
 import type { KeepAwake, KeepAwakeServices } from '../../src/services/platform/keepAwakeServices';
 
-export class InMemoryKeepAwake implements KeepAwake {
+class InMemoryKeepAwake implements KeepAwake {
   isEnabled = false;
 
   setEnabled(isEnabled: boolean): void {

@@ -3,7 +3,7 @@ import { App } from '../../src/App';
 import { createInMemoryServices } from '../fakes/createInMemoryServices';
 import { FAKE_PASSWORD, FakeApi } from '../fakes/FakeApi';
 
-export const PIN = '246810';
+const PIN = '246810';
 
 export async function press(name: string | RegExp, role = 'button') {
   await fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);

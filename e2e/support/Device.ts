@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { NETWORK_MODE_KEY } from '../../dev/preview/networkMode';
 
-export const PIN = '246810';
+const PIN = '246810';
 
 export interface SeededPractice {
   id: string;

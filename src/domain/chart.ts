@@ -59,8 +59,15 @@ export function listAmendedRecords<Name extends CollectionName>(
   );
 }
 
+/** An episode that was created on this device has no status until the server's copy is pulled. */
+export function getEpisodeStatus(episode: Episode): NonNullable<Episode['status']> {
+  return episode.status ?? 'active';
+}
+
+export function isEpisodeActive(episode: Episode): boolean {
+  return getEpisodeStatus(episode) === 'active';
+}
+
 export function findActiveEpisode(chart: Chart): Episode | undefined {
-  return listRecords(chart, 'episodes')
-    .filter(episode => (episode.status ?? 'active') === 'active')
-    .at(-1);
+  return listRecords(chart, 'episodes').filter(isEpisodeActive).at(-1);
 }

@@ -1,5 +1,6 @@
 import {
   findActiveEpisode,
+  isEpisodeActive,
   listAmendedRecords,
   listRecords,
   type Amended,
@@ -30,6 +31,10 @@ export function listBirths(chart: Chart, episode: Episode): Amended<RecordOf<'ne
   return listAmendedRecords(chart, 'newborns').filter(
     newborn => newborn.episodeId === episode.id && !newborn.isEnteredInError,
   );
+}
+
+export function isAwaitingBirth(chart: Chart, episode: Episode): boolean {
+  return isEpisodeActive(episode) && listBirths(chart, episode).length === 0;
 }
 
 /** The date of the birth or loss; null while the pregnancy goes on or its end is unknown. */

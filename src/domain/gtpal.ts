@@ -27,7 +27,7 @@ export interface Pregnancy {
   complications: readonly string[];
 }
 
-function describePriorPregnancy(pregnancy: RecordOf<'priorPregnancies'>): Pregnancy {
+function summarizePriorPregnancy(pregnancy: RecordOf<'priorPregnancies'>): Pregnancy {
   const { id, outcome, gestationWeeks, livingCount, babyCount, birthMode } = pregnancy;
   return {
     id,
@@ -40,7 +40,7 @@ function describePriorPregnancy(pregnancy: RecordOf<'priorPregnancies'>): Pregna
   };
 }
 
-function describeEpisode(chart: Chart, episode: Episode, timezone: string): Pregnancy {
+function summarizeEpisode(chart: Chart, episode: Episode, timezone: string): Pregnancy {
   const births = listBirths(chart, episode);
   const endDate = findPregnancyEndDate(chart, episode, timezone);
   const hospitalOutcomes = listRecords(chart, 'hospitalOutcomes').filter(
@@ -86,8 +86,8 @@ function listComplications(chart: Chart, episode: Episode): string[] {
 
 export function listPregnancies(chart: Chart, timezone: string): Pregnancy[] {
   return [
-    ...listRecords(chart, 'priorPregnancies').map(describePriorPregnancy),
-    ...listRecords(chart, 'episodes').map(episode => describeEpisode(chart, episode, timezone)),
+    ...listRecords(chart, 'priorPregnancies').map(summarizePriorPregnancy),
+    ...listRecords(chart, 'episodes').map(episode => summarizeEpisode(chart, episode, timezone)),
   ];
 }
 

@@ -2,7 +2,7 @@ import { PREGNANCY } from './alerts/thresholds';
 import { listRecords, type Chart } from './chart';
 import type { CalendarDate } from './dates';
 import { calculateGestationalAge } from './dating';
-import { listBirths } from './episodes';
+import { isAwaitingBirth } from './episodes';
 import { classifyPregnancy, listPregnancies, type Pregnancy } from './gtpal';
 import type { Episode } from './records';
 
@@ -33,8 +33,7 @@ function listEpisodeFlags(
   timezone: string,
 ): (string | false)[] {
   const others = listPregnancies(chart, timezone).filter(({ id }) => id !== episode.id);
-  const isPregnant =
-    (episode.status ?? 'active') === 'active' && listBirths(chart, episode).length === 0;
+  const isPregnant = isAwaitingBirth(chart, episode);
   const gestationDays = calculateGestationalAge(episode.edd, today) ?? 0;
   return [
     ...Object.entries(OBSTETRIC_FLAGS).map(([flag, isPresent]) => others.some(isPresent) && flag),

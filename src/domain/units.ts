@@ -1,6 +1,6 @@
 export type UnitSystem = 'us' | 'metric';
 
-export interface Unit {
+interface Unit {
   symbol: string;
   /** Decimal places shown. */
   precision: number;

@@ -3,7 +3,7 @@ import { isInfant } from './collections/history/questions';
 import { INFANT_PRIMARY_SECTIONS, VISIT_SECTIONS } from './collections/visitSections';
 import { toCalendarDate, type CalendarDate } from './dates';
 import { calculateGestationalAge } from './dating';
-import { listBirths } from './episodes';
+import { isAwaitingBirth } from './episodes';
 import type { FormSection } from './fields/definition';
 import type { Client, Episode, Visit } from './records';
 
@@ -59,7 +59,6 @@ export function getNextVisitKind(chart: Chart, episode: Episode): Visit['kind'] 
   if (episode.status === 'closed') {
     return episode.outcome === 'loss' ? 'postpartumMother' : null;
   }
-  const isPregnant =
-    (episode.status ?? 'active') === 'active' && listBirths(chart, episode).length === 0;
+  const isPregnant = isAwaitingBirth(chart, episode);
   return isPregnant ? 'prenatal' : 'postpartumMother';
 }

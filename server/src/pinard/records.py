@@ -1,5 +1,7 @@
 """Reads and writes single records inside a write batch."""
 
+from zoneinfo import ZoneInfo
+
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import Document, RecordKey
 from pinard.sync.mutation import SERVER_AUTHOR, Author, Mutation
@@ -34,3 +36,7 @@ def get_document(batch: WriteBatch, collection: str, record_id: str) -> Document
     """Return the record's fields with this batch's writes applied; empty when it is unknown."""
     state = batch.get_record(RecordKey(collection, record_id))
     return dict(state.document) if state else {}
+
+
+def get_timezone(batch: WriteBatch) -> ZoneInfo:
+    return ZoneInfo(get_document(batch, "practices", batch.practice_id)["timezone"])

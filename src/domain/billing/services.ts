@@ -2,7 +2,12 @@ import { assessPrenatalVisit } from '../alerts/maternal';
 import { findRecord, listAmendedRecords, listRecords, type Amended, type Chart } from '../chart';
 import { countDaysBetween, toCalendarDate, type CalendarDate } from '../dates';
 import { calculateGestationalAge } from '../dating';
-import { buildBirthChart, listEpisodeRecords, type BirthChart } from '../labor/birthChart';
+import {
+  buildBirthChart,
+  getLaborStatus,
+  listEpisodeRecords,
+  type BirthChart,
+} from '../labor/birthChart';
 import { deriveChildClientId } from '../labor/ids';
 import { summarizeLabor } from '../labor/summary';
 import { flattenDocument } from '../paths';
@@ -106,7 +111,7 @@ function suggestLaborCodes(birth: BirthChart, date: CalendarDate): string[] {
 /** A labor is billable once it has ended, with or without a birth; a birth only when attended. */
 function listBirthServices(chart: Chart, episode: Episode, timezone: string): Service[] {
   const labors = listEpisodeRecords(chart, 'labors', episode.id)
-    .filter(labor => !labor.isEnteredInError && (labor.status ?? 'active') !== 'active')
+    .filter(labor => !labor.isEnteredInError && getLaborStatus(labor) !== 'active')
     .map((labor): Service => {
       const birth = buildBirthChart(chart, episode, labor.id);
       const serviceDate = toCalendarDate(birth.entries[0]?.at ?? labor.createdAt, timezone);

@@ -2,8 +2,8 @@ import type { Chart } from '../chart';
 import { deriveId } from '../ids';
 import type { RecordOf } from '../records';
 
-export type BillingProfile = RecordOf<'billingProfiles'>;
-export type BillingProvider = RecordOf<'billingProviders'>;
+type BillingProfile = RecordOf<'billingProfiles'>;
+type BillingProvider = RecordOf<'billingProviders'>;
 export type Payer = RecordOf<'payers'>;
 export type Fee = RecordOf<'fees'>;
 export type Coverage = RecordOf<'coverages'>;

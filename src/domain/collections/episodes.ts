@@ -1,3 +1,4 @@
+import { getEpisodeStatus } from '../chart';
 import { addDays } from '../dates';
 import { TERM_DAYS, calculateEdd, type Dating } from '../dating';
 import { defineFields, listFields, type FormSection, type RecordRule } from '../fields/definition';
@@ -133,7 +134,7 @@ export const EPISODES = defineCollection({
   ],
   getIndexValues: episode => ({
     clientId: episode.clientId,
-    status: episode.status ?? 'active',
+    status: getEpisodeStatus(episode),
     sortKey: episode.edd,
   }),
 });

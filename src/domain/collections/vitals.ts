@@ -1,4 +1,4 @@
-import { defineFields, type RecordRule } from '../fields/definition';
+import { INTEGER, defineFields, type RecordRule } from '../fields/definition';
 import {
   BEATS_PER_MINUTE,
   BODY_WEIGHT,
@@ -7,8 +7,6 @@ import {
   TEMPERATURE,
   defineFixedMeasure,
 } from '../units';
-
-const INTEGER = { type: 'number', isInteger: true } as const;
 
 export const BLOOD_PRESSURE_PATHS = ['vitals.bpSys', 'vitals.bpDia'];
 
@@ -37,3 +35,12 @@ export const checkBloodPressure: RecordRule = (values): ReturnType<RecordRule> =
     ? {}
     : { 'vitals.bpSys': { messageKey: 'errors.systolic_not_above_diastolic' } };
 };
+
+/** The vitals that are taken of a mother and of a baby alike. */
+export const COMMON_VITALS_PATHS = [
+  'vitals.pulse',
+  'vitals.tempC',
+  'vitals.respirations',
+  'vitals.spo2',
+  'vitals.glucoseMgDl',
+];

@@ -1,4 +1,4 @@
-import { listRecords, type Chart, type ChartRecords } from '../chart';
+import { isEpisodeActive, listRecords, type Chart, type ChartRecords } from '../chart';
 import { addDays, toCalendarDate, type CalendarDate } from '../dates';
 import { TERM_DAYS } from '../dating';
 import { POSTPARTUM_DAYS, findPregnancyEndDate } from '../episodes';
@@ -104,7 +104,7 @@ export function filterChartToEpisode(chart: Chart, episode: Episode, timezone: s
     value.includes('T') ? toCalendarDate(value, timezone) : value;
   const start = episode.edd ? addDays(episode.edd, -TERM_DAYS) : toDate(episode.createdAt);
   const lastDay = findPregnancyEndDate(chart, episode, timezone) ?? episode.edd ?? start;
-  const end = (episode.status ?? 'active') === 'active' ? null : addDays(lastDay, POSTPARTUM_DAYS);
+  const end = isEpisodeActive(episode) ? null : addDays(lastDay, POSTPARTUM_DAYS);
 
   function isKept(collection: CollectionName, record: BaseRecord & JsonObject): boolean {
     const episodeId = collection === 'episodes' ? record.id : record.episodeId;

@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '../collections/registry';
 import type { CollectionName } from '../records';
+import { SECTION_COLLECTIONS } from './chartSections';
 
 /** Their records belong to no client. */
 export const PRACTICE_WIDE_COLLECTIONS: readonly CollectionName[] = ['users', 'fees', 'payers'];
@@ -27,16 +28,8 @@ const GROUPED_COLLECTIONS = {
     'confidentialHistories',
   ],
   care: ['visits', 'visitDoses', 'careNotes', 'criticalEvents', 'addenda', 'reminders'],
-  births: [
-    'labors',
-    'laborEntries',
-    'postpartumRecords',
-    'newborns',
-    'newbornChecklistItems',
-    'transfers',
-    'hospitalOutcomes',
-  ],
-  labs: ['labOrders', 'labReports', 'labResults'],
+  births: SECTION_COLLECTIONS.births,
+  labs: SECTION_COLLECTIONS.labs,
   documents: ['messages', 'signedDocuments', 'attachments'],
   billing: ['charges', 'payments', 'claims', 'coverages', 'fees', 'payers'],
 } as const satisfies Record<string, readonly CollectionName[]>;

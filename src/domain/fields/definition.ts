@@ -77,3 +77,5 @@ export function listFields(sections: readonly FormSection[]): Field[] {
 export function isFieldVisible(field: Field, values: PathValues): boolean {
   return field.type !== 'reference' && (field.isVisible?.(values) ?? true);
 }
+
+export const INTEGER = { type: 'number', isInteger: true } as const;

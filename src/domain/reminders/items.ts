@@ -1,4 +1,4 @@
-import { listRecords, type Chart } from '../chart';
+import { isEpisodeActive, listRecords, type Chart } from '../chart';
 import { toCalendarDate, type CalendarDate, type Instant } from '../dates';
 import { findPregnancyEndDate } from '../episodes';
 import { deriveId } from '../ids';
@@ -34,7 +34,7 @@ function listSuggestions(
     return safetySuggestions;
   }
   const careSuggestions = episodes.flatMap(episode =>
-    (episode.status ?? 'active') === 'active' && !findPregnancyEndDate(chart, episode, timezone)
+    isEpisodeActive(episode) && !findPregnancyEndDate(chart, episode, timezone)
       ? suggestPrenatalCare(context, episode)
       : suggestPostpartumCare(context, episode),
   );

@@ -1,4 +1,4 @@
-import { listAmendedRecords, type Chart } from '../chart';
+import { isEpisodeActive, listAmendedRecords, type Chart } from '../chart';
 import { HOUR_MS, toCalendarDate, type Instant } from '../dates';
 import { listBirths } from '../episodes';
 import type { Episode } from '../records';
@@ -97,7 +97,7 @@ export function suggestRhImmuneGlobulin(context: ScheduleContext, episode: Episo
   }
   const lastDoseAt = findLastDoseTime(chart);
   const endedAt = findPregnancyEndTime(context, episode);
-  if (!endedAt && (episode.status ?? 'active') === 'active') {
+  if (!endedAt && isEpisodeActive(episode)) {
     return suggestDuringPregnancy(context, episode, lastDoseAt);
   }
   const outcomeDate = episode.outcomeDate ?? episode.edd;

@@ -11,7 +11,7 @@ import { isInRange, listPeriods, type DateRange } from './range';
 export const UNRECORDED = 'unrecorded';
 
 /** A count of episodes or babies, with the episodes behind it. */
-export interface Figure {
+interface Figure {
   /** `<breakdown>.<category>`, or the name of a total. */
   key: string;
   count: number;

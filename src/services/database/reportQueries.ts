@@ -62,7 +62,7 @@ const SELECT_RECORDS = `
   ORDER BY sort_key`;
 
 /** The outcome date; or, for a pregnancy without one, the due date. */
-export function getReportDate({ episode }: BirthChart): string {
+function getReportDate({ episode }: BirthChart): string {
   return episode.outcomeDate ?? episode.edd ?? '';
 }
 

@@ -35,7 +35,7 @@ export interface CameraViewProps {
   onError(error: unknown): void;
 }
 
-export interface Camera {
+interface Camera {
   /** Asks on first use. Rejects with a `PermissionDeniedError`. */
   requestAccess(): Promise<void>;
   /** The viewfinder, which fills its parent. Render it inside `Suspense`. */

@@ -32,7 +32,7 @@ export interface Connectivity {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
-export interface DeviceIdentity {
+interface DeviceIdentity {
   getLabel(): Promise<string>;
 }
 

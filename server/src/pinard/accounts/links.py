@@ -1,19 +1,18 @@
 """Single-use, expiring tokens for emailed links. Only their hashes are stored."""
 
-import secrets
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from pinard.accounts.models import LinkToken
-from pinard.accounts.passwords import hash_token
+from pinard.accounts.passwords import create_token, hash_token
 from pinard.database import JsonObject
 from pinard.errors import ApiError, ErrorCode
 from pinard.identifiers import create_id
 from pinard.settings import Settings
 
-TOKEN_BYTE_COUNT = 32
+RESET_LIFETIME = timedelta(hours=1)
 
 
 def create_link_token(
@@ -27,7 +26,7 @@ def create_link_token(
 ) -> str:
     """Return a new token, and revoke earlier ones of the same purpose, subject and practice."""
     revoke_link_tokens(session, purpose=purpose, subject=subject, practice_id=practice_id)
-    token = secrets.token_urlsafe(TOKEN_BYTE_COUNT)
+    token = create_token()
     now = datetime.now(UTC)
     session.add(
         LinkToken(

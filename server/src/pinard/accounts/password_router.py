@@ -1,12 +1,11 @@
 """Changing a password, and resetting a forgotten one by an emailed link."""
 
-from datetime import timedelta
-
 from fastapi import APIRouter, Request
 
 from pinard.accounts import service
 from pinard.accounts.dependencies import AnyPrincipal
 from pinard.accounts.links import (
+    RESET_LIFETIME,
     build_link_url,
     consume_link_token,
     create_link_token,
@@ -23,6 +22,7 @@ from pinard.accounts.password_changes import (
 from pinard.accounts.passwords import verify_password
 from pinard.accounts.rate_limit import (
     MAX_FAILURES_PER_EMAIL,
+    MAX_RESET_REQUESTS_PER_EMAIL,
     begin_attempt,
     get_email_subject,
     mark_attempt_successful,
@@ -39,8 +39,6 @@ from pinard.errors import ApiError, ErrorCode
 from pinard.mail.queue import parse_address, queue_mail, require_mail_configured
 from pinard.sync.mutation import Author
 
-RESET_LIFETIME = timedelta(hours=1)
-MAX_RESET_REQUESTS_PER_EMAIL = 3
 MAX_RESET_REQUESTS_PER_ADDRESS = 100
 RESET_TEXT = """Hello {name},
 

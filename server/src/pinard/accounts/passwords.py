@@ -1,8 +1,10 @@
 import hashlib
+import secrets
 
 from passlib.context import CryptContext
 
 PASSWORD_CONTEXT = CryptContext(schemes=["argon2"])
+TOKEN_BYTE_COUNT = 32
 
 
 def hash_password(password: str) -> str:
@@ -12,6 +14,10 @@ def hash_password(password: str) -> str:
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Takes the same time when `password_hash` is None, which hides unknown accounts."""
     return PASSWORD_CONTEXT.verify(password, password_hash)
+
+
+def create_token() -> str:
+    return secrets.token_urlsafe(TOKEN_BYTE_COUNT)
 
 
 def hash_token(token: str) -> str:

@@ -15,6 +15,7 @@ from pinard.identifiers import create_id
 WINDOW = timedelta(minutes=15)
 MAX_FAILURES_PER_EMAIL = 10
 MAX_FAILURES_PER_ADDRESS = 100
+MAX_RESET_REQUESTS_PER_EMAIL = 3
 
 
 def get_email_subject(email: str) -> str:

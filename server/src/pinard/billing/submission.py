@@ -1,7 +1,6 @@
 """The claim commands. Each runs under the practice's write lock and ignores a replay."""
 
 from datetime import UTC, datetime
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import or_
 
@@ -17,7 +16,7 @@ from pinard.billing.x12.envelope import Envelope
 from pinard.billing.x12.text import transliterate_text
 from pinard.errors import ApiError, ErrorCode
 from pinard.identifiers import derive_id
-from pinard.records import get_document
+from pinard.records import get_document, get_timezone
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import Document, RecordKey
 from pinard.sync.documents import find_documents
@@ -102,7 +101,7 @@ def queue_transmission(batch: WriteBatch, command: SubmitClaimCommand) -> str:
     for field in ("senderId", "receiverId"):
         if field not in profile:
             raise ApiError(ErrorCode.NOT_CONFIGURED, "the billing profile lacks it", field=field)
-    timezone = ZoneInfo(get_document(batch, "practices", batch.practice_id)["timezone"])
+    timezone = get_timezone(batch)
     counter = get_interchange_counter(batch)
     counter.last_control_number += 1
     envelope = Envelope(

@@ -5,10 +5,9 @@ A device applies the same rule, in `domain/labor/outcome.ts`, to the records tha
 
 from collections.abc import Iterator, Sequence
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from pinard.labor.collections import LABORS, NEWBORNS, TRANSFERS
-from pinard.records import get_document, save_record
+from pinard.records import get_document, get_timezone, save_record
 from pinard.registry import COLLECTIONS
 from pinard.sync.batch import WriteBatch
 from pinard.sync.definition import CollectionDefinition, Document, RecordKey
@@ -127,5 +126,4 @@ def find_outcome(batch: WriteBatch, episode_id: str) -> tuple[str | None, str | 
 
 
 def convert_to_practice_date(batch: WriteBatch, instant: str) -> str:
-    timezone = ZoneInfo(get_document(batch, "practices", batch.practice_id)["timezone"])
-    return datetime.fromisoformat(instant).astimezone(timezone).date().isoformat()
+    return datetime.fromisoformat(instant).astimezone(get_timezone(batch)).date().isoformat()

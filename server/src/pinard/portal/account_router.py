@@ -6,7 +6,13 @@ from sqlalchemy.orm import Session
 
 from pinard.accounts.dependencies import BearerToken
 from pinard.accounts.passwords import hash_password, hash_token
-from pinard.accounts.rate_limit import begin_attempt, mark_attempt_successful
+from pinard.accounts.rate_limit import (
+    MAX_FAILURES_PER_ADDRESS,
+    MAX_FAILURES_PER_EMAIL,
+    MAX_RESET_REQUESTS_PER_EMAIL,
+    begin_attempt,
+    mark_attempt_successful,
+)
 from pinard.accounts.service import normalize_email
 from pinard.clients.models import Client
 from pinard.context import Context
@@ -32,17 +38,13 @@ from pinard.portal.schemas import (
 from pinard.practices.service import get_practice
 from pinard.sync.batch import open_write_batch
 
-MAX_FAILURES_PER_EMAIL = 10
-MAX_RESETS_PER_EMAIL = 3
-MAX_ATTEMPTS_PER_ADDRESS = 100
-
 router = APIRouter()
 
 
 def build_limits(request: Request, action: str, email: str, limit: int) -> dict[str, int]:
     return {
         f"{action}:email:{normalize_email(email)}": limit,
-        f"{action}:address:{request.client and request.client.host}": MAX_ATTEMPTS_PER_ADDRESS,
+        f"{action}:address:{request.client and request.client.host}": MAX_FAILURES_PER_ADDRESS,
     }
 
 
@@ -113,7 +115,9 @@ def request_portal_password_reset(
 ) -> None:
     """The response is the same whether or not the address has an account."""
     require_mail_configured(context.settings)
-    begin_attempt(context, build_limits(request, "portalReset", body.email, MAX_RESETS_PER_EMAIL))
+    begin_attempt(
+        context, build_limits(request, "portalReset", body.email, MAX_RESET_REQUESTS_PER_EMAIL)
+    )
     with context.sessions.begin() as session:
         for account in list_accounts(session, body.email):
             is_invite = account.password_hash is None

@@ -1,6 +1,5 @@
 """Resolves a portal token to its client. No staff endpoint accepts such a token."""
 
-import secrets
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Annotated
@@ -11,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from pinard.accounts.authentication import LAST_USED_RESOLUTION
 from pinard.accounts.dependencies import BearerToken
-from pinard.accounts.passwords import hash_token
+from pinard.accounts.passwords import create_token, hash_token
 from pinard.clients.models import Client
 from pinard.context import AppContext, Context
 from pinard.errors import ApiError, ErrorCode
@@ -20,7 +19,6 @@ from pinard.portal.models import PortalAccount, PortalSession
 from pinard.sync.mutation import Author
 
 IDLE_TIMEOUT = timedelta(hours=12)
-TOKEN_BYTE_COUNT = 32
 
 
 @dataclass(frozen=True)
@@ -54,7 +52,7 @@ def select_valid_accounts() -> Select[PortalAccount]:
 
 def start_portal_session(session: Session, account: PortalAccount) -> str:
     """Return the token of a new session."""
-    token = secrets.token_urlsafe(TOKEN_BYTE_COUNT)
+    token = create_token()
     session.add(
         PortalSession(
             token_hash=hash_token(token),

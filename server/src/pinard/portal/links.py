@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlalchemy.orm import Session
 
 from pinard.accounts.links import (
+    RESET_LIFETIME,
     build_link_url,
     create_link_token,
     load_link_token,
@@ -20,7 +21,6 @@ from pinard.settings import Settings
 LINK_PURPOSE = "portalPassword"
 PORTAL_PATH = "/portal/"
 INVITE_LIFETIME = timedelta(days=7)
-RESET_LIFETIME = timedelta(hours=1)
 
 INVITE_BODY = """\
 {practice} invites you to its client portal, where you can fill in your forms and send messages.

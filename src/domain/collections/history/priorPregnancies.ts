@@ -1,12 +1,10 @@
 import { toCalendarDate } from '../../dates';
-import { defineFields, type Problem, type RecordRule } from '../../fields/definition';
+import { INTEGER, defineFields, type Problem, type RecordRule } from '../../fields/definition';
 import type { PathValues } from '../../paths';
 import { CLINICAL_ROLES } from '../../roles';
 import { defineCollection } from '../definition';
 import { SOURCE_FIELDS } from './healthHistories';
 import { checkChecklists, defineChecklist } from './questions';
-
-const INTEGER = { type: 'number', isInteger: true } as const;
 
 export function isBirthOutcome(outcome: unknown): boolean {
   return outcome === 'liveBirth' || outcome === 'stillbirth';

@@ -1,17 +1,17 @@
-import { defineFields, type Field, type RecordRule } from '../../fields/definition';
+import { INTEGER, defineFields, type Field, type RecordRule } from '../../fields/definition';
 import { BABY_LETTERS, type EmergencyType, type EntryKind } from '../../labor/types';
 import { CLINICAL_ROLES } from '../../roles';
 import { CENTIMETERS, PERCENT, defineFixedMeasure } from '../../units';
 import { defineCollection } from '../definition';
 import {
   BLOOD_PRESSURE_PATHS,
+  COMMON_VITALS_PATHS,
   FETAL_HEART_RATE,
   VITALS_FIELDS,
   checkBloodPressure,
 } from '../vitals';
 
 const LABELS = 'laborEntry.fields';
-const INTEGER = { type: 'number', isInteger: true } as const;
 
 export const MILLILITERS = defineFixedMeasure('mL');
 
@@ -156,19 +156,12 @@ const OWN_FIELDS = defineFields(LABELS, {
 });
 
 const ENTRY_FIELDS = [...OWN_FIELDS, ...VITALS_FIELDS];
-const COMMON_VITALS = [
-  'vitals.pulse',
-  'vitals.tempC',
-  'vitals.respirations',
-  'vitals.spo2',
-  'vitals.glucoseMgDl',
-];
 
 /** The paths that each kind of entry records besides its time and notes, in form order. */
 const PATHS_BY_KIND: Record<EntryKind, readonly string[]> = {
   stage: [],
   heartTones: ['fhr', 'details.isFhrNotHeard', 'details.fhrTiming'],
-  vitals: [...BLOOD_PRESSURE_PATHS, ...COMMON_VITALS, 'details.fundus', 'details.lochia'],
+  vitals: [...BLOOD_PRESSURE_PATHS, ...COMMON_VITALS_PATHS, 'details.fundus', 'details.lochia'],
   exam: [
     'dilationCm',
     'details.effacementPercent',
@@ -188,7 +181,7 @@ const PATHS_BY_KIND: Record<EntryKind, readonly string[]> = {
   ],
   event: ['event'],
   bloodLoss: ['details.amountMl', 'details.method'],
-  babyVitals: [...COMMON_VITALS, 'details.babySigns'],
+  babyVitals: [...COMMON_VITALS_PATHS, 'details.babySigns'],
   emergency: [],
 };
 

@@ -1,3 +1,4 @@
+import { COMMON_VITALS_PATHS } from '../../../domain/collections/vitals';
 import { listAmendedRecords, type Chart } from '../../../domain/chart';
 import { findField } from '../../../domain/collections/registry';
 import type { Instant } from '../../../domain/dates';
@@ -8,11 +9,7 @@ import { describeDose, formatDrugName } from '../visitDoses';
 import { formatMoment, type SummaryLine } from './sections';
 
 const READING_PATHS = [
-  'vitals.pulse',
-  'vitals.tempC',
-  'vitals.respirations',
-  'vitals.spo2',
-  'vitals.glucoseMgDl',
+  ...COMMON_VITALS_PATHS,
   'fields.fhr',
   'fields.presentation',
   'fields.warningSymptoms',
