@@ -4,6 +4,7 @@ import { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
 import {
+  CHECK_LABEL,
   addAllergy,
   buildBlankForm,
   dragBy,
@@ -144,6 +145,38 @@ test('a client goes from the invite email to signed copies on the staff device',
   await expect(device.getText(/^Signed · .* · In the portal$/)).toHaveCount(3);
   await device.openRecordTab('Health history');
   await expect(device.getText('Vietnamese')).toBeVisible();
+});
+
+test.describe('a half-filled document in the portal', () => {
+  let portal: Device;
+
+  test.beforeEach(async ({ createPractice, openDevice, openPage }) => {
+    const device = await openDevice();
+    await device.signIn(await createPractice({ isPopulated: true }));
+    portal = await addPortalClient(device, openPage, 'Ada', 'Lane');
+    await portal.press('Start');
+    await finishHistory(portal);
+    await portal.press(CHECK_LABEL, 'checkbox');
+  });
+
+  test('stays when she cancels the browser’s Back, and closes when she confirms', async () => {
+    await portal.page.goBack();
+    await portal.press('Cancel');
+    await expect(portal.getControl(CHECK_LABEL, 'checkbox')).toBeChecked();
+
+    await portal.page.goBack();
+    await portal.press('Leave');
+
+    await expect(portal.getText('To do')).toBeVisible();
+  });
+
+  test('makes the browser ask before the tab closes', async () => {
+    const asking = portal.page.waitForEvent('dialog');
+
+    await portal.page.close({ runBeforeUnload: true });
+
+    expect((await asking).type()).toBe('beforeunload');
+  });
 });
 
 test('a client resets a forgotten password', async ({ createPractice, openDevice, openPage }) => {

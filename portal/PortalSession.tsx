@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, lazy, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Suspense, lazy, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../src/components/common/Button';
 import { BandHeader } from '../src/components/common/Headers';
@@ -61,21 +61,10 @@ function PortalPages({ connection, onEnd }: PagesProps): ReactElement {
   const { timezone = 'UTC', units = 'us' } = query.data ?? {};
   const regionalSettings = useMemo(() => ({ timezone, units }), [timezone, units]);
 
-  const { refetch } = query;
-
-  // The intake has a history entry, so that the browser's Back closes it and stays in the portal.
-  function openIntake(options: { includesHistory: boolean }): void {
-    history.pushState(null, '');
-    setIntakeOptions(options);
+  function closeIntake(): void {
+    setIntakeOptions(null);
+    query.refetch();
   }
-  useEffect(() => {
-    function closeIntake(): void {
-      setIntakeOptions(null);
-      refetch();
-    }
-    window.addEventListener('popstate', closeIntake);
-    return () => window.removeEventListener('popstate', closeIntake);
-  }, [refetch]);
 
   return (
     <RegionalContext value={regionalSettings}>
@@ -87,14 +76,14 @@ function PortalPages({ connection, onEnd }: PagesProps): ReactElement {
                 {...intakeOptions}
                 api={connection.api}
                 intake={overview.intake}
-                onClose={() => history.back()}
+                onClose={closeIntake}
               />
             </Suspense>
           ) : (
             <PortalHome
               connection={connection}
               overview={overview}
-              onStart={openIntake}
+              onStart={setIntakeOptions}
               onEnd={onEnd}
             />
           )

@@ -8,11 +8,13 @@ import { Screen } from '../common/Screen';
 import { QueryState } from '../common/States';
 import { useTemplatePdf, type LoadedTemplate } from '../Pdf/useTemplatePdf';
 import { SigningView } from '../Signing/SigningView';
-import { useSigningForm } from '../Signing/useSigningForm';
-import type { ConfirmLeave } from './IntakeHeader';
+import { useSigningForm, type DraftOptions } from '../Signing/useSigningForm';
+import type { StepGuard } from './IntakeHeader';
 
-interface Props {
-  renderHeader(confirmLeave: ConfirmLeave): ReactNode;
+const UNGUARDED: StepGuard = { confirmLeave: async () => true, hasUnsavedInput: () => false };
+
+interface Props extends DraftOptions {
+  renderHeader(guard: StepGuard): ReactNode;
   template: IntakeTemplate;
   client: IntakeClient;
   actions: IntakeActions;
@@ -30,7 +32,7 @@ export function DocumentStep(props: Props): ReactElement {
   }
   return (
     <Screen
-      header={renderHeader(async () => true)}
+      header={renderHeader(UNGUARDED)}
       footer={
         query.isError && (
           <Button label={t('signing.skip')} variant="secondary" onPress={onSkip} grow />
@@ -51,10 +53,11 @@ function LoadedDocumentStep({
   onBack,
   onSkip,
   onSigned,
+  ...draftOptions
 }: Props & { loaded: LoadedTemplate }): ReactElement {
   const { t } = useTranslation();
   const showAlert = useShowAlert();
-  const form = useSigningForm(template, loaded, client);
+  const form = useSigningForm(template, loaded, client, draftOptions);
   const finish = useAction(async () => {
     await actions.saveSigning(await form.buildSigning());
     onSigned();
@@ -92,7 +95,6 @@ function LoadedDocumentStep({
       />
     </>
   );
-  return (
-    <SigningView header={renderHeader(confirmLeave)} pdf={loaded.pdf} form={form} footer={footer} />
-  );
+  const header = renderHeader({ confirmLeave, hasUnsavedInput: () => form.isDirty });
+  return <SigningView header={header} pdf={loaded.pdf} form={form} footer={footer} />;
 }

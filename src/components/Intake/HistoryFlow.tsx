@@ -19,11 +19,11 @@ import { FormProblemSummary } from '../Form/FormProblemSummary';
 import { FormSections } from '../Form/FormSections';
 import { useFieldForm } from '../Form/useFieldForm';
 import { EntryListCard } from './EntryListCard';
-import { ProgressBars, type ConfirmLeave } from './IntakeHeader';
+import { ProgressBars, type StepGuard } from './IntakeHeader';
 import { useAnswerAutosave } from './useAnswerAutosave';
 
 interface Props {
-  renderHeader(confirmLeave: ConfirmLeave): ReactNode;
+  renderHeader(guard: StepGuard): ReactNode;
   intake: Intake;
   actions: IntakeActions;
   onDone(): void;
@@ -88,7 +88,7 @@ function HistoryStepScreen({
   }));
   const form = useFieldForm(model);
   const confirmDiscard = useConfirmDiscard();
-  const { saveAnswers, hasFailed } = useAnswerAutosave(form, actions);
+  const { saveAnswers, hasUnsavedInput, hasFailed } = useAnswerAutosave(form, actions);
   const move = useAction(async (nextIndex: number) => {
     if (!(await form.validate())) {
       return;
@@ -118,7 +118,7 @@ function HistoryStepScreen({
     </>
   );
   return (
-    <Screen header={renderHeader(confirmLeave)} footer={footer}>
+    <Screen header={renderHeader({ confirmLeave, hasUnsavedInput })} footer={footer}>
       <ScrollContent maxWidth={SIZE.formWidth}>
         <Card gap="sm">
           <ProgressBars index={index} count={count} />

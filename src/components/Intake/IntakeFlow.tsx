@@ -1,17 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Intake, IntakeActions, IntakeTemplate } from '../../domain/paperwork/intake';
+import type { DraftOptions } from '../Signing/useSigningForm';
 import { DocumentStep } from './DocumentStep';
 import { HistoryFlow } from './HistoryFlow';
-import { IntakeHeader, type ConfirmLeave } from './IntakeHeader';
+import { IntakeHeader, type StepGuard } from './IntakeHeader';
 
-interface Props {
+interface Props extends DraftOptions {
   /** Its templates are read once, so that an edit elsewhere never changes a page being signed. */
   intake: Intake;
   includesHistory: boolean;
   actions: IntakeActions;
-  /** `confirmLeave` saves or asks, and resolves to whether the current step can be left. */
-  renderExitButton(confirmLeave: ConfirmLeave): ReactNode;
+  renderExitButton(guard: StepGuard): ReactNode;
   onDone(): void;
 }
 
@@ -20,6 +20,8 @@ export function IntakeFlow({
   intake,
   includesHistory,
   actions,
+  initialDraft,
+  onDraftChange,
   renderExitButton,
   onDone,
 }: Props): ReactElement {
@@ -29,21 +31,27 @@ export function IntakeFlow({
     ...(includesHistory ? [null] : []),
     ...intake.templates,
   ]);
-  const [stepIndex, setStepIndex] = useState(0);
+  const draftIndex = steps.findIndex(step => step && step.id === initialDraft?.templateId);
+  const [stepIndex, setStepIndex] = useState(Math.max(draftIndex, 0));
+  const [resumedDraft, setResumedDraft] = useState(draftIndex === -1 ? null : initialDraft);
   const [signedIds, setSignedIds] = useState<string[]>([]);
   const template = steps[stepIndex];
   const isOpen = (step: IntakeTemplate | null): boolean => !step || !signedIds.includes(step.id);
 
-  function advance(): void {
-    const nextIndex = steps.findIndex((step, index) => index > stepIndex && isOpen(step));
-    if (nextIndex === -1) {
+  /** An `index` of -1 ends the intake. */
+  function openStep(index: number): void {
+    setResumedDraft(null);
+    onDraftChange?.(null);
+    if (index === -1) {
       onDone();
     } else {
-      setStepIndex(nextIndex);
+      setStepIndex(index);
     }
   }
+  const advance = (): void =>
+    openStep(steps.findIndex((step, index) => index > stepIndex && isOpen(step)));
 
-  const renderHeader = (confirmLeave: ConfirmLeave): ReactElement => (
+  const renderHeader = (guard: StepGuard): ReactElement => (
     <IntakeHeader
       intake={intake}
       steps={steps.map(step => ({
@@ -51,7 +59,7 @@ export function IntakeFlow({
         isSkipped: step !== null && isOpen(step),
       }))}
       stepIndex={stepIndex}
-      exitButton={renderExitButton(confirmLeave)}
+      exitButton={renderExitButton(guard)}
     />
   );
   if (!template) {
@@ -67,7 +75,9 @@ export function IntakeFlow({
       template={template}
       client={intake.client}
       actions={actions}
-      onBack={previousIndex === -1 ? undefined : () => setStepIndex(previousIndex)}
+      initialDraft={resumedDraft}
+      onDraftChange={onDraftChange}
+      onBack={previousIndex === -1 ? undefined : () => openStep(previousIndex)}
       onSkip={advance}
       onSigned={() => {
         setSignedIds([...signedIds, template.id]);

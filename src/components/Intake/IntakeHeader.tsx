@@ -10,7 +10,12 @@ import { Text } from '../common/Text';
 
 const MAX_STEPPER_STEPS = 6;
 
-export type ConfirmLeave = () => Promise<boolean>;
+/** Protects the current step's input when the intake is left. */
+export interface StepGuard {
+  /** Saves or asks, and resolves to whether the step can be left. */
+  confirmLeave(): Promise<boolean>;
+  hasUnsavedInput(): boolean;
+}
 
 export function ProgressBars({ index, count }: { index: number; count: number }): ReactElement {
   return (

@@ -15,6 +15,7 @@ const AUTOSAVE_DELAY_MS = 1500;
 interface AnswerAutosave {
   /** Saves the valid answers that changed, together with `progress`. */
   saveAnswers(progress?: HistoryUpdate): Promise<void>;
+  hasUnsavedInput(): boolean;
   hasFailed: boolean;
 }
 
@@ -27,9 +28,13 @@ export function useAnswerAutosave(form: FieldForm, actions: IntakeActions): Answ
   const [hasFailed, setHasFailed] = useState(false);
   const { hookForm } = form;
 
+  const evaluateInputs = (): ReturnType<typeof evaluateForm> =>
+    evaluateForm(form.model, hookForm.getValues(), { ...settings, now: toInstant(clock.now()) });
+  const hasUnsavedInput = (): boolean =>
+    Object.keys(pickChangedValues(savedValues.current, evaluateInputs().values)).length > 0;
+
   function saveAnswers(progress?: HistoryUpdate): Promise<void> {
-    const context = { ...settings, now: toInstant(clock.now()) };
-    const { values, problems } = evaluateForm(form.model, hookForm.getValues(), context);
+    const { values, problems } = evaluateInputs();
     return queue.run(async () => {
       const changes = filterValues(
         pickChangedValues(savedValues.current, values),
@@ -69,5 +74,5 @@ export function useAnswerAutosave(form: FieldForm, actions: IntakeActions): Answ
     };
   }, [hookForm]);
 
-  return { saveAnswers, hasFailed };
+  return { saveAnswers, hasUnsavedInput, hasFailed };
 }

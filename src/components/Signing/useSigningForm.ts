@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePdfServices } from '../../contexts/PdfServicesContext';
 import { useFormatter } from '../../contexts/RegionalContext';
@@ -15,7 +15,12 @@ import {
   type BoxAnswers,
 } from '../../domain/paperwork/answers';
 import { sortBoxes, type TemplateBox } from '../../domain/paperwork/boxes';
-import type { IntakeClient, IntakeTemplate, Signing } from '../../domain/paperwork/intake';
+import type {
+  IntakeClient,
+  IntakeTemplate,
+  Signing,
+  SigningDraft,
+} from '../../domain/paperwork/intake';
 import { useToday } from '../../hooks/useNow';
 import { layOutText, type TextLayout } from '../../services/pdf/boxText';
 import type { LoadedTemplate } from '../Pdf/useTemplatePdf';
@@ -39,10 +44,18 @@ export interface SigningForm {
   buildSigning(): Promise<Signing>;
 }
 
+export interface DraftOptions {
+  /** Read once. */
+  initialDraft?: SigningDraft | null;
+  /** Null when there is no input to keep. */
+  onDraftChange?(draft: SigningDraft | null): void;
+}
+
 export function useSigningForm(
   template: IntakeTemplate,
   { bytes, pdf, font }: LoadedTemplate,
   client: IntakeClient,
+  { initialDraft, onDraftChange }: DraftOptions = {},
 ): SigningForm {
   const { t } = useTranslation();
   const { clock } = useBaseServices();
@@ -58,11 +71,18 @@ export function useSigningForm(
       date: formatter.formatDate(today),
     }),
   );
-  const [answers, setAnswers] = useState(prefilled);
+  const [answers, setAnswers] = useState(initialDraft?.answers ?? prefilled);
   // A parent signs for a newborn.
-  const [signerName, setSignerName] = useState(
-    client.type === 'newborn' ? '' : getFullName(client),
+  const [defaultSignerName] = useState(client.type === 'newborn' ? '' : getFullName(client));
+  const [signerName, setSignerName] = useState(initialDraft?.signerName ?? defaultSignerName);
+  const isDirty = answers !== prefilled || signerName !== defaultSignerName;
+
+  const reportDraft = useEffectEvent(() =>
+    onDraftChange?.(isDirty ? { templateId: template.id, answers, signerName } : null),
   );
+  useEffect(() => {
+    reportDraft();
+  }, [answers, signerName]);
 
   const layouts: SigningForm['layouts'] = {};
   const problems: SigningForm['problems'] = {};
@@ -109,7 +129,7 @@ export function useSigningForm(
     setSignerName,
     needsAttention,
     remainingCount: boxes.filter(needsAttention).length + (signerName.trim() ? 0 : 1),
-    isDirty: answers !== prefilled,
+    isDirty,
     buildSigning,
   };
 }

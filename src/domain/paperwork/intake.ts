@@ -1,5 +1,6 @@
 import type { PathValues } from '../paths';
 import type { Schemas } from '../records';
+import type { BoxAnswers } from './answers';
 
 /** Everything that the kiosk and the portal may show a client. */
 export type Intake = Schemas['Intake'];
@@ -21,6 +22,13 @@ export interface Signing extends Omit<Schemas['SigningRequest'], 'templateId'> {
   completedAt: string;
   /** The flattened PDF. */
   bytes: Uint8Array;
+}
+
+/** The input of a document that is not finished. */
+export interface SigningDraft {
+  templateId: string;
+  answers: BoxAnswers;
+  signerName: string;
 }
 
 /** Where a client's input goes: the local database in the kiosk, the server in the portal. */

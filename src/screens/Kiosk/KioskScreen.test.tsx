@@ -13,6 +13,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../domain/dates';
 import { createId } from '../../domain/ids';
+import { saveKiosk, saveKioskHeartbeat } from '../../services/session/kiosk';
 
 const SIGNATURE_BOX = {
   type: 'signature',
@@ -23,8 +24,9 @@ const SIGNATURE_BOX = {
   h: 0.1,
   required: true,
 };
+const TEXT_BOX = { ...SIGNATURE_BOX, type: 'text', y: 0.6 };
 
-async function openDocumentsTab(boxes = [SIGNATURE_BOX]) {
+async function openDocumentsTab(boxes = [SIGNATURE_BOX], clientTypes = ['prenatal']) {
   const api = new FakeApi();
   const files = addFileRoutes(api);
   const fileId = createId();
@@ -39,7 +41,7 @@ async function openDocumentsTab(boxes = [SIGNATURE_BOX]) {
     active: true,
     order: 0,
     purpose: 'intake',
-    clientTypes: ['prenatal'],
+    clientTypes,
   });
   api.store.save('clients', { type: 'prenatal', firstName: 'Lena', lastName: 'Brandt' });
   api.store.save('clients', { type: 'primary', firstName: 'Ruth', lastName: 'Abernathy' });
@@ -56,8 +58,8 @@ async function handOver() {
   return app;
 }
 
-async function startSigning(boxes?) {
-  const app = await openDocumentsTab(boxes);
+async function startSigning(boxes?, clientTypes?) {
+  const app = await openDocumentsTab(boxes, clientTypes);
   await press(/^Consent/);
   await press('Hand over to sign now');
   await screen.findByRole('button', { name: 'Finish' });
@@ -131,6 +133,64 @@ test('a restart resumes the kiosk at the same step', async () => {
   await restartApp(app);
 
   expect(await screen.findByText('How you are now')).toBeOnTheScreen();
+});
+
+test('a restart keeps the text and the signature of an unfinished document', async () => {
+  const app = await startSigning([SIGNATURE_BOX, TEXT_BOX]);
+  await fill('Your answer', 'No students');
+  await drawSignature(20);
+
+  await restartApp(app);
+
+  expect(await screen.findByDisplayValue('No students')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeEnabled();
+});
+
+test('a restart does not restore a document that she chose to leave', async () => {
+  const app = await startSigning([TEXT_BOX]);
+  await fill('Your answer', 'No students');
+  await press('Not now');
+  await press('Leave');
+  await screen.findByText('Thank you');
+  await saveKioskHeartbeat(app.services, true);
+
+  await restartApp(app);
+
+  expect(await screen.findByLabelText('Your answer')).toHaveDisplayValue('');
+});
+
+test('a draft that was left on the device is not shown to another client', async () => {
+  const app = await startSigning([TEXT_BOX], ['prenatal', 'primary']);
+  const otherClient = app.api.store.listRecords('clients').find(({ type }) => type === 'primary');
+  await fill('Your answer', 'No students');
+  const kiosk = JSON.parse(await app.services.secureStorage.getItem('kiosk'));
+  await saveKiosk(app.services, { ...kiosk, clientId: otherClient.id });
+
+  await restartApp(app);
+
+  expect(await screen.findByDisplayValue('Ruth Abernathy')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
+});
+
+test('Staff exit warns that an unfinished document is discarded', async () => {
+  await startSigning();
+  await drawSignature(20);
+
+  await press('Staff exit');
+
+  expect(await screen.findByText(/^This document isn’t finished/)).toBeOnTheScreen();
+});
+
+test('a new hand-over starts without the signature of the last one', async () => {
+  await startSigning();
+  await drawSignature(20);
+  await press('Staff exit');
+  await enterPin();
+
+  await press(/^Consent/);
+  await press('Hand over to sign now');
+
+  expect(await screen.findByRole('button', { name: 'Finish' })).toBeDisabled();
 });
 
 test('a restart after the timeout shows only the paused screen', async () => {

@@ -9,6 +9,7 @@ import type { IconComponent } from '../../components/common/Icon';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { EmptyState, QueryState } from '../../components/common/States';
 import { IntakeFlow } from '../../components/Intake/IntakeFlow';
+import type { DraftOptions } from '../../components/Signing/useSigningForm';
 import { AlertProvider } from '../../contexts/AlertContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { MINUTE_MS } from '../../domain/dates';
@@ -21,6 +22,7 @@ import { useAppDispatch, useAppSelector } from '../../shared/redux/store';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 import { StaffCheckSheet } from './StaffCheckSheet';
 import { useKioskActions, useKioskIntake } from './useKioskIntake';
+import { useSigningDraft } from './useSigningDraft';
 
 /** Replaces the navigator, so that no gesture, link or notification has a route to open. */
 export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
@@ -30,10 +32,12 @@ export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
   const isCompact = useLayoutClass() === 'compact';
   const isPaused = useAppSelector(state => state.session.isLockDue);
   const query = useKioskIntake(kiosk);
+  const { query: draftQuery, hasDraft, saveDraft } = useSigningDraft(kiosk);
   const [isDone, setIsDone] = useState(false);
   const [staffAction, setStaffAction] = useState<'exit' | 'resume' | null>(null);
   const isShowing = !isPaused && !isDone;
   const exit = useAction(async (isUnlocked: boolean) => {
+    await saveDraft(null);
     await removeKiosk(services);
     dispatch(endKiosk({ isUnlocked }));
   });
@@ -57,7 +61,7 @@ export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
   );
 
   function renderIntake(): ReactNode {
-    if (query.data === undefined) {
+    if (query.data === undefined || draftQuery.isPending) {
       return (
         <Screen footer={exitButton}>
           <QueryState query={query}>{() => null}</QueryState>
@@ -70,6 +74,8 @@ export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
       <KioskIntake
         clientId={kiosk.clientId}
         intake={query.data}
+        initialDraft={draftQuery.data}
+        onDraftChange={saveDraft}
         exitButton={isCompact ? <IconButton {...exitProps} /> : exitButton}
         onDone={() => setIsDone(true)}
       />
@@ -95,6 +101,7 @@ export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
       {staffAction && (
         <StaffCheckSheet
           title={t(`kiosk.${staffAction}`)}
+          warning={staffAction === 'exit' && hasDraft ? t('kiosk.unfinished') : undefined}
           onConfirm={({ isOwnPin }) => {
             setStaffAction(null);
             if (staffAction === 'exit') {
@@ -110,7 +117,7 @@ export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
   );
 }
 
-interface KioskIntakeProps {
+interface KioskIntakeProps extends DraftOptions {
   clientId: string;
   intake: Intake;
   exitButton: ReactNode;

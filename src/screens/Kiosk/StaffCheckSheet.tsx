@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
 import { PinPad } from '../../components/common/PinPad';
 import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
@@ -15,13 +16,14 @@ import { checkCredentials } from '../../services/session/signIn';
 
 interface Props {
   title: string;
+  warning?: string;
   /** `isOwnPin` is false after a password, which may be a colleague's. */
   onConfirm(result: { isOwnPin: boolean }): void;
   onClose(): void;
 }
 
 /** Asks for the PIN of whoever handed the tablet over, or the password of any of the staff. */
-export function StaffCheckSheet({ title, onConfirm, onClose }: Props): ReactElement {
+export function StaffCheckSheet({ title, warning, onConfirm, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { profile } = useWorkspace();
@@ -43,6 +45,7 @@ export function StaffCheckSheet({ title, onConfirm, onClose }: Props): ReactElem
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {warning !== undefined && <Notice tone="warning" message={warning} />}
       <Text color="textSecondary">
         {t(usesPassword ? 'kiosk.passwordMessage' : 'kiosk.pinMessage', { name: profile.userName })}
       </Text>
