@@ -72,7 +72,7 @@ function LoadedDocumentStep({
     return !finish.isRunning && (!form.isDirty || showAlert(question));
   }
 
-  const footer = (
+  const leaveButtons = (
     <>
       {onBack && (
         <Button
@@ -86,15 +86,8 @@ function LoadedDocumentStep({
         variant="text"
         onPress={async () => (await confirmLeave()) && onSkip()}
       />
-      <Button
-        label={t('signing.finish')}
-        isDisabled={form.remainingCount > 0}
-        isBusy={finish.isRunning}
-        onPress={finish.run}
-        grow
-      />
     </>
   );
   const header = renderHeader({ confirmLeave, hasUnsavedInput: () => form.isDirty });
-  return <SigningView header={header} pdf={loaded.pdf} form={form} footer={footer} />;
+  return <SigningView header={header} pdf={loaded.pdf} form={form} finish={finish} leaveButtons={leaveButtons} />;
 }

@@ -8,6 +8,7 @@ import {
   useImperativeHandle,
   useRef,
   useState,
+  type ComponentRef,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -26,6 +27,8 @@ import { Text } from '../common/Text';
 
 const MAX_ZOOM = 4;
 const ZOOM_STEP = 1.5;
+/** Of the page's width. A page that opens zoomed starts past this much of its left margin. */
+const MARGIN_SHARE = 0.1;
 
 /** A page is white in both themes, so what lies on it takes the light theme's colors. */
 export const PAGE_COLORS = THEMES.light.colors;
@@ -43,6 +46,10 @@ interface Props {
   grow?: boolean;
   /** Without `grow`: the height above which the page scrolls inside the view. */
   maxHeight?: number;
+  /** Screen points for each point of the page. A narrower view opens zoomed in to this scale. */
+  minInitialScale?: number;
+  /** Omits the card's corners and shadow. */
+  isEdgeToEdge?: boolean;
   /** What lies on the page, given the page's size on screen. */
   children(displaySize: Size): ReactNode;
   ref?: Ref<PageViewportHandle>;
@@ -55,23 +62,32 @@ export function PageViewport({
   onPageChange,
   grow,
   maxHeight = Infinity,
+  minInitialScale = 0,
+  isEdgeToEdge,
   children,
   ref,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
-  const [zoom, setZoom] = useState(1);
+  const [chosenZoom, setChosenZoom] = useState<number | null>(null);
   const [pinchScale, setPinchScale] = useState(1);
   const scrollOffset = useRef({ x: 0, y: 0, pageIndex });
+  const horizontalScrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const pageCount = pdf.pageSizes.length;
   const aspectRatio = pdf.pageSizes[pageIndex].width / pdf.pageSizes[pageIndex].height;
+  const minInitialWidth = pdf.pageSizes[pageIndex].width * minInitialScale;
+  const zoom = chosenZoom ?? clamp(minInitialWidth / Math.max(frame.width, 1), 1, MAX_ZOOM);
   const displaySize = { width: frame.width * zoom, height: (frame.width * zoom) / aspectRatio };
 
-  const changeZoom = (factor: number): void => setZoom(clamp(zoom * factor, 1, MAX_ZOOM));
+  const changeZoom = (factor: number): void => setChosenZoom(clamp(zoom * factor, 1, MAX_ZOOM));
   const getScrollOffset = (): Point =>
     scrollOffset.current.pageIndex === pageIndex ? scrollOffset.current : { x: 0, y: 0 };
   const recordScroll = (offset: Partial<Point>): void => {
     scrollOffset.current = { ...getScrollOffset(), ...offset, pageIndex };
+  };
+  const skipLeftMargin = (): void => {
+    const x = Math.min((displaySize.width - frame.width) / 2, displaySize.width * MARGIN_SHARE);
+    horizontalScrollRef.current?.scrollTo({ x, animated: false });
   };
   const pinch = usePinchGesture({
     runOnJS: true,
@@ -91,7 +107,7 @@ export function PageViewport({
   }));
 
   return (
-    <Column grow={grow} background="surface" style={styles.card}>
+    <Column grow={grow} background="surface" style={!isEdgeToEdge && styles.card}>
       <Row paddingX="xs">
         <IconButton
           icon={ChevronLeft}
@@ -138,7 +154,9 @@ export function PageViewport({
           style={StyleSheet.absoluteFill}
         >
           <ScrollView
+            ref={horizontalScrollRef}
             horizontal
+            onContentSizeChange={() => chosenZoom === null && skipLeftMargin()}
             alwaysBounceHorizontal={false}
             tabIndex={0}
             scrollEventThrottle={50}

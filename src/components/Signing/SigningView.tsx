@@ -1,68 +1,60 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { MAX_SHORT_TEXT_LENGTH } from '../../domain/fields/validation';
-import { getSignature, isBoxComplete, type BoxAnswer } from '../../domain/paperwork/answers';
+import { StyleSheet, type ScrollView } from 'react-native';
+import type { BoxAnswer } from '../../domain/paperwork/answers';
 import type { TemplateBox } from '../../domain/paperwork/boxes';
+import type { Action } from '../../hooks/useAction';
 import type { TemplatePdf } from '../../services/pdf/templatePdf';
-import { SPACING } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
-import { Card } from '../common/Card';
+import { SIZE, SPACING } from '../../styles/theme';
+import { Button } from '../common/Button';
 import { Column, Row } from '../common/Layout';
 import { Screen, ScrollContent } from '../common/Screen';
-import { Text } from '../common/Text';
-import { TextBox } from '../common/TextBox';
 import { PageViewport } from '../Pdf/PageViewport';
-import { BoxControl } from './BoxControl';
 import { FilledBox } from './FilledBox';
+import { SigningFields, type SigningFieldsHandle } from './SigningFields';
 import type { SigningForm } from './useSigningForm';
+import { useSigningLayout } from './useSigningLayout';
 
-const SIDE_BY_SIDE_WIDTH = 900;
 const PANEL_WIDTH = 420;
-/** Of the window's height. On an upright tablet a whole page would hide the fields below it. */
-const MAX_PAGE_SHARE = 0.5;
-/** In points. A taller box takes line breaks. */
-const MULTILINE_HEIGHT = 36;
+/** Screen points for each point of the page, below which body text is hard to read. */
+const MIN_READING_SCALE = 0.8;
 
 interface Props {
   header: ReactNode;
   pdf: TemplatePdf;
   form: SigningForm;
-  /** Finish and the buttons beside it. */
-  footer: ReactNode;
+  finish: Action<[]>;
+  /** The buttons that leave the document unsigned. */
+  leaveButtons: ReactNode;
 }
 
-/** The page with its fields beside it, or below it in a narrow window. */
-export function SigningView({ header, pdf, form, footer }: Props): ReactElement {
+/** The page and its fields: side by side, stacked, or on a phone one after the other. */
+export function SigningView({ header, pdf, form, finish, leaveButtons }: Props): ReactElement {
   const { t } = useTranslation();
-  const windowSize = useWindowDimensions();
-  const isWide = windowSize.width >= SIDE_BY_SIDE_WIDTH;
-  const isCompact = useLayoutClass() === 'compact';
+  const { layout, stackedPageHeight } = useSigningLayout();
   const [pageIndex, setPageIndex] = useState(0);
+  // On a phone: set while the fields are showing in place of the page.
+  const [fieldsStep, setFieldsStep] = useState<{ initialBoxId?: string } | null>(null);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  // The y of the card within the scroll view, and of each control within the card.
-  const offsets = useRef<Record<string, number>>({});
-  const inputs = useRef<Record<string, { focus(): void } | null>>({});
-  const { boxes, answers, remainingCount } = form;
-  const signedBox = boxes.find(
-    box => box.type === 'signature' && isBoxComplete(box, answers[box.id]),
-  );
+  const fieldsRef = useRef<SigningFieldsHandle>(null);
 
   function changeAnswer(box: TemplateBox, answer: BoxAnswer): void {
     form.setAnswer(box, answer);
-    // In a narrow window, a page of another size would move the controls below it.
-    if (isWide) {
+    // When stacked, a page of another size would move the controls below it.
+    if (layout !== 'stacked') {
       setPageIndex(box.page);
     }
   }
 
   function activateBox(box: TemplateBox): void {
     if (box.type === 'check') {
-      form.setAnswer(box, answers[box.id] !== true);
-      return;
+      form.setAnswer(box, form.answers[box.id] !== true);
+    } else if (layout === 'stepped') {
+      setFieldsStep({ initialBoxId: box.id });
+    } else {
+      fieldsRef.current?.revealBox(box.id);
     }
-    scrollRef.current?.scrollTo({ y: offsets.current.card + offsets.current[box.id] - SPACING.lg });
-    inputs.current[box.id]?.focus();
   }
 
   const page = (
@@ -70,17 +62,19 @@ export function SigningView({ header, pdf, form, footer }: Props): ReactElement 
       pdf={pdf}
       pageIndex={pageIndex}
       onPageChange={setPageIndex}
-      grow={isWide}
-      maxHeight={isCompact ? undefined : windowSize.height * MAX_PAGE_SHARE}
+      grow={layout !== 'stacked'}
+      maxHeight={stackedPageHeight}
+      minInitialScale={MIN_READING_SCALE}
+      isEdgeToEdge={layout === 'stepped'}
     >
       {displaySize =>
-        boxes
+        form.boxes
           .filter(box => box.page === pageIndex)
           .map(box => (
             <FilledBox
               key={box.id}
               box={box}
-              answer={answers[box.id]}
+              answer={form.answers[box.id]}
               layout={form.layouts[box.id]}
               needsAttention={form.needsAttention(box)}
               displaySize={displaySize}
@@ -92,63 +86,73 @@ export function SigningView({ header, pdf, form, footer }: Props): ReactElement 
     </PageViewport>
   );
   const fields = (
-    <View
-      onLayout={({ nativeEvent }) => {
-        offsets.current.card = nativeEvent.layout.y;
-      }}
-    >
-      <Card
-        title={
-          remainingCount > 0
-            ? t('signing.remaining', { count: remainingCount })
-            : t('signing.ready')
-        }
-      >
-        {boxes.map((box, index) => (
-          <Column
-            key={box.id}
-            gap="xs"
-            onLayout={({ nativeEvent }) => {
-              offsets.current[box.id] = nativeEvent.layout.y;
-            }}
-          >
-            {pdf.pageSizes.length > 1 && box.page !== boxes[index - 1]?.page && (
-              <Text variant="caption" color="textSecondary">
-                {t('signing.onPage', { pageNumber: box.page + 1 })}
-              </Text>
-            )}
-            <BoxControl
-              box={box}
-              answer={answers[box.id]}
-              problem={form.problems[box.id]}
-              isMultiline={box.h * pdf.pageSizes[box.page].height >= MULTILINE_HEIGHT}
-              earlierSignature={signedBox && getSignature(answers[signedBox.id])}
-              inputRef={input => {
-                inputs.current[box.id] = input;
-              }}
-              onChange={answer => changeAnswer(box, answer)}
-            />
-          </Column>
-        ))}
-        <Column gap="xs">
-          <Text variant="labelMedium">{t('signing.signerName')}</Text>
-          <TextBox
-            label={t('signing.signerName')}
-            value={form.signerName}
-            maxLength={2 * MAX_SHORT_TEXT_LENGTH + 1}
-            autoCapitalize="words"
-            autoCorrect={false}
-            onChangeText={form.setSignerName}
-          />
-        </Column>
-        <Text variant="label" color="textSecondary">
-          {t('signing.consent')}
-        </Text>
-      </Card>
-    </View>
+    <SigningFields
+      ref={fieldsRef}
+      form={form}
+      pageSizes={pdf.pageSizes}
+      initialBoxId={fieldsStep?.initialBoxId}
+      onChange={changeAnswer}
+      scrollTo={y => scrollRef.current?.scrollTo({ y })}
+    />
+  );
+  const finishButton = (
+    <Button
+      label={t('signing.finish')}
+      isDisabled={form.remainingCount > 0}
+      isBusy={finish.isRunning}
+      onPress={finish.run}
+      grow
+    />
   );
 
-  return isWide ? (
+  if (layout === 'stepped' && !fieldsStep) {
+    const footer = (
+      <>
+        {leaveButtons}
+        <Button label={t('signing.fillIn')} onPress={() => setFieldsStep({})} grow />
+      </>
+    );
+    return (
+      <Screen header={header} footer={footer}>
+        {page}
+      </Screen>
+    );
+  }
+  if (layout === 'stepped') {
+    const footer = (
+      <>
+        <Button
+          label={t('signing.showDocument')}
+          icon={FileText}
+          variant="secondary"
+          onPress={() => setFieldsStep(null)}
+        />
+        {finishButton}
+      </>
+    );
+    return (
+      <Screen header={header} footer={footer}>
+        <ScrollContent ref={scrollRef} maxWidth={SIZE.formWidth}>
+          {fields}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {leaveButtons}
+      {finishButton}
+    </>
+  );
+  return layout === 'stacked' ? (
+    <Screen header={header} footer={footer} footerWidth={SIZE.contentWidth}>
+      <ScrollContent ref={scrollRef}>
+        {page}
+        {fields}
+      </ScrollContent>
+    </Screen>
+  ) : (
     <Screen header={header}>
       <Row grow align="stretch">
         <Column grow paddingY="lg" style={styles.pagePane}>
@@ -161,13 +165,6 @@ export function SigningView({ header, pdf, form, footer }: Props): ReactElement 
           </Row>
         </Column>
       </Row>
-    </Screen>
-  ) : (
-    <Screen header={header} footer={footer}>
-      <ScrollContent ref={scrollRef}>
-        {page}
-        {fields}
-      </ScrollContent>
     </Screen>
   );
 }

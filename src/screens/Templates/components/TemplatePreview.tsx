@@ -44,17 +44,5 @@ export function TemplatePreview({ template, loaded, onClose }: Props): ReactElem
       </Screen>
     );
   }
-  const footer = (
-    <>
-      {closeButton}
-      <Button
-        label={t('signing.finish')}
-        isDisabled={form.remainingCount > 0}
-        isBusy={finish.isRunning}
-        onPress={finish.run}
-        grow
-      />
-    </>
-  );
-  return <SigningView header={header} pdf={loaded.pdf} form={form} footer={footer} />;
+  return <SigningView header={header} pdf={loaded.pdf} form={form} finish={finish} leaveButtons={closeButton} />;
 }
