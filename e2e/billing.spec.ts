@@ -59,3 +59,43 @@ test('a visit becomes a claim offline, and its payment leaves the client her sha
   await expect(device.page.getByTestId('balance-client')).toHaveText('$39.60Client owes');
   await expect(device.page.getByTestId('balance-insurer')).toHaveText('$0.00Insurer owes');
 });
+
+test('a rejected claim is corrected beside the list of claims', async ({
+  createPractice,
+  openDevice,
+}) => {
+  const device = await openDevice();
+  await device.signIn(await createPractice({ isPopulated: true }), 'admin');
+  await device.openDestination('Billing');
+  await device.press('Claims', 'radio');
+  await device.press(/^Priya Raman.*Rejected/);
+
+  await device.press('Correct and resubmit');
+
+  await expect(device.getControl('Submit electronically')).toBeVisible();
+  await expect(device.getControl('Not sent (1)', 'tab')).toBeVisible();
+});
+
+test('a photo of the insurance card opens on the biller’s device', async ({
+  createPractice,
+  openDevice,
+}) => {
+  const practice = await createPractice({ isPopulated: true });
+  const [midwife, biller] = [await openDevice(), await openDevice()];
+  await midwife.signIn(practice, 'provider');
+  await midwife.openClient('Marisol Reyes');
+  await midwife.openRecordTab('Financial');
+  await midwife.press('Add front of card');
+  await midwife.press('Take a photo');
+  await midwife.press('Take photo');
+  await midwife.press('Save');
+  await expect(midwife.getControl(/^Insurance card, front/)).toBeVisible();
+  await midwife.waitUntilSynced();
+
+  await biller.signIn(practice, 'admin');
+  await biller.openClient('Marisol Reyes');
+  await biller.openRecordTab('Financial');
+  await biller.press(/^Insurance card, front/);
+
+  await expect(biller.page.locator('canvas')).toBeVisible();
+});

@@ -8,6 +8,7 @@ import {
   drawSignature,
   finishHistory,
   importPdf,
+  openSigningFields,
   waitForPage,
 } from './support/paperwork';
 import { inviteColleague, openSettingsRow } from './support/settings';
@@ -105,7 +106,7 @@ async function completeIntake(device: Device) {
   await device.press('Hand to client');
   await addAllergy(device, 'Latex');
   await finishHistory(device);
-  await waitForPage(device);
+  await openSigningFields(device);
   await drawSignature(device);
   await device.press('Finish');
   await expect(device.getText('Thank you')).toBeVisible();

@@ -147,6 +147,28 @@ test('a client goes from the invite email to signed copies on the staff device',
   await expect(device.getText('Vietnamese')).toBeVisible();
 });
 
+test.describe('on a phone', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  test('the page opens at a readable size, and a tap on a box opens its field', async ({
+    createPractice,
+    openDevice,
+  }) => {
+    const device = await openDevice();
+    await device.signIn(await createPractice({ isPopulated: true }));
+    await device.addClient('Ada', 'Lane');
+    await device.openRecordTab('Documents');
+    await device.press(/^Fee agreement/);
+    await device.press('Hand over to sign now');
+    await waitForPage(device);
+    expect((await device.page.locator('canvas').boundingBox())!.width).toBeGreaterThan(480);
+
+    await device.getText('Ada Lane').click();
+
+    await expect(device.getField('Your full name')).toBeFocused();
+  });
+});
+
 test.describe('a half-filled document in the portal', () => {
   let portal: Device;
 

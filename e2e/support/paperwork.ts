@@ -50,10 +50,19 @@ export async function drawSignature(device: Device, pointCount = 40) {
   await mouse.up();
 }
 
+/** A phone shows the page first, and a tablet shows the fields with it. */
+export async function openSigningFields(device: Device) {
+  const fillInButton = device.getControl('Fill in and sign');
+  await expect(fillInButton.or(device.getText(/^\d+ things? left to do$/))).toBeVisible();
+  await waitForPage(device);
+  if (await fillInButton.isVisible()) {
+    await fillInButton.click();
+  }
+}
+
 /** Signs one of the seeded templates. */
 export async function signSeededDocument(device: Device) {
-  await expect(device.getText('2 things left to do')).toBeVisible();
-  await waitForPage(device);
+  await openSigningFields(device);
   await device.press(CHECK_LABEL, 'checkbox');
   await drawSignature(device);
   await device.press('Finish');

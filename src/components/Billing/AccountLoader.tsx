@@ -10,11 +10,17 @@ interface Props {
   clientId: string;
   /** Makes the loading, error and missing states a whole screen with this title. */
   screenTitle?: string;
+  hasBackButton?: boolean;
   /** Returns nothing when the record that it shows is missing. */
   children(account: BillingAccount): ReactNode;
 }
 
-export function AccountLoader({ clientId, screenTitle, children }: Props): ReactElement {
+export function AccountLoader({
+  clientId,
+  screenTitle,
+  hasBackButton,
+  children,
+}: Props): ReactElement {
   const query = useBillingAccount(clientId);
   const content = query.data && children(query.data);
   if (content) {
@@ -22,7 +28,9 @@ export function AccountLoader({ clientId, screenTitle, children }: Props): React
   }
   const state = <QueryState query={query}>{() => <MissingRecord />}</QueryState>;
   return screenTitle ? (
-    <Screen header={<StackHeader title={screenTitle} />}>{state}</Screen>
+    <Screen header={<StackHeader title={screenTitle} hasBackButton={hasBackButton} />}>
+      {state}
+    </Screen>
   ) : (
     state
   );

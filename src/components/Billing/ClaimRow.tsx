@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../contexts/RegionalContext';
 import { getClaimState, type ClaimState } from '../../domain/billing/claims';
 import { getClaimNumber, type Claim } from '../../domain/billing/types';
-import { ROUTES, useAppNavigation } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import type { Tone } from '../../styles/theme';
 import { Chip } from '../common/Chip';
@@ -32,12 +31,12 @@ interface Props {
   cents: number;
   /** Default: the claim's number. */
   title?: string;
+  onPress(): void;
 }
 
-export function ClaimRow({ claim, cents, title }: Props): ReactElement {
+export function ClaimRow({ claim, cents, title, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useAppNavigation();
   return (
     <AmountRow
       title={title ?? t('billing.claim.title', { number: getClaimNumber(claim.id) })}
@@ -48,9 +47,7 @@ export function ClaimRow({ claim, cents, title }: Props): ReactElement {
       )}
       cents={cents}
       status={<ClaimStateChip claim={claim} />}
-      onPress={() =>
-        navigation.navigate(ROUTES.claim, { clientId: claim.clientId, claimId: claim.id })
-      }
+      onPress={onPress}
     />
   );
 }

@@ -10,9 +10,20 @@ import {
   PAYERS,
   PRACTICE_IDENTIFIER_FIELDS,
 } from '../../domain/collections/billing/setup';
+import type { FormSection } from '../../domain/fields/definition';
 import type { PathValues } from '../../domain/paths';
 import { usePractice } from '../../queries/practice';
 import { RecordFormSheet } from '../Record/RecordFormSheet';
+
+const OPTIONAL_FEE_PATHS = ['modifiers', 'revenueCode', 'effectiveFrom', 'effectiveTo'];
+/** The care that a fee prices comes before the fields that most fees leave empty. */
+const FEE_SECTIONS: FormSection[] = [
+  { fields: FEES.fields.filter(({ path }) => !OPTIONAL_FEE_PATHS.includes(path)) },
+  {
+    titleKey: 'billing.fee.optional',
+    fields: FEES.fields.filter(({ path }) => OPTIONAL_FEE_PATHS.includes(path)),
+  },
+];
 
 interface Props {
   onClose(): void;
@@ -123,8 +134,11 @@ export function FeeSheet({ feeId, onClose }: Props & { feeId?: string }): ReactE
       recordId={feeId}
       defaults={feeId ? undefined : { kind: 'service' }}
       title={t(feeId ? 'billing.fee.name' : 'billing.fee.add')}
-      sections={[{ fields: FEES.fields }]}
-      getHints={() => ({ revenueCode: t('billing.fee.revenueCodeHint') })}
+      sections={FEE_SECTIONS}
+      getHints={() => ({
+        defaultFor: t('billing.fee.defaultForHint'),
+        revenueCode: t('billing.fee.revenueCodeHint'),
+      })}
       deleteLabel={t('common.delete')}
       onClose={onClose}
     />

@@ -89,5 +89,13 @@ function LoadedDocumentStep({
     </>
   );
   const header = renderHeader({ confirmLeave, hasUnsavedInput: () => form.isDirty });
-  return <SigningView header={header} pdf={loaded.pdf} form={form} finish={finish} leaveButtons={leaveButtons} />;
+  return (
+    <SigningView
+      header={header}
+      pdf={loaded.pdf}
+      form={form}
+      finish={finish}
+      leaveButtons={leaveButtons}
+    />
+  );
 }

@@ -1,9 +1,11 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
+import { SIZE } from '../../styles/theme';
 import { Button } from '../common/Button';
-import { Column } from '../common/Layout';
+import { BoundedColumn } from '../common/Layout';
 import { EmptyState } from '../common/States';
 
 interface Props {
@@ -26,8 +28,10 @@ export function PdfViewer({ bytes, label }: Props): ReactElement {
     );
   }
   return (
-    <Column grow role="group" aria-label={label}>
+    <BoundedColumn $maxWidth={SIZE.formWidth} role="group" aria-label={label} style={styles.fill}>
       <PdfView bytes={bytes} onError={() => setFailedBytes(bytes)} />
-    </Column>
+    </BoundedColumn>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

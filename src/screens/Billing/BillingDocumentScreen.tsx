@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountLoader } from '../../components/Billing/AccountLoader';
 import { PdfPreview } from '../../components/Billing/PdfPreview';
-import { Column } from '../../components/common/Layout';
+import { BoundedColumn, Column } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import { DocumentActions } from '../../components/Files/DocumentActions';
 import { useDocumentOptions } from '../../components/Files/useDocumentOptions';
@@ -18,6 +18,7 @@ import { getFullName } from '../../domain/names';
 import { useToday } from '../../hooks/useNow';
 import { usePractice } from '../../queries/practice';
 import type { ScreenProps } from '../../routes/types';
+import { SIZE } from '../../styles/theme';
 
 const PERIOD_FIELDS = defineFields('billing.documents.fields', { from: { type: 'date' } });
 
@@ -83,8 +84,12 @@ function BillingDocument({ account, kind, payment }: Props): ReactElement {
       }
     >
       {!payment && (
-        <Column background="surface" paddingX="lg" paddingY="sm">
-          <FormSections form={form} sections={[{ fields: PERIOD_FIELDS }]} isPlain />
+        <Column background="surface">
+          <BoundedColumn $maxWidth={SIZE.formWidth}>
+            <Column paddingX="md" paddingY="sm">
+              <FormSections form={form} sections={[{ fields: PERIOD_FIELDS }]} isPlain />
+            </Column>
+          </BoundedColumn>
         </Column>
       )}
       <PdfPreview

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/common/Button';
 import { BandHeader } from '../../components/common/Headers';
-import { BoundedColumn, Column } from '../../components/common/Layout';
+import { Column, Row, VerticalDivider } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { StatisticsCard } from '../../components/common/StatisticsCard';
@@ -15,8 +15,10 @@ import { useAgedBalances, useClaimCounts, useUnbilledClients } from '../../queri
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { NOT_RECORDED } from '../../services/formatting/formatter';
 import { formatShortAmount } from '../../services/formatting/ledger';
-import { SIZE, SPACING } from '../../styles/theme';
+import { SPACING } from '../../styles/theme';
+import { useLayoutClass } from '../../styles/useLayoutClass';
 import { BalanceList } from './components/BalanceList';
+import { BillingDetailPane, type BillingSelection } from './components/BillingDetailPane';
 import { ClaimList, type ClaimFilter } from './components/ClaimList';
 import { UnbilledList } from './components/UnbilledList';
 
@@ -26,6 +28,8 @@ export function BillingScreen(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const isExpanded = useLayoutClass() === 'expanded';
+  const [selection, setSelection] = useState<BillingSelection | null>(null);
   const [view, setView] = useState<(typeof VIEWS)[number]>('unbilled');
   const [claimFilter, setClaimFilter] = useState<ClaimFilter>();
   // These read the whole practice, so they must not rerun while someone charts on another screen.
@@ -38,6 +42,16 @@ export function BillingScreen(): ReactElement {
     (total, item) => total + Math.max(item.balanceCents, 0),
     0,
   );
+
+  function openSelection({ clientId, claimId }: BillingSelection): void {
+    if (isExpanded) {
+      setSelection({ clientId, claimId });
+    } else if (claimId) {
+      navigation.navigate(ROUTES.claim, { clientId, claimId });
+    } else {
+      navigation.navigate(ROUTES.clientRecord, { clientId, tab: 'billing' });
+    }
+  }
 
   const statistics = [
     {
@@ -73,31 +87,48 @@ export function BillingScreen(): ReactElement {
         />
       }
     >
-      <BoundedColumn $maxWidth={SIZE.contentWidth - 2 * SPACING.md}>
-        <StatisticsCard statistics={statistics} />
-      </BoundedColumn>
+      <StatisticsCard statistics={statistics} />
     </BandHeader>
   );
+  const selectionProps = { selection: isExpanded ? selection : null, onSelect: openSelection };
   return (
-    <Screen header={header}>
-      <BoundedColumn $maxWidth={SIZE.contentWidth} style={styles.content}>
-        <Column paddingX="md" gap="sm" style={styles.controls}>
-          <SyncStrip />
-          <SegmentedControl
-            label={t('billing.title')}
-            options={VIEWS.map(value => ({ value, label: t(`billing.views.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
-        </Column>
-        {view === 'unbilled' && <UnbilledList query={unbilled} />}
-        {view === 'balances' && <BalanceList query={balances} />}
-        {view === 'claims' && (
-          <ClaimList counts={claimCounts} filter={claimFilter} onFilterChange={setClaimFilter} />
-        )}
-      </BoundedColumn>
-    </Screen>
+    <Row grow align="stretch" background="background">
+      <Column grow={!isExpanded} style={isExpanded && styles.listPane}>
+        <Screen header={header}>
+          <Column paddingX="md" gap="sm" style={styles.controls}>
+            {!selectionProps.selection && <SyncStrip />}
+            <SegmentedControl
+              label={t('billing.title')}
+              options={VIEWS.map(value => ({ value, label: t(`billing.views.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+          </Column>
+          {view === 'unbilled' && <UnbilledList query={unbilled} {...selectionProps} />}
+          {view === 'balances' && <BalanceList query={balances} {...selectionProps} />}
+          {view === 'claims' && (
+            <ClaimList
+              counts={claimCounts}
+              filter={claimFilter}
+              onFilterChange={setClaimFilter}
+              {...selectionProps}
+            />
+          )}
+        </Screen>
+      </Column>
+      {isExpanded && (
+        <>
+          <VerticalDivider />
+          <Column grow>
+            <BillingDetailPane {...selectionProps} onClose={() => setSelection(null)} />
+          </Column>
+        </>
+      )}
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 }, controls: { paddingTop: SPACING.md } });
+const styles = StyleSheet.create({
+  listPane: { width: 380 },
+  controls: { paddingTop: SPACING.sm },
+});

@@ -81,6 +81,9 @@ function Account({ account }: { account: BillingAccount }): ReactElement {
                 key={claim.id}
                 claim={claim}
                 cents={sumAmounts(getClaimContent(account, claim).lines)}
+                onPress={() =>
+                  navigation.navigate(ROUTES.claim, { clientId: claim.clientId, claimId: claim.id })
+                }
               />
             ))}
           </DividedList>

@@ -10,7 +10,7 @@ import { PayerSheet } from '../../components/Billing/SetupSheets';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EditButton } from '../../components/common/EditButton';
-import { Row } from '../../components/common/Layout';
+import { Column, Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
 import { ScrollContent } from '../../components/common/Screen';
 import { AttachButton } from '../../components/Files/AttachButton';
@@ -106,13 +106,14 @@ function FinancialDetails({ account }: { account: BillingAccount }): ReactElemen
           {cardPhotos.length > 0 && <AttachmentList attachments={cardPhotos} />}
           <Row gap="sm" wrap>
             {CARD_CATEGORIES.map(category => (
-              <AttachButton
-                key={category}
-                clientId={client.id}
-                category={category}
-                label={t(`billing.financial.${category}`)}
-                variant="secondary"
-              />
+              <Column key={category} basis={190}>
+                <AttachButton
+                  clientId={client.id}
+                  category={category}
+                  label={t(`billing.financial.${category}`)}
+                  variant="secondary"
+                />
+              </Column>
             ))}
           </Row>
         </Card>

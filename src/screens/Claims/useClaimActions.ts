@@ -23,8 +23,6 @@ import {
 import type { BillingAccount, Claim, ClaimContent } from '../../domain/billing/types';
 import { buildDelete } from '../../domain/mutations';
 import { useAction } from '../../hooks/useAction';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { ROUTES, useAppNavigation } from '../../routes/types';
 import { readBillingAccount } from '../../services/database/billingQueries';
 import type { ClaimEditorTarget } from './components/ClaimEditor';
 
@@ -60,7 +58,12 @@ interface ClaimAction {
   run(): void;
 }
 
-interface Options {
+export interface ClaimCallbacks {
+  onOpenCorrection(correctionId: string): void;
+  onDeleted(): void;
+}
+
+interface Options extends ClaimCallbacks {
   account: BillingAccount;
   claim: Claim;
   content: ClaimContent;
@@ -69,7 +72,15 @@ interface Options {
   onBlocked(): void;
 }
 
-export function useClaimActions({ account, claim, content, onEdit, onBlocked }: Options): {
+export function useClaimActions({
+  account,
+  claim,
+  content,
+  onEdit,
+  onBlocked,
+  onOpenCorrection,
+  onDeleted,
+}: Options): {
   problems: ClaimProblem[];
   hasTriedSubmit: boolean;
   primaryAction: ClaimAction | null;
@@ -78,8 +89,6 @@ export function useClaimActions({ account, claim, content, onEdit, onBlocked }: 
   const { t } = useTranslation();
   const showAlert = useShowAlert();
   const workspace = useWorkspace();
-  const navigation = useAppNavigation();
-  const closeScreen = useCloseScreen();
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
   const correctionId = getCorrectionId(claim.id);
 
@@ -112,7 +121,7 @@ export function useClaimActions({ account, claim, content, onEdit, onBlocked }: 
     if (!account.claims.some(({ id }) => id === correctionId)) {
       await workspace.write([buildCorrection(claim)]);
     }
-    navigation.replace(ROUTES.claim, { clientId: claim.clientId, claimId: correctionId });
+    onOpenCorrection(correctionId);
   }
 
   const handlers: Record<ActionName, () => unknown> = {
@@ -131,7 +140,7 @@ export function useClaimActions({ account, claim, content, onEdit, onBlocked }: 
     async delete() {
       if (await confirmAction('delete')) {
         await workspace.write([buildDelete('claims', claim)]);
-        closeScreen();
+        onDeleted();
       }
     },
   };

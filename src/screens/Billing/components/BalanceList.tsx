@@ -14,10 +14,11 @@ import { Text } from '../../../components/common/Text';
 import { useShareFile } from '../../../components/Files/useShareFile';
 import { useFormatter } from '../../../contexts/RegionalContext';
 import { useAction } from '../../../hooks/useAction';
-import { ROUTES, useAppNavigation } from '../../../routes/types';
 import type { AgedBalance } from '../../../services/database/billingQueries';
 import { buildCsvFile, formatCsvRows } from '../../../services/export/csv';
 import type { Tone } from '../../../styles/theme';
+import type { SelectionProps } from './BillingDetailPane';
+import { SelectableCard } from './SelectableCard';
 
 const AGE_GROUPS: { key: string; tone: Tone }[] = [
   { key: 'billing.ages.current', tone: 'success' },
@@ -27,10 +28,13 @@ const AGE_GROUPS: { key: string; tone: Tone }[] = [
 ];
 const PARTY_FILTERS = ['all', 'client', 'insurer'] as const;
 
-export function BalanceList({ query }: { query: UseQueryResult<AgedBalance[]> }): ReactElement {
+interface Props extends SelectionProps {
+  query: UseQueryResult<AgedBalance[]>;
+}
+
+export function BalanceList({ query, selection, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useAppNavigation();
   const shareFile = useShareFile();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [party, setParty] = useState<(typeof PARTY_FILTERS)[number]>('all');
@@ -62,15 +66,15 @@ export function BalanceList({ query }: { query: UseQueryResult<AgedBalance[]> })
   }: AgedBalance): ReactElement {
     const oldestGroup = AGE_GROUPS.filter((_, index) => agedCents[index] > 0).at(-1);
     return (
-      <Card paddingY="xs">
+      <SelectableCard isSelected={selection?.clientId === clientId}>
         <AmountRow
           title={name}
           subtitle={t(`billing.${balanceCents < 0 ? 'credits' : 'balances'}.${item.party}`)}
           cents={balanceCents}
           status={oldestGroup && <Chip label={t(oldestGroup.key)} tone={oldestGroup.tone} />}
-          onPress={() => navigation.navigate(ROUTES.clientRecord, { clientId, tab: 'billing' })}
+          onPress={() => onSelect({ clientId })}
         />
-      </Card>
+      </SelectableCard>
     );
   }
 

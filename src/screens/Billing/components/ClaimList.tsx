@@ -2,25 +2,32 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClaimRow } from '../../../components/Billing/ClaimRow';
-import { Card } from '../../../components/common/Card';
 import { PAGE_SIZE, PagedList } from '../../../components/common/PagedList';
 import { EmptyState, QueryState } from '../../../components/common/States';
 import { TabStrip } from '../../../components/common/TabStrip';
 import { sumAmounts } from '../../../domain/billing/claimContent';
 import { useClaimList } from '../../../queries/billing';
+import type { SelectionProps } from './BillingDetailPane';
+import { SelectableCard } from './SelectableCard';
 
 /** Those that need the biller come first. */
 const FILTERS = ['rejected', 'draft', 'submitted', 'accepted', 'paid'] as const;
 export type ClaimFilter = (typeof FILTERS)[number];
 
-interface Props {
+interface Props extends SelectionProps {
   counts: Record<string, number | undefined>;
   /** Default: the first status that has claims. */
   filter?: ClaimFilter;
   onFilterChange(filter: ClaimFilter): void;
 }
 
-export function ClaimList({ counts, filter, onFilterChange }: Props): ReactElement {
+export function ClaimList({
+  counts,
+  filter,
+  onFilterChange,
+  selection,
+  onSelect,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const status = filter ?? FILTERS.find(value => counts[value]) ?? 'draft';
@@ -44,13 +51,14 @@ export function ClaimList({ counts, filter, onFilterChange }: Props): ReactEleme
             items={entries}
             getKey={entry => entry.claim.id}
             renderItem={({ claim, clientName, chargeCents }) => (
-              <Card paddingY="xs">
+              <SelectableCard isSelected={selection?.claimId === claim.id}>
                 <ClaimRow
                   claim={claim}
                   title={clientName}
                   cents={claim.content ? sumAmounts(claim.content.lines) : chargeCents}
+                  onPress={() => onSelect({ clientId: claim.clientId, claimId: claim.id })}
                 />
-              </Card>
+              </SelectableCard>
             )}
             limit={limit}
             onLimitChange={setLimit}

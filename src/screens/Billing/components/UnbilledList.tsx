@@ -3,25 +3,28 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../../components/Billing/AmountRow';
-import { Card } from '../../../components/common/Card';
 import { Chip } from '../../../components/common/Chip';
 import { PAGE_SIZE, PagedList } from '../../../components/common/PagedList';
 import { EmptyState, QueryState } from '../../../components/common/States';
 import { useFormatter } from '../../../contexts/RegionalContext';
-import { ROUTES, useAppNavigation } from '../../../routes/types';
 import type { UnbilledClient } from '../../../services/database/billingQueries';
 import { joinParts } from '../../../services/formatting/formatter';
+import type { SelectionProps } from './BillingDetailPane';
+import { SelectableCard } from './SelectableCard';
 
-export function UnbilledList({ query }: { query: UseQueryResult<UnbilledClient[]> }): ReactElement {
+interface Props extends SelectionProps {
+  query: UseQueryResult<UnbilledClient[]>;
+}
+
+export function UnbilledList({ query, selection, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useAppNavigation();
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   function renderClient(item: UnbilledClient): ReactElement {
     const { clientId, payer } = item;
     return (
-      <Card paddingY="xs">
+      <SelectableCard isSelected={selection?.clientId === clientId}>
         <AmountRow
           title={item.name}
           subtitle={joinParts(
@@ -37,9 +40,9 @@ export function UnbilledList({ query }: { query: UseQueryResult<UnbilledClient[]
               />
             )
           }
-          onPress={() => navigation.navigate(ROUTES.clientRecord, { clientId, tab: 'billing' })}
+          onPress={() => onSelect({ clientId })}
         />
-      </Card>
+      </SelectableCard>
     );
   }
 

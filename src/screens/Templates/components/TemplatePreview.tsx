@@ -44,5 +44,13 @@ export function TemplatePreview({ template, loaded, onClose }: Props): ReactElem
       </Screen>
     );
   }
-  return <SigningView header={header} pdf={loaded.pdf} form={form} finish={finish} leaveButtons={closeButton} />;
+  return (
+    <SigningView
+      header={header}
+      pdf={loaded.pdf}
+      form={form}
+      finish={finish}
+      leaveButtons={closeButton}
+    />
+  );
 }
