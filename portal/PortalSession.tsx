@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Suspense, lazy, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../src/components/common/Button';
+import { Card } from '../src/components/common/Card';
 import { BandHeader } from '../src/components/common/Headers';
 import { BoundedColumn } from '../src/components/common/Layout';
 import { Screen } from '../src/components/common/Screen';
@@ -114,15 +115,17 @@ function PortalHome({ connection, overview, onStart, onEnd }: HomeProps): ReactE
       actions={<Button label={t('portal.signOut')} variant="onBand" onPress={signOut.run} />}
     >
       <BoundedColumn $maxWidth={SIZE.formWidth}>
-        <SegmentedControl
-          label={t('portal.title')}
-          options={[
-            { value: 'forms', label: t('portal.forms') },
-            { value: 'messages', label: messagesLabel },
-          ]}
-          value={tab}
-          onChange={setTab}
-        />
+        <Card padding="xs">
+          <SegmentedControl
+            label={t('portal.title')}
+            options={[
+              { value: 'forms', label: t('portal.forms') },
+              { value: 'messages', label: messagesLabel },
+            ]}
+            value={tab}
+            onChange={setTab}
+          />
+        </Card>
       </BoundedColumn>
     </BandHeader>
   );

@@ -24,8 +24,8 @@ export function UrgentWaitNotice({ isSent, onCallPhone }: Props): ReactElement {
           </Text>
           <Text variant="label">{t('portalChat.callInstead')}</Text>
           <Row gap="sm" wrap>
-            {onCallPhone ? <CallButton phone={onCallPhone} variant="dangerFilled" /> : null}
-            <CallButton phone={EMERGENCY_NUMBER} variant="danger" />
+            {onCallPhone ? <CallButton phone={onCallPhone} variant="dangerFilled" grow /> : null}
+            <CallButton phone={EMERGENCY_NUMBER} variant="danger" grow />
           </Row>
         </Column>
       </BoundedColumn>

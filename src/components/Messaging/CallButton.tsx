@@ -9,9 +9,10 @@ import { Button } from '../common/Button';
 interface Props {
   phone: string;
   variant?: ComponentProps<typeof Button>['variant'];
+  grow?: boolean;
 }
 
-export function CallButton({ phone, variant = 'text' }: Props): ReactElement {
+export function CallButton({ phone, variant = 'text', grow }: Props): ReactElement {
   const { t } = useTranslation();
   const call = useAction(() =>
     // Only the first number is dialed: digits of an extension or a note would corrupt it.
@@ -27,6 +28,7 @@ export function CallButton({ phone, variant = 'text' }: Props): ReactElement {
       icon={Phone}
       variant={variant}
       onPress={call.run}
+      grow={grow}
     />
   );
 }

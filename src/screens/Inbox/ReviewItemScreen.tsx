@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
@@ -11,14 +10,13 @@ import { MissingRecord } from '../../components/Record/MissingRecord';
 import { StackHeader } from '../../components/Shell/StackHeader';
 import { Slot } from '../../contexts/AreasContext';
 import { useFormatter } from '../../contexts/RegionalContext';
-import { useWorkspace } from '../../contexts/WorkspaceContext';
-import { buildReviewStatusUpdate, type ReviewItem } from '../../domain/messaging/commands';
-import { useAction } from '../../hooks/useAction';
+import type { ReviewItem } from '../../domain/messaging/commands';
 import { useRecord } from '../../queries/records';
 import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import { SIZE } from '../../styles/theme';
 import { AttachmentButton } from '../Messages/components/AttachmentButton';
+import { ReviewItemFooter, hasReviewActions } from './components/ReviewItemFooter';
 import { describeReviewCause } from './describeReviewCause';
 
 export function ReviewItemScreen({ route }: ScreenProps<'ReviewItem'>): ReactElement {
@@ -46,7 +44,10 @@ export function ReviewItemView({ itemId, hasBackButton }: Props): ReactElement {
     />
   );
   return (
-    <Screen header={header}>
+    <Screen
+      header={header}
+      footer={item && hasReviewActions(item) && <ReviewItemFooter item={item} />}
+    >
       <QueryState query={query}>
         {loaded => (loaded ? <ReviewItemDetails item={loaded} /> : <MissingRecord />)}
       </QueryState>
@@ -56,10 +57,6 @@ export function ReviewItemView({ itemId, hasBackButton }: Props): ReactElement {
 
 function ReviewItemDetails({ item }: { item: ReviewItem }): ReactElement {
   const { t } = useTranslation();
-  const { write } = useWorkspace();
-  const changeStatus = useAction((status: ReviewItem['status']) =>
-    write([buildReviewStatusUpdate(item, status)]),
-  );
   // The email's own card repeats its summary.
   const summary = item.kind === 'email' && item.sourceId ? '' : item.summary;
   return (
@@ -89,20 +86,6 @@ function ReviewItemDetails({ item }: { item: ReviewItem }): ReactElement {
         </Card>
       ) : null}
       <Slot name="reviewItemActions" props={{ item }} />
-      {item.status === 'open' && (
-        <Button
-          label={t('review.dismiss')}
-          variant="text"
-          onPress={() => changeStatus.run('dismissed')}
-        />
-      )}
-      {item.status === 'dismissed' && (
-        <Button
-          label={t('review.reopen')}
-          variant="secondary"
-          onPress={() => changeStatus.run('open')}
-        />
-      )}
     </ScrollContent>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ChartLoader } from '../../components/Chart/ChartLoader';
 import { SafetyBanner } from '../../components/Chart/SafetyBanner';
 import { Button } from '../../components/common/Button';
+import { Column, Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { Sheet } from '../../components/common/Sheet';
@@ -28,7 +29,6 @@ import { useAction } from '../../hooks/useAction';
 import { useCanWrite, useHasRole, useUserName } from '../../queries/practice';
 import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
-import { SIZE } from '../../styles/theme';
 import { BannerOffers } from './components/BannerOffers';
 import { getFlagHints } from './components/flagHints';
 import { ManualReportActions } from './components/ManualReportActions';
@@ -94,16 +94,22 @@ function LoadedReport({ chart, report }: { chart: Chart; report: LabReport }): R
   );
   return (
     <Screen header={header} footer={footer}>
-      <ScrollContent maxWidth={SIZE.formWidth}>
+      <ScrollContent>
         <ReviewNotice report={report} />
         <BannerOffers chart={chart} reportId={report.id} />
-        <ResultPanels results={results} onPress={isEditable ? setEdited : setTrendResult} />
-        <ReportNotesCard report={report} />
-        <ReportVisitCard chart={chart} report={report} />
-        <ReportDetailsCard report={report}>
-          {isEditable && <ManualReportActions report={report} results={results} />}
-        </ReportDetailsCard>
-        {isImportedReport(report) && <ReportAssignment report={report} />}
+        <Row gap="md" wrap align="flex-start">
+          <Column basis={480} gap="md">
+            <ResultPanels results={results} onPress={isEditable ? setEdited : setTrendResult} />
+            <ReportNotesCard report={report} />
+          </Column>
+          <Column basis={400} gap="md">
+            <ReportVisitCard chart={chart} report={report} />
+            <ReportDetailsCard report={report}>
+              {isEditable && <ManualReportActions report={report} results={results} />}
+            </ReportDetailsCard>
+            {isImportedReport(report) && <ReportAssignment report={report} />}
+          </Column>
+        </Row>
       </ScrollContent>
       {trendResult && (
         <Sheet title={trendResult.test} onClose={() => setTrendResult(null)}>

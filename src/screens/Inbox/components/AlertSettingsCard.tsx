@@ -56,12 +56,14 @@ function PageSettings(): ReactElement {
           label={t('alerts.setAddress')}
           variant="secondary"
           onPress={() => setIsEditingAddress(true)}
+          grow
         />
         <Button
           label={t('alerts.sendTest')}
           variant="secondary"
           onPress={sending.run}
           isBusy={sending.isRunning}
+          grow
         />
       </Row>
       {isEditingAddress && <AlertAddressSheet onClose={() => setIsEditingAddress(false)} />}

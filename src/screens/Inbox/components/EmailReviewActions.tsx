@@ -1,16 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
-import { ClientPickerSheet } from '../../../components/Review/ClientPickerSheet';
-import { useWorkspace } from '../../../contexts/WorkspaceContext';
-import {
-  ASSIGN_EMAIL_PATH,
-  buildAssignEmail,
-  buildReviewStatusUpdate,
-  type ReviewItem,
-} from '../../../domain/messaging/commands';
+import { ASSIGN_EMAIL_PATH, type ReviewItem } from '../../../domain/messaging/commands';
 import { buildStaffEntry } from '../../../domain/messaging/thread';
 import { getFullName } from '../../../domain/names';
 import { useRecord } from '../../../queries/records';
@@ -19,8 +11,6 @@ import { EmailContent } from '../../Messages/components/EmailContent';
 
 export function EmailReviewActions({ item }: { item: ReviewItem }): ReactElement | null {
   const { t } = useTranslation();
-  const { write } = useWorkspace();
-  const [isPicking, setIsPicking] = useState(false);
   const message = useRecord('messages', item.kind === 'email' ? item.sourceId : null).data;
   const client = useRecord('clients', message?.clientId).data;
   const isPending = useQueuedCommands(ASSIGN_EMAIL_PATH).some(
@@ -29,7 +19,6 @@ export function EmailReviewActions({ item }: { item: ReviewItem }): ReactElement
   if (!message) {
     return null;
   }
-  const title = t(client || isPending ? 'email.move' : 'email.assign');
   return (
     <>
       {isPending && <Notice tone="warning" message={t('email.filingPending')} />}
@@ -39,21 +28,6 @@ export function EmailReviewActions({ item }: { item: ReviewItem }): ReactElement
       <Card>
         <EmailContent entry={buildStaffEntry(message)} clientId={client?.id} />
       </Card>
-      <Button
-        label={title}
-        variant={item.status === 'open' ? 'primary' : 'secondary'}
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <ClientPickerSheet
-          title={title}
-          suggestedClientIds={item.suggestedClientIds}
-          onPick={({ id }) =>
-            write([buildAssignEmail(message.id, id), buildReviewStatusUpdate(item, 'resolved')])
-          }
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </>
   );
 }

@@ -8,7 +8,6 @@ import type { LabReport } from '../../../domain/labs/types';
 import { getFullName } from '../../../domain/names';
 import { useRecord, useRecords } from '../../../queries/records';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
-import { ReportAssignment } from './ReportAssignment';
 import { ReportDetailsCard } from './ReportDetailsCard';
 import { ReportNotesCard } from './ReportNotesCard';
 import { ResultPanels } from './ResultPanels';
@@ -17,10 +16,10 @@ type Props = SlotProps['reviewItemActions'];
 
 export function LabReviewActions({ item }: Props): ReactElement | null {
   const report = useRecord('labReports', item.kind === 'labResult' ? item.sourceId : null).data;
-  return report ? <ReportReview key={report.id} item={item} report={report} /> : null;
+  return report ? <ReportReview key={report.id} report={report} /> : null;
 }
 
-function ReportReview({ item, report }: Props & { report: LabReport }): ReactElement {
+function ReportReview({ report }: { report: LabReport }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const results = useRecords('labResults', { parentId: report.id });
@@ -48,7 +47,6 @@ function ReportReview({ item, report }: Props & { report: LabReport }): ReactEle
       <ReportDetailsCard report={report} />
       <QueryState query={results}>{loaded => <ResultPanels results={loaded} />}</QueryState>
       <ReportNotesCard report={report} />
-      <ReportAssignment report={report} suggestedClientIds={item.suggestedClientIds} />
     </>
   );
 }

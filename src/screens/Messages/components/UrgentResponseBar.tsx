@@ -43,9 +43,10 @@ export function UrgentResponseBar({ client }: { client: Client }): ReactElement 
               label={t('messaging.respond')}
               variant="dangerFilled"
               onPress={responding.run}
+              grow
             />
           )}
-          {client.phone ? <CallButton phone={client.phone} variant="dangerText" /> : null}
+          {client.phone ? <CallButton phone={client.phone} variant="danger" grow /> : null}
         </Row>
       </BoundedColumn>
     </Column>
