@@ -12,9 +12,19 @@ export type SqlResponse = { rows: unknown[] } | { error: string };
 
 const MAX_FILE_COUNT = 24;
 const databases = new Map<string, Database>();
-const poolPromise = initializeSqlite().then(sqlite =>
+const poolPromise = Promise.all([initializeSqlite(), acquirePoolLock()]).then(([sqlite]) =>
   sqlite.installOpfsSAHPoolVfs({ initialCapacity: MAX_FILE_COUNT }),
 );
+
+/** After a reload the previous worker can still have the files open. Its lock ends when it does. */
+function acquirePoolLock(): Promise<void> {
+  return new Promise(resolve => {
+    navigator.locks.request('sqlitePool', () => {
+      resolve();
+      return new Promise<never>(() => undefined);
+    });
+  });
+}
 
 async function runRequest({ name, sql, parameters }: SqlRequest): Promise<unknown[]> {
   const pool = await poolPromise;

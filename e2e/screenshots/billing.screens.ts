@@ -7,6 +7,13 @@ async function capturePdf(device: Device, name: string) {
   await captureScreen(device, name);
 }
 
+/** Leaves a pushed screen; beside the list there is none. */
+async function returnToList(device: Device) {
+  if (await device.getControl('Back').isVisible()) {
+    await device.press('Back');
+  }
+}
+
 async function captureSheet(device: Device, button: string | RegExp, name: string) {
   await device.press(button);
   await expect(device.getControl('Close')).toBeVisible();
@@ -21,6 +28,10 @@ defineScreenshots('billing overview and claims', async ({ createPractice, openDe
   await captureScreen(device, 'billing-unbilled');
   await device.press('Balances', 'radio');
   await captureScreen(device, 'billing-balances');
+  await device.press(/^Imani Carter/);
+  await expect(device.getControl('Add payment')).toBeVisible();
+  await captureScreen(device, 'billing-account');
+  await returnToList(device);
   await device.press('Claims', 'radio');
   await captureScreen(device, 'billing-claims');
   await device.press(/^Priya Raman.*Rejected/);
@@ -50,7 +61,7 @@ defineScreenshots('billing overview and claims', async ({ createPractice, openDe
   await device.press('Submit electronically');
   await expect(device.getText(/^Saved on this device/)).toBeVisible();
   await captureScreen(device, 'claim-pending');
-  await device.press('Back');
+  await returnToList(device);
   await device.press(/^Paid/, 'tab');
   await device.press(/^Marisol Reyes.*Paid/);
   await captureScreen(device, 'claim-paid');
@@ -64,6 +75,12 @@ defineScreenshots('ledger and documents', async ({ createPractice, openDevice })
   await captureScreen(device, 'financial-insured');
   await captureSheet(device, 'Edit insurer and member ID', 'financial-method');
   await captureSheet(device, 'Edit insurance policy', 'financial-policy');
+  await device.press('Add front of card');
+  await device.press('Take a photo');
+  await device.press('Take photo');
+  await device.press('Save');
+  await device.getControl(/^Insurance card, front/).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'financial-card');
   if (device.isCompact()) {
     await device.press('Back');
   }
@@ -102,6 +119,8 @@ defineScreenshots('ledger and documents', async ({ createPractice, openDevice })
   await captureSheet(device, 'Void', 'payment-void');
   await device.press(/^Prenatal visit.*Billed to insurer/);
   await captureScreen(device, 'charge-locked');
+  await device.press('Open claim');
+  await captureScreen(device, 'claim-default');
 });
 
 for (const isPopulated of [true, false]) {

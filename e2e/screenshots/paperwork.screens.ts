@@ -1,19 +1,27 @@
 import { Device } from '../support/Device';
 import { expect } from '../support/fixtures';
 import { waitForMail } from '../support/mail';
+import { sendChat } from '../support/messaging';
 import {
   CHECK_LABEL,
   addAllergy,
   advanceHistoryTo,
   buildBlankForm,
   drawSignature,
+  finishDocument,
   finishHistory,
   importPdf,
+  openSigningFields,
   openTemplates,
   signSeededDocument,
   waitForPage,
 } from '../support/paperwork';
-import { choosePortalPassword, createClientEmail, sendPortalInvite } from '../support/portal';
+import {
+  acceptPortalInvite,
+  choosePortalPassword,
+  createClientEmail,
+  sendPortalInvite,
+} from '../support/portal';
 import { captureScreen, defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('first template', async ({ createPractice, openDevice }) => {
@@ -77,17 +85,23 @@ defineScreenshots('kiosk', async ({ createPractice, openDevice }) => {
   await captureScreen(device, 'kiosk-allergies');
   await finishHistory(device);
   await signSeededDocument(device);
-  await expect(device.getText('2 things left to do')).toBeVisible();
+  await expect(device.getText('Informed consent').first()).toBeVisible();
+  await expect(device.getControl('Not now')).toBeVisible();
   await waitForPage(device);
   await captureScreen(device, 'signing-default');
+  await openSigningFields(device);
+  await captureScreen(device, 'signing-fields');
   await device.press(CHECK_LABEL, 'checkbox');
   await device.fill({ 'Your full name': 'Marisol 田中' });
   await captureScreen(device, 'signing-error');
   await device.fill({ 'Your full name': 'Marisol Vega' });
   await drawSignature(device);
   await captureScreen(device, 'signing-ready');
-  await device.press('Finish');
-  await expect(device.getText('2 things left to do')).toBeVisible();
+  await device.press('Staff exit');
+  await captureScreen(device, 'kiosk-exit-unfinished');
+  await device.press('Close');
+  await finishDocument(device);
+  await expect(device.getControl('Not now')).toBeVisible();
   await device.page.clock.fastForward('16:00');
   await expect(device.getText('Paused for your privacy')).toBeVisible();
   await captureScreen(device, 'kiosk-paused');
@@ -123,6 +137,17 @@ defineScreenshots('portal', async ({ createPractice, openDevice, openPage }) => 
   await finishHistory(portal);
   await waitForPage(portal);
   await captureScreen(portal, 'portal-signing');
+  await openSigningFields(portal);
+  await portal.press(CHECK_LABEL, 'checkbox');
+  await portal.page.goBack();
+  await captureScreen(portal, 'portal-leave');
+  await portal.press('Leave');
+  await portal.page.route('**/templates/*/file', route => route.abort());
+  await portal.press('Continue');
+  await expect(portal.getControl('Retry')).toBeVisible();
+  await captureScreen(portal, 'portal-signing-offline');
+  await portal.page.unrouteAll();
+  await portal.press('Retry');
   for (let index = 0; index < 3; index++) {
     await signSeededDocument(portal);
   }
@@ -136,4 +161,47 @@ defineScreenshots('portal', async ({ createPractice, openDevice, openPage }) => 
   await portal.page.goto(link);
   await expect(portal.getText('This link no longer works')).toBeVisible();
   await captureScreen(portal, 'portal-link-used');
+});
+
+defineScreenshots('a long name', async ({ createPractice, openDevice, openPage }) => {
+  const device = await openDevice();
+  await device.signIn(await createPractice({ isPopulated: true }));
+  const email = createClientEmail();
+  await device.addClient('Maria-Guadalupe Anastasia', 'Featherstonehaugh-Wolfeschlegelstein', {
+    Email: email,
+  });
+  await sendPortalInvite(device);
+  const portal = await acceptPortalInvite(openPage, email);
+  await captureScreen(portal, 'portal-long-name');
+  await portal.press('Messages', 'radio');
+  await sendChat(portal, 'Is Tuesday still all right?');
+
+  await device.press(/^Fee agreement/);
+  await device.press('Hand over to sign now');
+  await waitForPage(device);
+  await captureScreen(device, 'signing-long-name');
+  await device.press('Staff exit');
+  await device.enterPin();
+  await expect(device.getText('To complete')).toBeVisible();
+
+  await device.restart();
+  await device.openDestination('Inbox');
+  await expect(device.getControl(/^Maria-Guadalupe/)).toBeVisible();
+  await captureScreen(device, 'inbox-long-name');
+  await device.press(/^Maria-Guadalupe/);
+  await captureScreen(device, 'thread-long-name');
+  await device.press('Open record');
+  await device.openRecordTab('Billing');
+  await device.press('Add payment');
+  await device.fill({ Amount: '12500' });
+  await captureScreen(device, 'payment-long-name');
+  await device.press('Card', 'radio');
+  await device.press('Post');
+  await expect(device.getControl('Post')).toBeHidden();
+
+  await device.restart();
+  await device.openDestination('Billing');
+  await device.press('Balances', 'radio');
+  await device.getControl(/^Maria-Guadalupe/).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'billing-long-name');
 });

@@ -60,12 +60,18 @@ export async function openSigningFields(device: Device) {
   }
 }
 
+/** Presses Finish and waits until the next step has replaced the document. */
+export async function finishDocument(device: Device) {
+  await device.press('Finish');
+  await expect(device.getText('Ready to finish')).toBeHidden();
+}
+
 /** Signs one of the seeded templates. */
 export async function signSeededDocument(device: Device) {
   await openSigningFields(device);
   await device.press(CHECK_LABEL, 'checkbox');
   await drawSignature(device);
-  await device.press('Finish');
+  await finishDocument(device);
 }
 
 /** Presses Next until the part with the heading `title` shows. */

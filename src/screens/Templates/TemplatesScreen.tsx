@@ -4,6 +4,7 @@ import FilePen from 'lucide-react-native/icons/file-pen-line';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
@@ -23,7 +24,7 @@ import { useAction } from '../../hooks/useAction';
 import { useTemplates } from '../../queries/paperwork';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
-import { SIZE } from '../../styles/theme';
+import { SIZE, SPACING } from '../../styles/theme';
 
 export function TemplatesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -101,35 +102,44 @@ function TemplateCard({ template, onMoveUp, onMoveDown }: CardProps): ReactEleme
   const { id, name, purpose, active } = template;
   const audience = template.clientTypes.map(type => t(`client.fields.typeOptions.${type}`));
   return (
-    <Card paddingY="xs" gap="none">
-      <ListRow
-        icon={FilePen}
-        title={name}
-        subtitle={joinParts(
-          t(`template.fields.purposeOptions.${purpose}`),
-          purpose === 'intake' && audience.join(', '),
-          t('template.pageCount', { count: template.pageCount }),
-        )}
-        onPress={() => navigation.navigate(ROUTES.templateEditor, { templateId: id })}
-      />
-      <Row gap="sm" wrap style={{ minHeight: SIZE.minTarget }}>
-        <Chip
-          label={t(active ? 'template.fields.active' : 'template.inactive')}
-          tone={active ? 'success' : 'warning'}
-        />
-        <SyncStateChip syncState={template.syncState} />
-        <Column grow />
-        {onMoveUp && (
-          <IconButton icon={ArrowUp} label={t('template.moveUp', { name })} onPress={onMoveUp} />
-        )}
-        {onMoveDown && (
-          <IconButton
-            icon={ArrowDown}
-            label={t('template.moveDown', { name })}
-            onPress={onMoveDown}
+    <Card paddingY="xs">
+      <Row wrap style={styles.card}>
+        <Column basis={400}>
+          <ListRow
+            icon={FilePen}
+            title={name}
+            subtitle={joinParts(
+              t(`template.fields.purposeOptions.${purpose}`),
+              purpose === 'intake' && audience.join(', '),
+              t('template.pageCount', { count: template.pageCount }),
+            )}
+            onPress={() => navigation.navigate(ROUTES.templateEditor, { templateId: id })}
           />
-        )}
+        </Column>
+        <Row gap="sm" basis={180} wrap style={styles.controls}>
+          <Chip
+            label={t(active ? 'template.fields.active' : 'template.inactive')}
+            tone={active ? 'success' : 'warning'}
+          />
+          <SyncStateChip syncState={template.syncState} />
+          <Column grow />
+          {onMoveUp && (
+            <IconButton icon={ArrowUp} label={t('template.moveUp', { name })} onPress={onMoveUp} />
+          )}
+          {onMoveDown && (
+            <IconButton
+              icon={ArrowDown}
+              label={t('template.moveDown', { name })}
+              onPress={onMoveDown}
+            />
+          )}
+        </Row>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { columnGap: SPACING.lg },
+  controls: { minHeight: SIZE.minTarget },
+});

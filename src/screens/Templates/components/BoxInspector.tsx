@@ -4,6 +4,7 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
 import { Checkbox } from '../../../components/common/Checkbox';
 import { Column, Row } from '../../../components/common/Layout';
 import { OptionGroup } from '../../../components/common/OptionGroup';
@@ -30,20 +31,22 @@ export function AddBoxButtons({ isDisabled, onAdd }: ButtonsProps): ReactElement
   const { t } = useTranslation();
   const isCompact = useLayoutClass() === 'compact';
   return (
-    <Row gap="xs" wrap>
-      {BOX_TOOLS.map(({ type, icon }) => (
-        <Button
-          key={type}
-          label={t(`template.tools.${type}`)}
-          accessibilityLabel={t(`template.addBox.${type}`)}
-          icon={isCompact ? undefined : icon}
-          variant="onBand"
-          isDisabled={isDisabled}
-          onPress={() => onAdd(type)}
-          grow
-        />
-      ))}
-    </Row>
+    <Card padding="xs">
+      <Row wrap>
+        {BOX_TOOLS.map(({ type, icon }) => (
+          <Button
+            key={type}
+            label={t(`template.tools.${type}`)}
+            accessibilityLabel={t(`template.addBox.${type}`)}
+            icon={isCompact ? undefined : icon}
+            variant="text"
+            isDisabled={isDisabled}
+            onPress={() => onAdd(type)}
+            grow
+          />
+        ))}
+      </Row>
+    </Card>
   );
 }
 
