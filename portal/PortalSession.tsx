@@ -14,7 +14,7 @@ import { getFullName } from '../src/domain/names';
 import { useAction } from '../src/hooks/useAction';
 import { createQueryClient } from '../src/queries/queryClient';
 import { ApiError } from '../src/services/api/client';
-import { SIZE } from '../src/styles/theme';
+import { SIZE, SPACING } from '../src/styles/theme';
 import { PortalChat } from './chat/PortalChat';
 import { usePortalUnreadCount, type PortalConnection } from './chat/usePortalThread';
 import { FormsPage } from './forms/FormsPage';
@@ -114,7 +114,7 @@ function PortalHome({ connection, overview, onStart, onEnd }: HomeProps): ReactE
       subtitle={overview.intake.practiceName}
       actions={<Button label={t('portal.signOut')} variant="onBand" onPress={signOut.run} />}
     >
-      <BoundedColumn $maxWidth={SIZE.formWidth}>
+      <BoundedColumn $maxWidth={SIZE.formWidth - 2 * SPACING.lg}>
         <Card padding="xs">
           <SegmentedControl
             label={t('portal.title')}

@@ -78,3 +78,13 @@ defineScreenshots('lab review and connection', async ({ createPractice, openDevi
   await device.press('Save and test');
   await captureScreen(device, 'lab-connection-form-error');
 });
+
+defineScreenshots('labs without a clinical role', async ({ createPractice, openDevice }) => {
+  const device = await openDevice();
+  await device.signIn(await createPractice({ isPopulated: true }), 'admin');
+  await device.openDestination('Inbox');
+  await device.press('Review', 'radio');
+  await device.press(/Sophia Sánchez/);
+  await expect(device.getText('Report')).toBeVisible();
+  await captureScreen(device, 'lab-review-denied');
+});

@@ -83,6 +83,18 @@ defineScreenshots('staff and links', async ({ createPractice, openDevice, openPa
   await device.press('Discard');
   await device.press(/^Ana Silva/);
   await captureScreen(device, 'staff-member');
+  await device.press('Close');
+  await device.setOffline(true);
+  await expect(device.getControl('Invite a colleague')).toBeDisabled();
+  await captureScreen(device, 'staff-offline');
+  await device.press('Back');
+  await device.press(/^Connections/);
+  await captureScreen(device, 'connections-offline');
+
+  const assistant = await openDevice();
+  await assistant.signIn(practice, 'assistant');
+  await assistant.openDestination('Settings');
+  await captureScreen(assistant, 'settings-assistant');
 
   const browser = new Device(await openPage((await waitForMail(email)).links[0]));
   await submitNewPassword(browser, 'short', 'Join practice');

@@ -1,8 +1,10 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/common/Avatar';
 import { Card } from '../../components/common/Card';
+import { BoundedColumn } from '../../components/common/Layout';
 import { ListRow } from '../../components/common/ListRow';
 import { PAGE_SIZE, PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
@@ -15,6 +17,7 @@ import { listFigureEpisodes } from '../../domain/reports/report';
 import { useReport } from '../../queries/reports';
 import { ROUTES, useAppNavigation, type ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
+import { SIZE } from '../../styles/theme';
 import { formatFigureTitle, formatRange } from './labels';
 
 /** The episodes behind one figure of the report, latest first. */
@@ -33,24 +36,26 @@ export function ReportEpisodesScreen({ route }: ScreenProps<'ReportEpisodes'>): 
     <Screen
       header={<StackHeader title={formatFigureTitle(formatter, figureKey)} subtitle={subtitle} />}
     >
-      <QueryState query={query}>
-        {() => (
-          <PagedList
-            items={episodes.slice(0, limit)}
-            getKey={({ episode }) => episode.id}
-            limit={limit}
-            onLimitChange={setLimit}
-            renderItem={birth => <EpisodeRow birth={birth} />}
-            empty={
-              <EmptyState
-                icon={ChartColumn}
-                title={t('reports.noEpisodes')}
-                message={t('reports.noEpisodesMessage')}
-              />
-            }
-          />
-        )}
-      </QueryState>
+      <BoundedColumn $maxWidth={SIZE.formWidth} style={styles.list}>
+        <QueryState query={query}>
+          {() => (
+            <PagedList
+              items={episodes.slice(0, limit)}
+              getKey={({ episode }) => episode.id}
+              limit={limit}
+              onLimitChange={setLimit}
+              renderItem={birth => <EpisodeRow birth={birth} />}
+              empty={
+                <EmptyState
+                  icon={ChartColumn}
+                  title={t('reports.noEpisodes')}
+                  message={t('reports.noEpisodesMessage')}
+                />
+              }
+            />
+          )}
+        </QueryState>
+      </BoundedColumn>
     </Screen>
   );
 }
@@ -86,3 +91,5 @@ function EpisodeRow({ birth }: { birth: BirthChart }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

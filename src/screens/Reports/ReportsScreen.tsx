@@ -3,7 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BandHeader } from '../../components/common/Headers';
-import { Row } from '../../components/common/Layout';
+import { BoundedColumn, Row } from '../../components/common/Layout';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { EmptyState, QueryState } from '../../components/common/States';
@@ -22,6 +22,8 @@ import type { Report } from '../../domain/reports/report';
 import { useToday } from '../../hooks/useNow';
 import { useReport } from '../../queries/reports';
 import { ROUTES, useAppNavigation } from '../../routes/types';
+import { SIZE, SPACING } from '../../styles/theme';
+import { useLayoutClass } from '../../styles/useLayoutClass';
 import { BirthsChart } from './components/BirthsChart';
 import { BreakdownCard } from './components/BreakdownCard';
 import { RangeSheet } from './components/RangeSheet';
@@ -51,6 +53,7 @@ function ReportView({
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const today = useToday();
+  const isCompact = useLayoutClass() === 'compact';
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const range = typeof selection === 'string' ? getPresetRange(selection, today) : selection;
   const query = useReport(range);
@@ -62,24 +65,26 @@ function ReportView({
     <BandHeader
       title={t('reports.title')}
       subtitle={formatRange(formatter, range)}
-      actions={<EpisodeExportButton getRange={() => range} variant="onBand" />}
+      actions={!isCompact && <EpisodeExportButton getRange={() => range} variant="onBand" />}
     >
-      <StatisticsCard
-        statistics={[
-          ...(['clientsDelivered', 'births'] as const).map(key => ({
-            label: t(`reports.totals.${key}`),
-            value: report?.totals[key].count ?? NO_RATE,
-            color: 'primary' as const,
-            onPress: () => openFigure(key),
-          })),
-          {
-            label: t('reports.transferRate'),
-            value: formatShare(report?.transferRate ?? null, 1),
-            color: 'warning',
-            onPress: () => openFigure('transferred'),
-          },
-        ]}
-      />
+      <BoundedColumn $maxWidth={SIZE.contentWidth - 2 * SPACING.lg}>
+        <StatisticsCard
+          statistics={[
+            ...(['clientsDelivered', 'births'] as const).map(key => ({
+              label: t(`reports.totals.${key}`),
+              value: report?.totals[key].count ?? NO_RATE,
+              color: 'primary' as const,
+              onPress: () => openFigure(key),
+            })),
+            {
+              label: t('reports.transferRate'),
+              value: formatShare(report?.transferRate ?? null, 1),
+              color: 'warning',
+              onPress: () => openFigure('transferred'),
+            },
+          ]}
+        />
+      </BoundedColumn>
     </BandHeader>
   );
   return (
@@ -95,6 +100,7 @@ function ReportView({
           value={typeof selection === 'string' ? selection : 'custom'}
           onChange={value => (value === 'custom' ? setIsChoosingRange(true) : onSelect(value))}
         />
+        {isCompact && <EpisodeExportButton getRange={() => range} variant="secondary" />}
         <QueryState query={query}>
           {data => <ReportSections report={data} onSelect={openFigure} />}
         </QueryState>

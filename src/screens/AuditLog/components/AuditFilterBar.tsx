@@ -55,7 +55,7 @@ export function AuditFilterBar({ criteria, onChange }: Props): ReactElement {
             label={label}
             accessibilityLabel={t('auditLog.removeFilter', { label })}
             icon={X}
-            variant="text"
+            variant="onBand"
             onPress={() => onChange({ ...criteria, [key]: null })}
           />
         ) : null,

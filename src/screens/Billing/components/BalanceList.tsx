@@ -78,6 +78,18 @@ export function BalanceList({ query, selection, onSelect }: Props): ReactElement
     );
   }
 
+  const totals = AGE_GROUPS.map(({ key, tone }, index) => (
+    <Column key={key} basis={110} accessible>
+      <Text variant="heading" color={tone}>
+        {formatter.formatMoney(
+          balances.reduce((total, item) => total + Math.max(item.agedCents[index], 0), 0),
+        )}
+      </Text>
+      <Text variant="label" color="textSecondary">
+        {t(key)}
+      </Text>
+    </Column>
+  ));
   const summary = (
     <Column paddingX="md" paddingY="xs">
       <Card
@@ -94,17 +106,11 @@ export function BalanceList({ query, selection, onSelect }: Props): ReactElement
           onChange={setParty}
         />
         <Row gap="md" wrap>
-          {AGE_GROUPS.map(({ key, tone }, index) => (
-            <Column key={key} basis={110} accessible>
-              <Text variant="heading" color={tone}>
-                {formatter.formatMoney(
-                  balances.reduce((total, item) => total + Math.max(item.agedCents[index], 0), 0),
-                )}
-              </Text>
-              <Text variant="label" color="textSecondary">
-                {t(key)}
-              </Text>
-            </Column>
+          {/* In pairs, so that the four totals wrap two by two. */}
+          {[totals.slice(0, 2), totals.slice(2)].map((pair, index) => (
+            <Row key={index} gap="md" basis={240} wrap>
+              {pair}
+            </Row>
           ))}
         </Row>
       </Card>
