@@ -1,12 +1,14 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { Line, Path, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Severity } from '../../domain/alerts/finding';
 import { FONTS } from '../../styles/theme';
 
 const MARGIN = { left: 36, right: 20, top: 10, bottom: 26 };
 const Y_PADDING_RATIO = 0.08;
+/** In drawing order. One path holds all markers of a kind, since each element is a native view. */
+const MARKER_KINDS = ['normal', 'warning', 'urgent'] as const;
 
 export interface ChartPoint {
   x: number;
@@ -39,6 +41,11 @@ function createScale(
   const span = Math.max(...values) - Math.min(...values) || 1;
   const min = Math.min(...values) - span * paddingRatio;
   return value => start + ((value - min) / (span * (1 + 2 * paddingRatio))) * (end - start);
+}
+
+function buildCirclePath(x: number, y: number, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
 }
 
 /** The axes cover the ticks and grow to include every point. */
@@ -123,15 +130,17 @@ export function TrendChart({
                 />
               ),
           )}
-          {points.map(({ x, y, severity }, index) => (
-            <Circle
-              key={index}
-              cx={scaleX(x)}
-              cy={scaleY(y)}
-              r={severity ? 6 : 3.5}
-              fill={pointColors[severity ?? 'normal']}
-            />
-          ))}
+          {MARKER_KINDS.map(kind => {
+            const radius = kind === 'normal' ? 3.5 : 6;
+            const outlines = points
+              .filter(({ severity = 'normal' }) => severity === kind)
+              .map(({ x, y }) => buildCirclePath(scaleX(x), scaleY(y), radius));
+            return (
+              outlines.length > 0 && (
+                <Path key={kind} d={outlines.join('')} fill={pointColors[kind]} />
+              )
+            );
+          })}
         </Svg>
       )}
     </View>
