@@ -45,11 +45,15 @@ export function useRecordCount(collection: CollectionName, filter: RecordFilter 
   return query.data ?? 0;
 }
 
-export function useChart(clientId: string): UseQueryResult<Chart | null> {
+export function useChart(
+  clientId: string,
+  { skipsRendering = false } = {},
+): UseQueryResult<Chart | null> {
   return useLocalQuery({
     key: ['chart', clientId],
     topics: CHART_COLLECTIONS,
     read: database => readChart(database, clientId),
+    skipsRendering,
   });
 }
 

@@ -17,6 +17,8 @@ interface LocalQueryOptions<Data> {
   keepsPreviousData?: boolean;
   /** Stops rerunning on commits, as for a screen that is out of view. It catches up on resuming. */
   isPaused?: boolean;
+  /** Keeps the result current without rendering the caller, which shows it at its next render. */
+  skipsRendering?: boolean;
 }
 
 /** A live query on the local database. */
@@ -26,6 +28,7 @@ export function useLocalQuery<Data>({
   read,
   keepsPreviousData,
   isPaused,
+  skipsRendering,
 }: LocalQueryOptions<Data>): UseQueryResult<Data> {
   const { database } = useWorkspace();
   return useQuery({
@@ -34,6 +37,7 @@ export function useLocalQuery<Data>({
     meta: { topics },
     staleTime: Infinity,
     enabled: !isPaused,
+    notifyOnChangeProps: skipsRendering ? [] : undefined,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Chart } from '../../domain/chart';
@@ -24,7 +25,8 @@ export function ChartLoader({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const query = useChart(clientId);
+  // A covered screen stays mounted, and would render again for each entry that is charted above it.
+  const query = useChart(clientId, { skipsRendering: !useIsFocused() });
   const [lastChart, setLastChart] = useState(query.data);
   if (outlivesDeletion && query.data && query.data !== lastChart) {
     setLastChart(query.data);
