@@ -42,6 +42,20 @@ test('marking a reminder done can be undone', async () => {
   expect(await screen.findByRole('button', { name: /^Mark done: Recheck/ })).toBeOnTheScreen();
 });
 
+test('a pregnancy lists twenty reminders until more are asked for', async () => {
+  const api = createApi(...Array(21).fill(-2));
+  const [client] = api.store.listRecords('clients');
+  api.store.save('clients', { type: 'prenatal' }, client.id);
+  api.store.save('episodes', { clientId: client.id, status: 'closed', edd: '2020-01-01' });
+  await renderSignedInApp(api);
+  await press(/Brandt/);
+  await press('Pregnancy episodes', 'tab');
+
+  await press('Show more reminders (1)');
+
+  expect(screen.getAllByRole('button', { name: /^Mark done: Recheck/ })).toHaveLength(21);
+});
+
 test('a suggestion given another date is stored once and keeps it', async () => {
   const api = createApi();
   const [client] = api.store.listRecords('clients');

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../../../components/Chart/AddButton';
+import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { DividedList } from '../../../components/common/ListRow';
 import { Text } from '../../../components/common/Text';
@@ -11,6 +12,8 @@ import { useOpenReminders } from '../../../queries/reminders';
 import { ReminderRow } from './ReminderRow';
 import { useReminderActions } from './useReminderActions';
 
+const PAGE_ROW_COUNT = 20;
+
 /** The client's open reminders, under her latest pregnancy. */
 export function ClientRemindersCard({
   chart,
@@ -19,6 +22,7 @@ export function ClientRemindersCard({
   const { t } = useTranslation();
   const groups = useOpenReminders().data;
   const actions = useReminderActions();
+  const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
   if (!groups || listRecords(chart, 'episodes').at(-1)?.id !== episode.id) {
     return null;
   }
@@ -33,7 +37,14 @@ export function ClientRemindersCard({
       action={<AddButton label={t('reminders.add')} onPress={() => actions.add(chart.client)} />}
       gap="none"
     >
-      <DividedList>{rows}</DividedList>
+      <DividedList>{rows.slice(0, rowLimit)}</DividedList>
+      {rows.length > rowLimit && (
+        <Button
+          label={t('reminders.showMore', { total: rows.length - rowLimit })}
+          variant="text"
+          onPress={() => setRowLimit(rowLimit + PAGE_ROW_COUNT)}
+        />
+      )}
       {rows.length === 0 && <Text color="textSecondary">{t('reminders.noneForClient')}</Text>}
       {actions.undoNotice}
       {actions.sheet}
