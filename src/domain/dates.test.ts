@@ -1,7 +1,17 @@
 import * as fc from 'fast-check';
-import { formatInstant, formatWallTime, toInstant } from './dates';
+import { findInstants, formatInstant, formatWallTime, toInstant } from './dates';
 
 const TIMEZONES = ['America/Los_Angeles', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'UTC'];
+
+test.each([
+  ['2025-03-09', '01:30', ['2025-03-09T09:30:00.000Z']],
+  ['2025-03-09', '02:30', []],
+  ['2025-03-09', '03:00', ['2025-03-09T10:00:00.000Z']],
+  ['2025-11-02', '01:30', ['2025-11-02T08:30:00.000Z', '2025-11-02T09:30:00.000Z']],
+  ['2025-11-02', '02:00', ['2025-11-02T10:00:00.000Z']],
+])('findInstants resolves %s %s around a change of clocks', (date, time, expected) => {
+  expect(findInstants(date, time, 'America/Los_Angeles')).toEqual(expected);
+});
 
 describe('formatWallTime', () => {
   test.each([

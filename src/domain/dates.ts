@@ -90,9 +90,9 @@ export function parseTypedTime(text: string): string | null {
  * two in the hour that daylight saving repeats, none in the hour that it skips.
  */
 export function findInstants(date: CalendarDate, time: string, timezone: string): Instant[] {
-  const wallTime = `${date} ${time}`;
-  const firstMs = moment.tz(wallTime, timezone).valueOf();
+  const wallTimeMs = Date.parse(`${date}T${time}Z`);
+  const firstMs = wallTimeMs + (moment.tz.zone(timezone)?.parse(wallTimeMs) ?? 0) * MINUTE_MS;
   return [firstMs, firstMs + HOUR_MS]
     .map(toInstant)
-    .filter(instant => formatInstant(instant, timezone, 'YYYY-MM-DD HH:mm') === wallTime);
+    .filter(instant => formatWallTime(instant, timezone) === `${date} ${time}:00`);
 }

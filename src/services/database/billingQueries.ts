@@ -110,15 +110,17 @@ export async function readUnbilledServices(reader: SqlReader): Promise<UnbilledC
        SELECT parent_id FROM records
        WHERE collection = 'addenda' AND parent_id IS NOT NULL
          AND document ->> 'kind' = 'enteredInError'
+     ), totals AS MATERIALIZED (
+       SELECT client_id, json_group_array(DISTINCT kind) AS kinds, count(*) AS serviceCount,
+         max(sort_key) AS latestAt
+       FROM services
+       WHERE id NOT IN in_error AND ((parent_id || kind IN covered) IS NOT 1 OR client_id IN (
+         SELECT id FROM records WHERE collection = 'clients' AND document ->> 'payer' = 'insurance'))
+       GROUP BY client_id
      )
      SELECT client.id AS clientId, ${NAME_COLUMNS}, client.document ->> 'payer' AS payer,
-       json_group_array(DISTINCT services.kind) AS kinds, count(*) AS serviceCount,
-       max(services.sort_key) AS latestAt
-     FROM services ${joinClient('services.client_id')}
-     WHERE services.id NOT IN in_error
-       AND ((services.parent_id || services.kind IN covered) IS NOT 1
-         OR client.document ->> 'payer' = 'insurance')
-     GROUP BY client.id ORDER BY latestAt DESC`,
+       kinds, serviceCount, latestAt
+     FROM totals ${joinClient('totals.client_id')} ORDER BY latestAt DESC`,
   );
   return rows.map(row => ({
     clientId: row.clientId,
