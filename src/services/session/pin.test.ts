@@ -1,5 +1,6 @@
 import { createInMemoryServices } from '../../../dev/fakes/createInMemoryServices';
 import { FakeApi } from '../../../dev/fakes/FakeApi';
+import { DAY_MS } from '../../domain/dates';
 import { setPin, verifyPin } from './pin';
 
 async function createServicesAfterFailures(failureCount: number) {
@@ -35,4 +36,13 @@ test('doubles the delay with each further failure', async () => {
     isCorrect: false,
     retryDelayMs: 60_000,
   });
+});
+
+test('waits only the delay after the clock is set back a day', async () => {
+  const services = await createServicesAfterFailures(5);
+  services.clock.nowMs = -DAY_MS;
+  await verifyPin(services, 'profile', '246810');
+  services.clock.nowMs += 30_000;
+
+  expect(await verifyPin(services, 'profile', '246810')).toEqual({ isCorrect: true });
 });

@@ -21,6 +21,12 @@ function storePin(services: PinServices, profileId: string, pin: StoredPin): Pro
   return services.secureStorage.setItem(`pin.${profileId}`, JSON.stringify(pin));
 }
 
+function calculateRetryDelay(failureCount: number): number {
+  return failureCount < FREE_ATTEMPT_COUNT
+    ? 0
+    : Math.min(FIRST_DELAY_MS * 2 ** (failureCount - FREE_ATTEMPT_COUNT), HOUR_MS);
+}
+
 export async function setPin(services: PinServices, profileId: string, pin: string): Promise<void> {
   const salt = services.hashing.createRandomHex(SALT_BYTE_COUNT);
   const hash = await services.hashing.hashPin(pin, salt);
@@ -36,15 +42,18 @@ export async function verifyPin(
     (await services.secureStorage.getItem(`pin.${profileId}`)) ?? 'null',
   );
   const nowMs = services.clock.now();
-  if (!stored || nowMs < stored.retryAtMs) {
-    return { isCorrect: false, retryDelayMs: stored ? stored.retryAtMs - nowMs : 0 };
+  if (!stored) {
+    return { isCorrect: false, retryDelayMs: 0 };
+  }
+  // A clock that was set back restarts the delay and does not extend it.
+  const remainingMs = Math.min(stored.retryAtMs - nowMs, calculateRetryDelay(stored.failureCount));
+  if (remainingMs > 0) {
+    await storePin(services, profileId, { ...stored, retryAtMs: nowMs + remainingMs });
+    return { isCorrect: false, retryDelayMs: remainingMs };
   }
   // Count the attempt before checking it, so that killing the app does not grant another.
   const failureCount = stored.failureCount + 1;
-  const retryDelayMs =
-    failureCount < FREE_ATTEMPT_COUNT
-      ? 0
-      : Math.min(FIRST_DELAY_MS * 2 ** (failureCount - FREE_ATTEMPT_COUNT), HOUR_MS);
+  const retryDelayMs = calculateRetryDelay(failureCount);
   await storePin(services, profileId, {
     ...stored,
     failureCount,
