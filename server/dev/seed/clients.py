@@ -1,5 +1,6 @@
 """Invented clients with pregnancies and prenatal visits, dated relative to today."""
 
+from dev.seed.units import convert_inches_to_cm, convert_pounds_to_kg
 from dev.seed.writer import SeedWriter
 from pinard.sync.definition import Document
 
@@ -76,14 +77,14 @@ def seed_pregnancy(
 ) -> str:
     """Seed an episode whose LMP is `gestation_days` ago, with its visits so far."""
     client_id = writer.client_ids[name]
-    weight_kg = writer.random.randint(56, 74)
+    weight_pounds = writer.random.randint(124, 163)
     episode = {
         "clientId": client_id,
         "datingMethod": "lmp",
         "lmp": writer.get_date(days_ago=gestation_days),
         "plannedBirthplace": writer.random.choice(["home", "home", "birthCenter"]),
-        "prepregnancyWeightKg": weight_kg,
-        "heightCm": writer.random.randint(158, 176),
+        "prepregnancyWeightKg": convert_pounds_to_kg(weight_pounds),
+        "heightCm": convert_inches_to_cm(writer.random.randint(62, 69)),
     }
     if gestation_days >= 259:
         episode["gbsStatus"] = "positive" if name == "Nadia Okafor" else "negative"
@@ -97,7 +98,7 @@ def seed_pregnancy(
         if days_ago < 0 or week > last_visit_week:
             break
         date = writer.get_instant(days_ago=days_ago, minutes_ago=10)
-        visit = build_visit(writer, week, weight_kg)
+        visit = build_visit(writer, week, weight_pounds)
         visit |= {"clientId": client_id, "episodeId": episode_id, "date": date}
         if name == "Lena Brandt" and week == 36:
             visit["vitals"] |= {"bpSys": 142, "bpDia": 88}
@@ -107,7 +108,7 @@ def seed_pregnancy(
     return episode_id
 
 
-def build_visit(writer: SeedWriter, week: int, prepregnancy_weight_kg: int) -> Document:
+def build_visit(writer: SeedWriter, week: int, prepregnancy_weight_pounds: int) -> Document:
     random = writer.random
     findings: Document = {"notes": random.choice(NOTES), "urineProtein": "negative"}
     if week >= 12:
@@ -116,11 +117,11 @@ def build_visit(writer: SeedWriter, week: int, prepregnancy_weight_kg: int) -> D
         findings |= {"fundalHeightCm": week + random.randint(-1, 1), "fetalMovement": "active"}
     if week >= 32:
         findings["presentation"] = "cephalic"
-    gain_kg = 1 + max(0, week - 12) * 0.42 + random.uniform(-0.3, 0.3)
+    gain_pounds = 2 + max(0, week - 12) * 0.93 + random.uniform(-0.7, 0.7)
     vitals = {
         "bpSys": random.randrange(106, 124, 2),
         "bpDia": random.randrange(64, 78, 2),
         "pulse": random.randrange(70, 90, 2),
-        "weightKg": round(prepregnancy_weight_kg + gain_kg, 1),
+        "weightKg": convert_pounds_to_kg(round(prepregnancy_weight_pounds + gain_pounds, 1)),
     }
     return {"kind": "prenatal", "vitals": vitals, "fields": findings}

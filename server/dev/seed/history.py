@@ -1,6 +1,7 @@
 """Invented health histories, notes and primary care for the seeded clients."""
 
 from dev.seed.postpartum import seed_postpartum_visits
+from dev.seed.units import convert_fahrenheit_to_celsius, convert_pounds_to_kg
 from dev.seed.writer import SeedWriter
 from pinard.history.collections import derive_health_history_id
 from pinard.sync.definition import Document
@@ -103,7 +104,12 @@ def seed_primary_care(writer: SeedWriter) -> None:
             "Jonah Pike",
             9,
             {
-                "vitals": {"bpSys": 124, "bpDia": 78, "pulse": 88, "tempC": 38.2},
+                "vitals": {
+                    "bpSys": 124,
+                    "bpDia": 78,
+                    "pulse": 88,
+                    "tempC": convert_fahrenheit_to_celsius(100.8),
+                },
                 "exam": NORMAL_EXAM | {"headAndMouth": "abnormal"},
                 "fields": {
                     "complaint": "Sore throat for three days",
@@ -117,7 +123,12 @@ def seed_primary_care(writer: SeedWriter) -> None:
             "Ruth Abernathy",
             40,
             {
-                "vitals": {"bpSys": 128, "bpDia": 82, "pulse": 72, "weightKg": 68.5},
+                "vitals": {
+                    "bpSys": 128,
+                    "bpDia": 82,
+                    "pulse": 72,
+                    "weightKg": convert_pounds_to_kg(151),
+                },
                 "exam": NORMAL_EXAM | {"breasts": "normal", "pelvic": "normal"},
                 "fields": {
                     "complaint": "Annual exam",

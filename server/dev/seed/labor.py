@@ -2,6 +2,7 @@
 
 from dev.seed.births import MINUTES_PER_DAY, NORMAL_EXAM, BirthWriter, build_apgar
 from dev.seed.clients import BLOOD_TYPES, seed_client, seed_pregnancy
+from dev.seed.units import convert_fahrenheit_to_celsius, convert_inches_to_cm
 from dev.seed.writer import SeedWriter
 
 # Full name, days since the birth, gestational age in days at birth, and the phase of a transfer.
@@ -72,7 +73,16 @@ def seed_labor_in_progress(writer: SeedWriter) -> None:
     birth.save_labor(-442)
     birth.add_stages(early=-442, active=-232)
     birth.add_entry(-245, "event", event="arrival")
-    birth.add_entry(-240, "vitals", vitals={"bpSys": 122, "bpDia": 76, "pulse": 84, "tempC": 36.9})
+    birth.add_entry(
+        -240,
+        "vitals",
+        vitals={
+            "bpSys": 122,
+            "bpDia": 76,
+            "pulse": 84,
+            "tempC": convert_fahrenheit_to_celsius(98.4),
+        },
+    )
     exam = {"effacementPercent": 80, "station": -1, "presentation": "cephalic"}
     birth.add_entry(-234, "exam", dilationCm=6, details=exam | {"fetalPosition": "LOA"})
     penicillin = {"drug": "Penicillin G", "dose": 5, "doseUnit": "millionUnits", "route": "iv"}
@@ -85,7 +95,16 @@ def seed_labor_in_progress(writer: SeedWriter) -> None:
         {-228: 138, -201: 142, -174: 136, -145: 144, -116: 140, -92: 148, -76: 164, -47: 142}
     )
     birth.add_entry(-68, "heartTones", fhr=150, baby="A", notes="On her left side")
-    birth.add_entry(-57, "vitals", vitals={"bpSys": 118, "bpDia": 72, "pulse": 88, "tempC": 37.1})
+    birth.add_entry(
+        -57,
+        "vitals",
+        vitals={
+            "bpSys": 118,
+            "bpDia": 72,
+            "pulse": 88,
+            "tempC": convert_fahrenheit_to_celsius(98.8),
+        },
+    )
     birth.add_entry(-44, "exam", dilationCm=8, details={"effacementPercent": 90, "station": 0})
     birth.add_entry(-26, "heartTones", fhr=140, baby="A", details={"fhrTiming": "after"})
 
@@ -106,15 +125,19 @@ def seed_home_birth(writer: SeedWriter) -> None:
         birth.add_entry(
             minute, "vitals", vitals=vitals, details={"fundus": "firm", "lochia": "light"}
         )
-        baby_vitals = {"pulse": pulse + 56, "respirations": 46, "tempC": 36.9}
+        baby_vitals = {
+            "pulse": pulse + 56,
+            "respirations": 46,
+            "tempC": convert_fahrenheit_to_celsius(98.4),
+        }
         birth.add_entry(minute + 4, "babyVitals", baby="A", vitals=baby_vitals)
     newborn = {
         "firstName": "Ada",
         "sex": "female",
         "birthMode": "water",
         "weightG": 3402,
-        "lengthCm": 50.8,
-        "headCircumferenceCm": 34.5,
+        "lengthCm": convert_inches_to_cm(20),
+        "headCircumferenceCm": convert_inches_to_cm(13.5),
         "resuscitation": ["none"],
         "feeding": "breast",
         "exam": NORMAL_EXAM,
@@ -167,7 +190,16 @@ def seed_intrapartum_transfer(writer: SeedWriter) -> None:
     for minute, dilation_cm in ((-695, 6), (-480, 7), (-280, 7)):
         birth.add_entry(minute, "exam", dilationCm=dilation_cm, details={"fetalPosition": "ROP"})
     birth.add_entry(-500, "membranes", details={"rupture": "spontaneous", "fluid": "thinMeconium"})
-    birth.add_entry(-275, "vitals", vitals={"bpSys": 126, "bpDia": 80, "pulse": 98, "tempC": 37.4})
+    birth.add_entry(
+        -275,
+        "vitals",
+        vitals={
+            "bpSys": 126,
+            "bpDia": 80,
+            "pulse": 98,
+            "tempC": convert_fahrenheit_to_celsius(99.3),
+        },
+    )
     transfer = {
         "phase": "intrapartum",
         "urgency": "nonUrgent",

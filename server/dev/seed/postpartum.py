@@ -1,5 +1,6 @@
 """Invented postpartum visits for a seeded birth."""
 
+from dev.seed.units import convert_fahrenheit_to_celsius
 from dev.seed.writer import SeedWriter
 
 MOTHER = "Clara Castellan"
@@ -16,7 +17,12 @@ def seed_postpartum_visits(writer: SeedWriter) -> None:
         mother_visit = visit | {
             "clientId": writer.client_ids[MOTHER],
             "kind": "postpartumMother",
-            "vitals": {"bpSys": 110 + days_ago * 2, "bpDia": 70, "pulse": 76, "tempC": 36.8},
+            "vitals": {
+                "bpSys": 110 + days_ago * 2,
+                "bpDia": 70,
+                "pulse": 76,
+                "tempC": convert_fahrenheit_to_celsius(98.2),
+            },
             "fields": {
                 "fundus": "firm",
                 "lochia": lochia,
@@ -35,7 +41,11 @@ def seed_postpartum_visits(writer: SeedWriter) -> None:
         infant_visit = visit | {
             "clientId": writer.client_ids[INFANT],
             "kind": "postpartumInfant",
-            "vitals": {"pulse": 136, "respirations": 44, "tempC": 36.9},
+            "vitals": {
+                "pulse": 136,
+                "respirations": 44,
+                "tempC": convert_fahrenheit_to_celsius(98.4),
+            },
             "fields": {
                 "weightG": weight_g,
                 "feeding": "breast",
