@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
-import { useShowAlert } from '../../contexts/AlertContext';
-import { useFormatter } from '../../contexts/RegionalContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import {
   CLIENT_CLINICAL_SECTION,
@@ -17,15 +16,19 @@ import { useHasRole } from '../../queries/practice';
 import { useRecord } from '../../queries/records';
 import { ROUTES, useAppNavigation, type ScreenProps } from '../../routes/types';
 import { findDuplicateClients } from '../../services/database/clientQueries';
-import { joinParts } from '../../services/formatting/formatter';
 import { useLayoutClass } from '../../styles/useLayoutClass';
+import { DuplicateClientsSheet } from './components/DuplicateClientsSheet';
+
+interface DuplicatePrompt {
+  duplicates: Client[];
+  resolve(isConfirmed: boolean): void;
+}
 
 export function ClientFormScreen({ route }: ScreenProps<'ClientForm'>): ReactElement {
   const { clientId } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const formatter = useFormatter();
-  const showAlert = useShowAlert();
+  const [prompt, setPrompt] = useState<DuplicatePrompt | null>(null);
   const { database } = useWorkspace();
   const client = useRecord('clients', clientId).data;
   const isExpanded = useLayoutClass() === 'expanded';
@@ -43,17 +46,19 @@ export function ClientFormScreen({ route }: ScreenProps<'ClientForm'>): ReactEle
     if (duplicates.length === 0) {
       return true;
     }
-    const lines = duplicates.map(duplicate =>
-      joinParts(
-        getFullName(duplicate),
-        duplicate.dob && t('client.born', { date: formatter.formatDate(duplicate.dob) }),
-      ),
-    );
-    return showAlert({
-      title: t('client.duplicateTitle'),
-      message: [t('client.duplicateMessage'), ...lines].join('\n'),
-      confirmLabel: t('client.addAnyway'),
-    });
+    Keyboard.dismiss();
+    return new Promise(resolve => setPrompt({ duplicates, resolve }));
+  }
+
+  function closePrompt(isConfirmed: boolean): void {
+    prompt?.resolve(isConfirmed);
+    setPrompt(null);
+  }
+
+  /** The form stays below the chart, so nothing is lost if this is someone else. */
+  function openDuplicate(duplicateId: string): void {
+    closePrompt(false);
+    navigation.push(ROUTES.clientRecord, { clientId: duplicateId });
   }
 
   function openNewClient(newClientId: string): void {
@@ -78,6 +83,16 @@ export function ClientFormScreen({ route }: ScreenProps<'ClientForm'>): ReactEle
       saveLabel={t('client.save')}
       deleteLabel={t('client.delete')}
       confirmSave={confirmNotDuplicate}
+      renderExtra={() =>
+        prompt && (
+          <DuplicateClientsSheet
+            duplicates={prompt.duplicates}
+            onOpenChart={openDuplicate}
+            onAddAnyway={() => closePrompt(true)}
+            onClose={() => closePrompt(false)}
+          />
+        )
+      }
       onSaved={clientId ? undefined : openNewClient}
       onDeleted={() => navigation.popToTop()}
     />
