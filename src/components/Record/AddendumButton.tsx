@@ -40,18 +40,19 @@ export function AddendumButton(props: Props): ReactElement | null {
   const record = useRecord(props.collection, props.recordId).data;
   const addenda = useRecords('addenda', { parentId: props.recordId }).data;
   const [isOpen, setIsOpen] = useState(false);
-  if (!useCanWrite('addenda') || !record || !addenda) {
+  if (!useCanWrite('addenda') || record === null) {
     return null;
   }
-  const defaults = {
-    ...applyAddenda(record, addenda),
-    signedOff: false,
-    addendum: { kind: 'note' },
-  };
+  const defaults = record &&
+    addenda && {
+      ...applyAddenda(record, addenda),
+      signedOff: false,
+      addendum: { kind: 'note' },
+    };
   return (
     <>
       <Button label={t('addendum.add')} onPress={() => setIsOpen(true)} grow />
-      {isOpen && (
+      {isOpen && defaults && (
         <RecordFormLoader
           target={{ collection: 'addenda', defaults, draftScope: props.recordId }}
           renderFallback={() => null}

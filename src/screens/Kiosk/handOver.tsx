@@ -45,10 +45,10 @@ export function HandOverButton({ chart, isInHeader }: Props): ReactElement | nul
   const handOver = useHandOver(chart.client.id);
   const isCompact = useLayoutClass() === 'compact';
   const canWriteHistory = useCanWrite('healthHistories');
-  const templates = useTemplates().data;
-  const hasDocuments = listOutstandingDocuments(chart, templates ?? []).length > 0;
+  const templates = useTemplates().data ?? [];
+  const hasDocuments = listOutstandingDocuments(chart, templates).length > 0;
   const includesHistory = canWriteHistory && (isHistoryDue(chart) || !hasDocuments);
-  if (!templates || !(includesHistory || hasDocuments)) {
+  if (!includesHistory && !hasDocuments) {
     return null;
   }
   const props = {
