@@ -1,10 +1,13 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { format } from 'node:util';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// React Native's mock reports 200% text, which would select the compact layout.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 configure({ asyncUtilTimeout: 20_000 });
 
 // Sync and queries update the screen between a test's steps, as they do on a device.

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { NETWORK_MODE_KEY } from '../../dev/preview/networkMode';
+import { getLayoutClass } from '../../src/styles/layoutClass';
 
 const PIN = '246810';
 
@@ -12,7 +13,10 @@ export interface SeededPractice {
 
 /** Drives the staff app in one browser context. It sees only what is on screen. */
 export class Device {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly fontScale = 1,
+  ) {}
 
   getText(text: string | RegExp) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
@@ -119,6 +123,6 @@ export class Device {
   }
 
   isCompact() {
-    return (this.page.viewportSize()?.width ?? 0) < 600;
+    return getLayoutClass(this.page.viewportSize()?.width ?? 0, this.fontScale) === 'compact';
   }
 }

@@ -49,8 +49,8 @@ export const test = base.extend<Fixtures>({
     expect(errors).toEqual([]);
   },
 
-  openDevice: ({ openPage }, provide) =>
-    provide(async () => new Device(await openPage('/app.html'))),
+  openDevice: ({ openPage, fontScale }, provide) =>
+    provide(async () => new Device(await openPage('/app.html'), fontScale)),
 });
 
 export { expect };

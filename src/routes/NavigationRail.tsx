@@ -13,6 +13,7 @@ import { getInitials } from '../domain/names';
 import { useMembership } from '../queries/practice';
 import { joinParts } from '../services/formatting/formatter';
 import { SPACING } from '../styles/theme';
+import { useIsShortWindow } from '../styles/useLayoutClass';
 import { ROUTES, type TabParamList } from './types';
 
 interface Props {
@@ -25,19 +26,23 @@ export function NavigationRail({ selectedRoute, onSelect }: Props): ReactElement
   const insets = useSafeAreaInsets();
   const { user } = useMembership();
   const sync = useSyncSummary();
+  const isShort = useIsShortWindow();
+  const padding = isShort ? SPACING.xs : SPACING.lg;
   return (
     <Column background="surface" style={styles.rail}>
       <ScrollView
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[
           styles.content,
-          { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg },
+          { paddingTop: insets.top + padding, paddingBottom: insets.bottom + padding },
         ]}
       >
-        <Column align="center" paddingY="xs">
-          <Logo />
-        </Column>
-        <Column role="tablist" gap="sm" style={styles.items}>
+        {!isShort && (
+          <Column align="center" paddingY="xs">
+            <Logo />
+          </Column>
+        )}
+        <Column role="tablist" gap={isShort ? 'none' : 'sm'} style={styles.items}>
           {useNavigationItems().map(item => (
             <NavigationButton
               key={item.route}

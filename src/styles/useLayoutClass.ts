@@ -1,12 +1,16 @@
 import { useWindowDimensions } from 'react-native';
+import { calculateEffectiveLength, getLayoutClass, type LayoutClass } from './layoutClass';
 
-export type LayoutClass = 'compact' | 'medium' | 'expanded';
+const SHORT_WINDOW_HEIGHT = 500;
 
-/** Follows the window, so split screen and rotation reflow the app. */
+/** Follows the window, so split screen, rotation and the text size reflow the app. */
 export function useLayoutClass(): LayoutClass {
-  const { width } = useWindowDimensions();
-  if (width < 600) {
-    return 'compact';
-  }
-  return width < 1000 ? 'medium' : 'expanded';
+  const { width, fontScale } = useWindowDimensions();
+  return getLayoutClass(width, fontScale);
+}
+
+/** By default, true for a phone in landscape, where fixed bars must leave room for the content. */
+export function useIsShortWindow(minHeight = SHORT_WINDOW_HEIGHT): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return calculateEffectiveLength(height, fontScale) < minHeight;
 }

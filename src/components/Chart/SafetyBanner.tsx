@@ -1,19 +1,24 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../contexts/RegionalContext';
-import { listRecords, type Chart } from '../../domain/chart';
-import { countDaysBetween } from '../../domain/dates';
-import { calculateGestationalAge } from '../../domain/dating';
-import { findCurrentEpisode, findPregnancyEndDate } from '../../domain/episodes';
-import { calculateGtpal, formatGtpal } from '../../domain/gtpal';
+import type { Chart } from '../../domain/chart';
+import { findCurrentEpisode } from '../../domain/episodes';
 import type { Episode } from '../../domain/records';
-import { listRiskFlags } from '../../domain/riskFlags';
 import { useToday } from '../../hooks/useNow';
-import { joinParts } from '../../services/formatting/formatter';
-import { SPACING } from '../../styles/theme';
+import { SIZE, SPACING } from '../../styles/theme';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
+import { listSafetyFacts } from './safetyFacts';
+
+/** On a shorter phone, the routine facts are one tap away. */
+const MIN_FULL_BANNER_HEIGHT = 700;
+const CHIP_HEIGHT = 22;
 
 interface Props {
   chart: Chart;
@@ -24,14 +29,16 @@ interface Props {
 /** The facts that every clinical screen shows. It never appears in the kiosk. */
 export function SafetyBanner({ chart, ...props }: Props): ReactElement {
   const { t } = useTranslation();
-  const { timezone } = useFormatter().settings;
+  const formatter = useFormatter();
   const today = useToday();
-  const { bloodType } = chart.client;
-  const episode = props.episode ?? findCurrentEpisode(chart, today, timezone);
-  const risks = joinParts(
-    ...listRiskFlags(chart, episode, today, timezone).map(flag => t(`riskFlags.${flag}`)),
-    episode?.riskNote,
-  );
+  const isCompact = useLayoutClass() === 'compact';
+  const isShort = useIsShortWindow(MIN_FULL_BANNER_HEIGHT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const episode = props.episode ?? findCurrentEpisode(chart, today, formatter.settings.timezone);
+  const facts = listSafetyFacts(formatter, chart, episode, today);
+  const criticalFacts = facts.filter(fact => fact.isAlwaysShown || fact.tone !== 'primary');
+  const routineCount = facts.length - criticalFacts.length;
+  const isCollapsible = isCompact && isShort && routineCount > 1;
   return (
     <Row
       role="group"
@@ -39,73 +46,38 @@ export function SafetyBanner({ chart, ...props }: Props): ReactElement {
       gap="xs"
       wrap
       paddingX="lg"
-      style={{ paddingBottom: SPACING.sm }}
+      style={styles.banner}
     >
-      <AllergyChip chart={chart} />
-      {bloodType ? (
-        <Chip
-          label={t(`client.fields.bloodTypeOptions.${bloodType}`)}
-          tone={bloodType.endsWith('-') ? 'warning' : 'primary'}
-        />
-      ) : (
-        <Chip label={t('banner.bloodTypeUnknown')} tone={episode ? 'warning' : 'primary'} />
+      {(isCollapsible && !isExpanded ? criticalFacts : facts).map(
+        ({ label, tone, hasAlertIcon }) => (
+          <Chip
+            key={label}
+            label={label}
+            tone={tone}
+            icon={hasAlertIcon ? TriangleAlert : undefined}
+          />
+        ),
       )}
-      {episode && <PregnancyChips chart={chart} episode={episode} />}
-      {risks !== '' && <Chip label={risks} tone="warning" icon={TriangleAlert} />}
+      {isCollapsible && (
+        <Touchable
+          aria-expanded={isExpanded}
+          hitSlop={(SIZE.minTarget - CHIP_HEIGHT) / 2}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        >
+          <Chip
+            label={
+              isExpanded ? t('banner.showLess') : t('banner.showMore', { total: routineCount })
+            }
+            icon={isExpanded ? ChevronUp : ChevronDown}
+          />
+        </Touchable>
+      )}
     </Row>
   );
 }
 
-/** A recorded allergy outranks "no known allergies". */
-function AllergyChip({ chart }: { chart: Chart }): ReactElement {
-  const { t } = useTranslation();
-  const substances = [
-    ...new Set(listRecords(chart, 'allergies').map(({ substance }) => substance)),
-  ];
-  if (substances.length > 0) {
-    const label = t('banner.allergies', {
-      count: substances.length,
-      substances: substances.join(', '),
-    });
-    return <Chip label={label} tone="danger" icon={TriangleAlert} />;
-  }
-  return chart.client.hasNoKnownAllergies ? (
-    <Chip label={t('allergy.confirmNone')} />
-  ) : (
-    <Chip label={t('banner.allergiesUnknown')} tone="warning" />
-  );
-}
-
-function PregnancyChips({ chart, episode }: Required<Props>): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const today = useToday();
-  const { timezone } = formatter.settings;
-  const endDate = findPregnancyEndDate(chart, episode, timezone);
-  const gestationDays =
-    episode.status === 'closed' ? null : calculateGestationalAge(episode.edd, today);
-  const gtpal = calculateGtpal(chart, timezone);
-  const { gbsStatus, gbsCollectedOn } = episode;
-  return (
-    <>
-      <Chip
-        label={joinParts(
-          t(`banner.gbs.${gbsStatus ?? 'unknown'}`),
-          gbsStatus && gbsCollectedOn && formatter.formatShortDate(gbsCollectedOn),
-        )}
-        tone={gbsStatus === 'positive' ? 'warning' : 'primary'}
-      />
-      {endDate && (
-        <Chip label={t('banner.postpartum', { count: countDaysBetween(endDate, today) })} />
-      )}
-      {!endDate && gestationDays !== null && (
-        <Chip
-          label={t('banner.gestationToday', {
-            gestation: formatter.formatGestation(gestationDays),
-          })}
-        />
-      )}
-      <Chip label={gtpal ? formatGtpal(gtpal) : t('banner.gtpalUnknown')} />
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  banner: { paddingBottom: SPACING.sm },
+  toggle: { minHeight: CHIP_HEIGHT },
+});

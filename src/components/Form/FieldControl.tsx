@@ -10,6 +10,8 @@ import { OptionGroup } from '../common/OptionGroup';
 import { TextBox, type TextBoxProps } from '../common/TextBox';
 import { DateBox, DateTimeBoxes } from './DateBoxes';
 
+const POUNDS_BOX_WIDTH = 70;
+
 const KEYBOARD_PROPS: Partial<Record<Field['type'], TextInputProps>> = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   multiline: {
@@ -100,8 +102,8 @@ export function FieldControl({ field, input, onChange, boxProps }: Props): React
         return <TextBox {...textProps} inputMode="numeric" unit="g" isStrong />;
       }
       return (
-        <Row gap="sm">
-          <Column grow>
+        <Row gap="sm" wrap>
+          <Column basis={POUNDS_BOX_WIDTH}>
             <TextBox
               {...textProps}
               label={t('form.pounds', { label })}
@@ -111,7 +113,7 @@ export function FieldControl({ field, input, onChange, boxProps }: Props): React
               isStrong
             />
           </Column>
-          <Column grow>
+          <Column basis={POUNDS_BOX_WIDTH}>
             <TextBox
               label={t('form.ounces', { label })}
               value={parts[1]}

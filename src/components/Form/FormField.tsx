@@ -4,13 +4,16 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Field } from '../../domain/fields/definition';
 import { getInputName } from '../../domain/fields/form';
+import { useLayoutClass } from '../../styles/useLayoutClass';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { FieldControl } from './FieldControl';
 import type { FieldForm } from './useFieldForm';
 
-const BASIS_BY_WIDTH = { narrow: 124, wide: 260, full: '100%' } as const;
+const PHONE_BASIS_BY_WIDTH = { narrow: 124, wide: 260, full: '100%' } as const;
+/** Four narrow fields or two wide ones fill a row, so the columns of a form line up. */
+const TABLET_BASIS_BY_WIDTH = { narrow: 140, wide: 292, full: '100%' } as const;
 const WIDTH_BY_TYPE: Partial<Record<Field['type'], Field['width']>> = {
   number: 'narrow',
   money: 'narrow',
@@ -50,13 +53,15 @@ function FormFieldView({
     fieldState,
     formState,
   } = useController({ control: hookForm.control, name: getInputName(field.path) });
+  const basisByWidth =
+    useLayoutClass() === 'compact' ? PHONE_BASIS_BY_WIDTH : TABLET_BASIS_BY_WIDTH;
   const { isSubmitted } = formState;
   const label = t(field.labelKey);
   const error = fieldState.error?.message;
   const message = error ?? hintText;
   const tone = error ? 'danger' : hintTone;
   return (
-    <Column gap="xs" basis={BASIS_BY_WIDTH[field.width ?? WIDTH_BY_TYPE[field.type] ?? 'wide']}>
+    <Column gap="xs" basis={basisByWidth[field.width ?? WIDTH_BY_TYPE[field.type] ?? 'wide']}>
       {field.type !== 'boolean' && (
         <Text variant="label" color="textSecondary">
           {label}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../../styles/useLayoutClass';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Logo } from '../common/Logo';
@@ -19,17 +20,20 @@ interface Props {
 export function EntryLayout({ title, message, links, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortWindow();
   return (
     <Screen header={<Column style={{ height: insets.top }} />}>
-      <ScrollContent maxWidth={460}>
+      <ScrollContent maxWidth={isShort ? 580 : 460}>
         <Column grow />
-        <Row gap="md" justify="center" paddingY="sm">
-          <Logo size={48} />
-          <Text variant="display" color="primary">
-            {t('common.appName')}
-          </Text>
-        </Row>
-        <Card paddingY="xl" gap="lg">
+        {!isShort && (
+          <Row gap="md" justify="center" paddingY="sm">
+            <Logo size={48} />
+            <Text variant="display" color="primary">
+              {t('common.appName')}
+            </Text>
+          </Row>
+        )}
+        <Card paddingY={isShort ? 'md' : 'xl'} gap="lg">
           <Column gap="xs">
             <Text variant="title" align="center" role="heading">
               {title}

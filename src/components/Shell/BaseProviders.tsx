@@ -1,13 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { BaseServicesContext } from '../../contexts/ServicesContext';
 import { i18n } from '../../locales/i18n';
 import { createQueryClient } from '../../queries/queryClient';
 import type { BaseServices } from '../../services/platform/types';
+import { SystemFontScaleContext } from '../../styles/fontScale';
 import { THEMES } from '../../styles/theme';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 
@@ -21,6 +22,7 @@ interface Props {
 export function BaseProviders({ services, themePreference, children }: Props): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[themePreference === 'system' ? systemScheme : themePreference];
+  const { fontScale } = useWindowDimensions();
   const [queryClient] = useState(createQueryClient);
   return (
     <BaseServicesContext value={services}>
@@ -33,7 +35,9 @@ export function BaseProviders({ services, themePreference, children }: Props): R
                 edges={['left', 'right']}
                 style={[styles.root, { backgroundColor: theme.colors.background }]}
               >
-                <ErrorBoundary crashReporter={services.crashReporter}>{children}</ErrorBoundary>
+                <SystemFontScaleContext value={fontScale}>
+                  <ErrorBoundary crashReporter={services.crashReporter}>{children}</ErrorBoundary>
+                </SystemFontScaleContext>
               </SafeAreaView>
             </SafeAreaProvider>
           </QueryClientProvider>

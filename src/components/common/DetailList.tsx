@@ -11,14 +11,22 @@ export interface Detail {
   isFullWidth?: boolean;
 }
 
-/** Read-only labels and values, in as many columns as fit. */
+/** A longer value takes a line of its own. */
+const MAX_CELL_LENGTH = 60;
+
+/** Read-only labels and values, in aligned columns. */
 export function DetailList({ details }: { details: readonly Detail[] }): ReactElement {
-  const isCompact = useLayoutClass() === 'compact';
-  const cellStyle = [styles.cell, isCompact && styles.compactCell];
+  const cellStyle = useLayoutClass() === 'compact' ? styles.halfCell : styles.thirdCell;
   return (
-    <Row gap="md" wrap align="flex-start" style={!isCompact && styles.spacedColumns}>
+    <Row wrap align="flex-start" style={styles.grid}>
       {details.map(({ label, value, isFullWidth }, index) => (
-        <Column key={index} style={isFullWidth ? styles.full : cellStyle}>
+        <Column
+          key={index}
+          style={[
+            styles.cell,
+            isFullWidth || value.length > MAX_CELL_LENGTH ? styles.fullCell : cellStyle,
+          ]}
+        >
           <Text variant="label" color="textSecondary">
             {label}
           </Text>
@@ -30,8 +38,10 @@ export function DetailList({ details }: { details: readonly Detail[] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  cell: { minWidth: 150, maxWidth: '100%' },
-  compactCell: { minWidth: 120 },
-  spacedColumns: { columnGap: SPACING.xl },
-  full: { width: '100%' },
+  grid: { rowGap: SPACING.md },
+  cell: { paddingRight: SPACING.sm },
+  // A wider value pushes its neighbor to the next line, so that the value need not wrap.
+  halfCell: { minWidth: '50%', maxWidth: '100%' },
+  thirdCell: { width: '33.3%' },
+  fullCell: { width: '100%' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACING } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { IconButton } from './Button';
 import { Column, Divider, Row } from './Layout';
 import { Text } from './Text';
@@ -29,16 +29,26 @@ export function DetailHeader({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isCompact = useLayoutClass() === 'compact';
+  const isShort = useIsShortWindow();
   return (
     <Column background="surface" style={{ paddingTop: insets.top + SPACING.xs }}>
-      <Row gap="xs" paddingY="sm" wrap style={[styles.detailRow, onBack && styles.rowWithBack]}>
+      <Row
+        gap="xs"
+        paddingY={isShort ? 'none' : 'sm'}
+        wrap
+        style={[styles.detailRow, onBack && styles.rowWithBack]}
+      >
         {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
-        <Column basis={150}>
-          <Text variant={isCompact ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+        <Column basis={110} style={isShort && styles.inlineTitles}>
+          <Text
+            variant={isCompact || isShort ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="label" color="textSecondary">
+            <Text variant="label" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}
@@ -55,6 +65,7 @@ export function DetailHeader({
 export function BandHeader({ title, subtitle, actions, children }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const spansWindow = useLayoutClass() === 'compact';
+  const isShort = useIsShortWindow();
   return (
     <Column>
       {spansWindow && <StatusBar barStyle="light-content" />}
@@ -62,8 +73,8 @@ export function BandHeader({ title, subtitle, actions, children }: HeaderProps):
         background="band"
         paddingX="lg"
         style={{
-          paddingTop: insets.top + SPACING.lg,
-          paddingBottom: SPACING.md + (children ? BAND_OVERLAP : 0),
+          paddingTop: insets.top + (isShort ? SPACING.xs : SPACING.lg),
+          paddingBottom: (isShort ? SPACING.xs : SPACING.md) + (children ? BAND_OVERLAP : 0),
         }}
       >
         <Row gap="sm" justify="space-between" wrap style={styles.bandRow}>
@@ -92,6 +103,12 @@ export function BandHeader({ title, subtitle, actions, children }: HeaderProps):
 const styles = StyleSheet.create({
   detailRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
   rowWithBack: { paddingLeft: SPACING.xs },
+  inlineTitles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
   bandRow: { minHeight: SIZE.control },
   overlap: { marginTop: -BAND_OVERLAP },
 });

@@ -1,6 +1,7 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { useFontScale } from '../../styles/fontScale';
 import { SPACING, type ColorName, type Spacing } from '../../styles/theme';
 
 export interface BoxProps extends ViewProps {
@@ -13,7 +14,7 @@ export interface BoxProps extends ViewProps {
   wrap?: boolean;
   /** Shares the parent's free space along its main axis. */
   grow?: boolean;
-  /** In a wrapping row: the width below which the box moves to the next line. */
+  /** In a wrapping row: the width below which the box moves to the next line. Grows with the text. */
   basis?: number | '100%';
   background?: ColorName;
   ref?: Ref<ComponentRef<typeof View>>;
@@ -35,6 +36,8 @@ function Box({
   ...props
 }: BoxProps & { direction: 'row' | 'column' }): ReactElement {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
+  const flexBasis = typeof basis === 'number' ? basis * fontScale : basis;
   const layout: ViewStyle = {
     flexDirection: direction,
     gap: gap && SPACING[gap],
@@ -45,7 +48,7 @@ function Box({
     flexWrap: wrap ? 'wrap' : undefined,
     backgroundColor: background && colors[background],
     ...(grow && { flex: 1 }),
-    ...(basis !== undefined && { flexBasis: basis, flexGrow: 1, flexShrink: 1 }),
+    ...(basis !== undefined && { flexBasis, flexGrow: 1, flexShrink: 1 }),
   };
   return <View {...props} style={[layout, style]} />;
 }

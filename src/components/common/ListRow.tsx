@@ -5,6 +5,9 @@ import { Column, Divider, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** `trailing` moves below a title that would be narrower than this. */
+const TITLE_WIDTH = 100;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -25,15 +28,17 @@ export function ListRow({
   const content = (
     <Row gap="md" paddingY="md">
       {icon ? <Icon icon={icon} /> : leading}
-      <Column grow>
-        <Text variant="button">{title}</Text>
-        {subtitle ? (
-          <Text variant="label" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      {trailing}
+      <Row grow gap="sm" wrap>
+        <Column basis={TITLE_WIDTH}>
+          <Text variant="button">{title}</Text>
+          {subtitle ? (
+            <Text variant="label" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
       {onPress && <Icon icon={ChevronRight} color="textSecondary" size={20} />}
     </Row>
   );

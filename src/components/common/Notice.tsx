@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../styles/fontScale';
 import { RADIUS, type Tone } from '../../styles/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Layout';
@@ -42,7 +43,12 @@ export function Notice({
     >
       <Row gap="sm" basis={MESSAGE_WIDTH} paddingY={action ? 'xs' : undefined}>
         <Icon icon={icon} color={tone} size={18} />
-        <Text variant="labelMedium" color={tone} grow>
+        <Text
+          variant="labelMedium"
+          color={tone}
+          maxFontSizeMultiplier={isStrip ? MAX_BAR_FONT_SCALE : undefined}
+          grow
+        >
           {message}
         </Text>
       </Row>

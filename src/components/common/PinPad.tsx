@@ -1,7 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useAction } from '../../hooks/useAction';
 import { PIN_LENGTH } from '../../services/session/pin';
@@ -11,7 +11,12 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const DIGIT_ROWS = ['123', '456', '789'];
+const BLANK_KEY = ' ';
+const DELETE_KEY = '<';
+const TALL_KEY_ROWS = ['123', '456', '789', `${BLANK_KEY}0${DELETE_KEY}`];
+const WIDE_KEY_ROWS = [`12345${BLANK_KEY}`, `67890${DELETE_KEY}`];
+/** Four rows of keys do not fit in a shorter window, such as a phone's in landscape. */
+const MIN_TALL_LAYOUT_HEIGHT = 500;
 
 interface Props {
   /** Called with the last digit. Resolves to the reason for a refusal, or null. */
@@ -21,6 +26,8 @@ interface Props {
 export function PinPad({ onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const isWide = height < Math.min(width, MIN_TALL_LAYOUT_HEIGHT);
   const [digits, setDigits] = useState('');
   const [message, setMessage] = useState<string | null>(null);
   const submission = useAction(async (pin: string) => {
@@ -40,16 +47,31 @@ export function PinPad({ onSubmit }: Props): ReactElement {
     }
   }
 
-  function renderDigit(digit: string): ReactElement {
+  function renderKey(key: string): ReactElement {
+    if (key === BLANK_KEY) {
+      return <View key={key} style={styles.key} />;
+    }
+    if (key === DELETE_KEY) {
+      return (
+        <Touchable
+          key={key}
+          aria-label={t('pin.deleteDigit')}
+          onPress={() => setDigits(digits.slice(0, -1))}
+          style={styles.key}
+        >
+          <Icon icon={Delete} color="textSecondary" size={26} />
+        </Touchable>
+      );
+    }
     return (
       <Touchable
-        key={digit}
+        key={key}
         disabled={submission.isRunning}
-        onPress={() => appendDigit(digit)}
+        onPress={() => appendDigit(key)}
         style={[styles.key, { backgroundColor: colors.primarySubtle }]}
       >
         <Text variant="title" maxFontSizeMultiplier={1.4}>
-          {digit}
+          {key}
         </Text>
       </Touchable>
     );
@@ -71,22 +93,11 @@ export function PinPad({ onSubmit }: Props): ReactElement {
       <Text variant="labelMedium" color="danger" align="center" aria-live="assertive">
         {message ?? ' '}
       </Text>
-      {DIGIT_ROWS.map(row => (
+      {(isWide ? WIDE_KEY_ROWS : TALL_KEY_ROWS).map(row => (
         <Row key={row} gap="sm">
-          {[...row].map(renderDigit)}
+          {[...row].map(renderKey)}
         </Row>
       ))}
-      <Row gap="sm">
-        <View style={styles.key} />
-        {renderDigit('0')}
-        <Touchable
-          aria-label={t('pin.deleteDigit')}
-          onPress={() => setDigits(digits.slice(0, -1))}
-          style={styles.key}
-        >
-          <Icon icon={Delete} color="textSecondary" size={26} />
-        </Touchable>
-      </Row>
     </Column>
   );
 }

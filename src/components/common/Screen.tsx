@@ -9,8 +9,9 @@ import {
 import { KeyboardAvoidingView, StatusBar, StyleSheet, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '../../styles/fontScale';
 import { SIZE, SPACING } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { FormScrollView } from './FormScrollView';
 import { BoundedColumn, Column, Divider, Row } from './Layout';
 
@@ -35,6 +36,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortWindow();
   const bottomInset = useContext(HasBottomBarContext) ? 0 : insets.bottom;
   return (
     <Column grow background="background">
@@ -49,7 +51,7 @@ export function Screen({
           style={styles.header}
           contentContainerStyle={styles.headerContent}
         >
-          {header}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{header}</MaxFontScaleContext>
         </FormScrollView>
         <Column grow style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
           {children}
@@ -58,8 +60,8 @@ export function Screen({
           <Column background="surface" style={{ paddingBottom: bottomInset }}>
             <Divider />
             <BoundedColumn $maxWidth={footerWidth}>
-              <Row padding="md" gap="sm" wrap>
-                {footer}
+              <Row paddingX="md" paddingY={isShort ? 'xs' : 'md'} gap="sm" wrap>
+                <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
               </Row>
             </BoundedColumn>
           </Column>

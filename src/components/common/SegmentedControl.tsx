@@ -56,5 +56,5 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { borderRadius: RADIUS.pill, padding: 2 },
-  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.pill },
+  segment: { flexGrow: 1, minWidth: 60, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.pill },
 });

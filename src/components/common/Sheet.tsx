@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertHost } from '../../contexts/AlertContext';
 import { CoveredContext } from '../../contexts/CoveredContext';
 import { ModalBackHandlersContext } from '../../hooks/useBackButton';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, MaxFontScaleContext } from '../../styles/fontScale';
 import { RADIUS, SPACING } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { Column, Row } from './Layout';
@@ -26,6 +27,8 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isCompact = useLayoutClass() === 'compact';
+  const isShort = useIsShortWindow();
+  const isBottomSheet = isCompact || isShort;
   const [backHandlers] = useState(() => new Set<() => void>());
   if (useContext(CoveredContext)) {
     return null;
@@ -52,40 +55,47 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
           behavior="padding"
           style={[
             styles.frame,
-            isCompact && styles.compactFrame,
-            { marginTop: insets.top + SPACING.lg },
+            isBottomSheet && styles.bottomFrame,
+            { marginTop: insets.top + (isShort ? SPACING.sm : SPACING.lg) },
           ]}
         >
           <Column
             background="surface"
-            style={isCompact ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog}
+            style={isBottomSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog}
           >
-            <Row style={styles.header}>
-              <Column grow>
-                <Text variant="heading" role="heading">
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text variant="label" color="textSecondary">
-                    {subtitle}
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <Row style={[styles.header, isShort && styles.shortHeader]}>
+                <Column grow>
+                  <Text variant="heading" role="heading">
+                    {title}
                   </Text>
-                )}
-              </Column>
-              <IconButton
-                icon={X}
-                label={t('common.close')}
-                color="textSecondary"
-                onPress={onClose}
-              />
-            </Row>
-            <FormScrollView style={styles.body} contentContainerStyle={styles.content}>
-              {children}
-            </FormScrollView>
-            {footer ? (
-              <Column padding="lg" gap="sm" style={styles.footer}>
-                {footer}
-              </Column>
-            ) : null}
+                  {subtitle !== undefined && (
+                    <Text variant="label" color="textSecondary">
+                      {subtitle}
+                    </Text>
+                  )}
+                </Column>
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  color="textSecondary"
+                  onPress={onClose}
+                />
+              </Row>
+              <FormScrollView style={styles.body} contentContainerStyle={styles.content}>
+                <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+              </FormScrollView>
+              {footer ? (
+                <Column
+                  paddingX="lg"
+                  paddingY={isShort ? 'xs' : 'lg'}
+                  gap="sm"
+                  style={styles.footer}
+                >
+                  {footer}
+                </Column>
+              ) : null}
+            </MaxFontScaleContext>
           </Column>
         </KeyboardAvoidingView>
         <ModalBackHandlersContext value={backHandlers}>
@@ -98,9 +108,10 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  compactFrame: { justifyContent: 'flex-end' },
+  bottomFrame: { justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
+    maxWidth: 700,
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
@@ -113,6 +124,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  shortHeader: { paddingTop: SPACING.xs },
   // Yoga gives a growing child all the height available to a content-sized parent.
   body: { flexGrow: 0 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },

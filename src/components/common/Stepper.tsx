@@ -8,7 +8,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Step {
+interface Step {
   label: string;
   caption?: string;
   /** An earlier step that never happened. */

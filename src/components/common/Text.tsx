@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import {
   PixelRatio,
   Platform,
@@ -7,9 +7,9 @@ import {
   type TextStyle,
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { MaxFontScaleContext } from '../../styles/fontScale';
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '../../styles/theme';
 
-const MAX_FONT_SCALE = 2;
 /** Cairo's ascent plus descent, in ems. */
 const NATURAL_LINE_HEIGHT = 1.874;
 
@@ -44,7 +44,8 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  const inheritedMaxFontScale = useContext(MaxFontScaleContext);
+  const maxFontScale = maxFontSizeMultiplier ?? inheritedMaxFontScale;
   const appearance = {
     color: colors[color],
     textAlign: align,

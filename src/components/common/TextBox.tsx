@@ -11,6 +11,7 @@ import {
 import { Keyboard, StyleSheet, TextInput, type TextInputProps, type View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { ActivityContext } from '../../contexts/ActivityContext';
+import { MaxFontScaleContext } from '../../styles/fontScale';
 import { FONTS, RADIUS, SIZE, SPACING } from '../../styles/theme';
 import { RevealContext } from './FormScrollView';
 import { Icon, type IconComponent } from './Icon';
@@ -64,6 +65,7 @@ export function TextBox({
 }: TextBoxProps): ReactElement {
   const { colors, scheme } = useTheme();
   const recordActivity = useContext(ActivityContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const boxRef = useRevealAboveKeyboard(isFocused);
   const idleColor = isDisabled ? colors.divider : colors.inputBorder;
@@ -87,7 +89,7 @@ export function TextBox({
         editable={!isDisabled}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         disableFullscreenUI
         // An iOS number pad gets a dismiss button only with a return key type.
         returnKeyType={inputProps.multiline ? undefined : 'done'}

@@ -17,6 +17,10 @@ import { POSTPARTUM_DAYS } from '../../../domain/episodes';
 import { getFullName } from '../../../domain/names';
 import type { ClientListEntry } from '../../../services/database/clientQueries';
 import { joinParts } from '../../../services/formatting/formatter';
+import { useLayoutClass } from '../../../styles/useLayoutClass';
+
+/** The status moves below a name that would be narrower than this. */
+const NAME_WIDTH = 110;
 
 interface Props extends ClientListEntry {
   today: string;
@@ -36,6 +40,7 @@ export function ClientCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
+  const spansWideWindow = useLayoutClass() === 'medium';
   const name = getFullName(client);
   const edd = activeEpisode?.edd;
   const gestationDays = calculateGestationalAge(edd, today);
@@ -52,29 +57,45 @@ export function ClientCard({
       <Card padding="md" style={[styles.card, isSelected && { borderColor: colors.primary }]}>
         <Row gap="sm">
           <Avatar name={name} />
-          <Column grow>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {name}
-            </Text>
-            <Text variant="label" color="textSecondary">
-              {joinParts(
-                isPostpartum
-                  ? t('banner.postpartum', { count: postpartumDays })
-                  : t(`client.fields.typeOptions.${client.type}`),
-                edd && t('clients.due', { date: formatter.formatShortDate(edd) }),
-                client.type === 'newborn' &&
-                  client.dob &&
-                  t('client.born', { date: formatter.formatShortDate(client.dob) }),
-              )}
-            </Text>
-          </Column>
-          <Column align="flex-end" gap="xs">
-            <Text variant="labelStrong">{stage}</Text>
-            {isInLabor && <Chip label={t('clients.filters.inLabor')} tone="danger" />}
-            {client.isInactive ? <Chip label={t('clients.filters.inactive')} /> : null}
-            <SyncStateChip syncState={client.syncState} />
-            <Slot name="clientBadges" props={{ client }} />
-          </Column>
+          <Row grow gap="xs" wrap>
+            <Column basis={NAME_WIDTH}>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {name}
+              </Text>
+              <Text variant="label" color="textSecondary">
+                {joinParts(
+                  isPostpartum
+                    ? t('banner.postpartum', { count: postpartumDays })
+                    : t(`client.fields.typeOptions.${client.type}`),
+                  edd && t('clients.due', { date: formatter.formatShortDate(edd) }),
+                  client.type === 'newborn' &&
+                    client.dob &&
+                    t('client.born', { date: formatter.formatShortDate(client.dob) }),
+                )}
+              </Text>
+            </Column>
+            {spansWideWindow && (
+              <Column style={styles.identifiers}>
+                <Text variant="label" color="textSecondary">
+                  {client.dob && t('client.born', { date: formatter.formatDate(client.dob) })}
+                </Text>
+                <Text variant="label" color="textSecondary">
+                  {client.phone}
+                </Text>
+              </Column>
+            )}
+            <Column
+              align="flex-end"
+              gap="xs"
+              style={[styles.status, spansWideWindow && styles.alignedStatus]}
+            >
+              <Text variant="labelStrong">{stage}</Text>
+              {isInLabor && <Chip label={t('clients.filters.inLabor')} tone="danger" />}
+              {client.isInactive ? <Chip label={t('clients.filters.inactive')} /> : null}
+              <SyncStateChip syncState={client.syncState} />
+              <Slot name="clientBadges" props={{ client }} />
+            </Column>
+          </Row>
         </Row>
       </Card>
     </Touchable>
@@ -83,4 +104,7 @@ export function ClientCard({
 
 const styles = StyleSheet.create({
   card: { borderWidth: 2, borderColor: 'transparent', paddingVertical: 10, paddingHorizontal: 10 },
+  identifiers: { width: '28%' },
+  status: { marginLeft: 'auto' },
+  alignedStatus: { width: '22%' },
 });

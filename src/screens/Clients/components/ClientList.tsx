@@ -20,9 +20,11 @@ import { useToday } from '../../../hooks/useNow';
 import { useClientList } from '../../../queries/clients';
 import type { ClientFilter, ClientStatistics } from '../../../services/database/clientQueries';
 import { SPACING } from '../../../styles/theme';
+import { useIsShortWindow } from '../../../styles/useLayoutClass';
 import { ClientCard } from './ClientCard';
 
 const SEGMENT_FILTERS: readonly ClientFilter[] = ['all', ...CLIENT_TYPES];
+const MIN_FIXED_FILTER_HEIGHT = 600;
 
 interface Props {
   statistics: ClientStatistics;
@@ -34,6 +36,8 @@ interface Props {
 export function ClientList({ statistics, selectedClientId, onSelect, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  // In a short window, the statistics and the filter scroll away with the list.
+  const isShort = useIsShortWindow(MIN_FIXED_FILTER_HEIGHT);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ClientFilter>('all');
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -49,33 +53,52 @@ export function ClientList({ statistics, selectedClientId, onSelect, onAdd }: Pr
     setFilter('all');
   }
 
+  const statisticsCard = (
+    <StatisticsCard
+      statistics={[
+        {
+          label: t('clients.filters.inLabor'),
+          value: statistics.inLaborCount,
+          color: statistics.inLaborCount > 0 ? 'danger' : 'primary',
+          onPress: () => setFilter('inLabor'),
+        },
+        {
+          label: t('clients.filters.dueSoon'),
+          value: statistics.dueSoonCount,
+          color: 'primary',
+          onPress: () => setFilter('dueSoon'),
+        },
+        {
+          label: t('clients.filters.toSignOff'),
+          value: statistics.toSignOffCount,
+          color: 'warning',
+          onPress: () => setFilter('toSignOff'),
+        },
+      ]}
+    />
+  );
+  const filterControl = SEGMENT_FILTERS.includes(filter) ? (
+    <SegmentedControl
+      label={t('clients.filter')}
+      options={SEGMENT_FILTERS.map(value => ({
+        value,
+        label: t(`clients.filters.${value}`),
+      }))}
+      value={filter}
+      onChange={setFilter}
+    />
+  ) : (
+    <Notice
+      message={t(`clients.filters.${filter}`)}
+      action={<Button label={t('clients.showAll')} variant="text" onPress={showAll} />}
+    />
+  );
   const header = (
     <BandHeader
       title={t('clients.title')}
       actions={<Button label={t('clients.add')} icon={Plus} variant="onBand" onPress={onAdd} />}
     >
-      <StatisticsCard
-        statistics={[
-          {
-            label: t('clients.filters.inLabor'),
-            value: statistics.inLaborCount,
-            color: statistics.inLaborCount > 0 ? 'danger' : 'primary',
-            onPress: () => setFilter('inLabor'),
-          },
-          {
-            label: t('clients.filters.dueSoon'),
-            value: statistics.dueSoonCount,
-            color: 'primary',
-            onPress: () => setFilter('dueSoon'),
-          },
-          {
-            label: t('clients.filters.toSignOff'),
-            value: statistics.toSignOffCount,
-            color: 'warning',
-            onPress: () => setFilter('toSignOff'),
-          },
-        ]}
-      />
+      {!isShort && statisticsCard}
     </BandHeader>
   );
   return (
@@ -108,22 +131,7 @@ export function ClientList({ statistics, selectedClientId, onSelect, onAdd }: Pr
             )
           }
         />
-        {SEGMENT_FILTERS.includes(filter) ? (
-          <SegmentedControl
-            label={t('clients.filter')}
-            options={SEGMENT_FILTERS.map(value => ({
-              value,
-              label: t(`clients.filters.${value}`),
-            }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        ) : (
-          <Notice
-            message={t(`clients.filters.${filter}`)}
-            action={<Button label={t('clients.showAll')} variant="text" onPress={showAll} />}
-          />
-        )}
+        {!isShort && filterControl}
       </Column>
       <QueryState query={list}>
         {entries => (
@@ -132,6 +140,14 @@ export function ClientList({ statistics, selectedClientId, onSelect, onAdd }: Pr
             getKey={entry => entry.client.id}
             limit={limit}
             onLimitChange={setLimit}
+            header={
+              isShort ? (
+                <Column paddingX="md" gap="sm" style={{ paddingBottom: SPACING.xs }}>
+                  {statisticsCard}
+                  {filterControl}
+                </Column>
+              ) : undefined
+            }
             renderItem={entry => (
               <ClientCard
                 {...entry}
