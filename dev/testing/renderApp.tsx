@@ -1,9 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import { createInMemoryServices } from '../fakes/createInMemoryServices';
 import { FAKE_PASSWORD, FakeApi } from '../fakes/FakeApi';
 
 const PIN = '246810';
+
+/** Call it before rendering. It lasts until the end of the test file. */
+export function setWindowSize(width: number, height: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width, height } });
+}
 
 export async function press(name: string | RegExp, role = 'button') {
   await fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);

@@ -20,18 +20,40 @@ defineScreenshots('sign-in and first client', async ({ createPractice, openDevic
   await device.submitCredentials(practice.emails.owner, 'incorrect');
   await expect(device.page.getByRole('alert')).toBeVisible();
   await captureScreen(device, 'signin-error');
+  await device.press('Forgot password');
+  await captureScreen(device, 'password-reset-default');
+  await device.press('Back to sign-in');
   await device.submitCredentials(practice.emails.owner, practice.password);
   await expect(device.getText('Choose a PIN')).toBeVisible();
   await captureScreen(device, 'pin-setup');
   await device.choosePin();
   await captureScreen(device, 'clients-empty');
+  await device.press('Add client');
+  await captureScreen(device, 'client-form-default');
+  await device.fill({ 'First name': 'María', 'Birth date': '13/01/1990' });
+  await device.press('Save client');
+  await expect(device.page.getByRole('alert')).toBeVisible();
+  await captureScreen(device, 'client-form-error');
+  await device.press('Back');
+  await expect(device.getControl('Discard')).toBeVisible();
+  await captureScreen(device, 'client-form-discard');
+  await device.press('Discard');
   await device.addClient('María', 'López', { 'Birth date': '03/01/1990' });
   await expect(device.page.getByRole('heading', { name: 'María López' })).toBeVisible();
   await captureScreen(device, 'record-new');
   await device.page.reload();
   await expect(device.getText('Forgot PIN')).toBeVisible();
   await captureScreen(device, 'unlock-default');
+  await device.enterPin('111111');
+  await expect(device.getText('That PIN isn’t right.')).toBeVisible();
+  await captureScreen(device, 'unlock-error');
+  await device.press('Switch user');
+  await captureScreen(device, 'unlock-users');
+  await device.press(/^Rosa Mendel/);
   await device.enterPin();
+  await device.fill({ 'Search clients': 'Zimmer' });
+  await expect(device.getText('No clients match')).toBeVisible();
+  await captureScreen(device, 'clients-no-match');
   await device.addClient('Maria', 'Lopez', { 'Birth date': '03/01/1990' });
   await expect(device.getText('Already a client?')).toBeVisible();
   await captureScreen(device, 'client-duplicate');
@@ -53,8 +75,10 @@ defineScreenshots('prenatal chart', async ({ createPractice, openDevice }) => {
   await device.press('Add addendum');
   await device.press('Correction', 'radio');
   await captureScreen(device, 'addendum-correction');
-  await device.press('Close');
-  await device.press('Discard');
+  await device.fill({ 'Note or reason': 'Entered on the wrong line.', Pulse: '68' });
+  await device.press('Save addendum');
+  await expect(device.getControl('Close')).toBeHidden();
+  await captureScreen(device, 'visit-amended');
   await device.press('Back');
   await device.setOffline(true);
   await device.press('Prenatal visit');
@@ -69,6 +93,31 @@ defineScreenshots('prenatal chart', async ({ createPractice, openDevice }) => {
   await device.restart();
   await device.openSyncScreen();
   await captureScreen(device, 'sync-pending');
+});
+
+defineScreenshots('long name', async ({ createPractice, openDevice }) => {
+  const device = await openDevice();
+  await device.signIn(await createPractice());
+  await device.addClient('Maximiliana Guadalupe Anastasia', 'Wolfeschlegelstein-Okonkwo Jr', {
+    'Birth date': '03/01/1990',
+  });
+  await device.press('Open a pregnancy');
+  const lmp = new Date(Date.now() - 275 * 86_400_000).toISOString().slice(0, 10);
+  await device.fill({ 'Last menstrual period': lmp });
+  await device.press('Save pregnancy');
+  await expect(device.getControl('Start labor')).toBeVisible();
+  await captureScreen(device, 'record-long-name');
+  await device.press('Prenatal visit');
+  await captureScreen(device, 'visit-long-name');
+  await device.press('Back');
+  await device.press('Start labor');
+  await expect(device.getControl('Heart tones')).toBeVisible();
+  await captureScreen(device, 'labor-long-name');
+  await device.press('Vitals');
+  await captureScreen(device, 'labor-vitals');
+  await device.restart();
+  await expect(device.getControl(/^Maximiliana/)).toBeVisible();
+  await captureScreen(device, 'clients-long-name');
 });
 
 defineScreenshots('conflict and audit', async ({ createPractice, openDevice }) => {

@@ -51,6 +51,8 @@ defineScreenshots('health history', async ({ createPractice, openDevice }) => {
 
   await openTab(device, 'Josie Lindqvist', 'Health history');
   await captureScreen(device, 'history-empty');
+  await openTab(device, 'Josie Lindqvist', 'Prior pregnancies');
+  await captureScreen(device, 'prior-pregnancies-empty');
 });
 
 defineScreenshots('postpartum and primary care', async ({ createPractice, openDevice }) => {

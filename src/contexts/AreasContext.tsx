@@ -11,6 +11,8 @@ export interface SlotProps {
   background: object;
   clientBadges: { client: Client };
   clientHeaderActions: { chart: Chart };
+  /** Cards beside the client list while no client is chosen. */
+  clientListOverview: object;
   /** Cards below the demographics. */
   demographicsSections: { chart: Chart };
   emptyClientListActions: object;

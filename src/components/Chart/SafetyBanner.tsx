@@ -13,6 +13,7 @@ import { SIZE, SPACING } from '../../styles/theme';
 import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Layout';
+import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { listSafetyFacts } from './safetyFacts';
 
@@ -24,10 +25,12 @@ interface Props {
   chart: Chart;
   /** The episode that the screen is about. Default: the current one. */
   episode?: Episode;
+  /** Says whose facts these are, on a screen about someone else. */
+  caption?: string;
 }
 
 /** The facts that every clinical screen shows. It never appears in the kiosk. */
-export function SafetyBanner({ chart, ...props }: Props): ReactElement {
+export function SafetyBanner({ chart, caption, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
@@ -48,6 +51,11 @@ export function SafetyBanner({ chart, ...props }: Props): ReactElement {
       paddingX="lg"
       style={styles.banner}
     >
+      {caption !== undefined && (
+        <Text variant="labelStrong" color="textSecondary">
+          {caption}
+        </Text>
+      )}
       {(isCollapsible && !isExpanded ? criticalFacts : facts).map(
         ({ label, tone, hasAlertIcon }) => (
           <Chip

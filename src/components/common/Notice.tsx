@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { MAX_BAR_FONT_SCALE } from '../../styles/fontScale';
 import { RADIUS, type Tone } from '../../styles/theme';
 import { Icon, type IconComponent } from './Icon';
@@ -13,7 +14,7 @@ import { Text } from './Text';
 const ICONS = { primary: Info, danger: CircleAlert, warning: TriangleAlert, success: CircleCheck };
 
 /** The action moves below a message that would be narrower than this. */
-const MESSAGE_WIDTH = 220;
+const MESSAGE_WIDTH = 160;
 
 interface Props {
   message: string;
@@ -31,6 +32,7 @@ export function Notice({
   action,
   isStrip,
 }: Props): ReactElement {
+  const { colors } = useTheme();
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -39,7 +41,7 @@ export function Notice({
       wrap
       paddingX={isStrip ? 'lg' : 'md'}
       paddingY={isStrip || action ? 'xs' : 'md'}
-      style={!isStrip && styles.rounded}
+      style={!isStrip && [styles.card, { borderLeftColor: colors[tone] }]}
     >
       <Row gap="sm" basis={MESSAGE_WIDTH} paddingY={action ? 'xs' : undefined}>
         <Icon icon={icon} color={tone} size={18} />
@@ -57,4 +59,4 @@ export function Notice({
   );
 }
 
-const styles = StyleSheet.create({ rounded: { borderRadius: RADIUS.control } });
+const styles = StyleSheet.create({ card: { borderRadius: RADIUS.control, borderLeftWidth: 4 } });

@@ -55,7 +55,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
           behavior="padding"
           style={[
             styles.frame,
-            isBottomSheet && styles.bottomFrame,
+            isBottomSheet ? styles.bottomFrame : styles.dialogFrame,
             { marginTop: insets.top + (isShort ? SPACING.sm : SPACING.lg) },
           ]}
         >
@@ -108,6 +108,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props): Re
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  dialogFrame: { paddingHorizontal: SPACING.lg },
   bottomFrame: { justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
@@ -117,7 +118,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   dialog: {
-    width: 560,
+    width: 640,
     maxWidth: '100%',
     flexShrink: 1,
     marginBottom: SPACING.lg,

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { Area } from '../../contexts/AreasContext';
 import { useDueReminderCount } from '../../queries/reminders';
 import { ClientRemindersCard } from '../../screens/Reminders/components/ClientRemindersCard';
+import { DueRemindersCard } from '../../screens/Reminders/components/DueRemindersCard';
 import {
   ReminderNotifications,
   ReminderNotificationLink,
@@ -23,6 +24,7 @@ export const REMINDERS_AREA: Area = {
   slots: {
     workspaceTasks: [ReminderNotifications],
     background: [ReminderNotificationLink],
+    clientListOverview: [DueRemindersCard],
     episodeFooterSections: [ClientRemindersCard],
   },
 };

@@ -6,12 +6,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { BandHeader } from '../../components/common/Headers';
+import { BandHeader, DetailHeader } from '../../components/common/Headers';
 import { Column, Row, VerticalDivider } from '../../components/common/Layout';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { EmptyState, QueryState } from '../../components/common/States';
 import { SyncStrip } from '../../components/Shell/SyncStrip';
 import { Slot } from '../../contexts/AreasContext';
+import { useFormatter } from '../../contexts/RegionalContext';
 import { useToday } from '../../hooks/useNow';
 import { useClientStatistics } from '../../queries/clients';
 import { ROUTES, useAppNavigation, type TabParamList } from '../../routes/types';
@@ -25,7 +26,9 @@ export function ClientsScreen(): ReactElement {
   const params = useRoute().params as TabParamList['Clients'];
   const [selectedClientId, setSelectedClientId] = useState(params?.selectedClientId);
   const isExpanded = useLayoutClass() === 'expanded';
-  const statistics = useClientStatistics(useToday());
+  const formatter = useFormatter();
+  const today = useToday();
+  const statistics = useClientStatistics(today);
   useEffect(() => setSelectedClientId(current => params?.selectedClientId ?? current), [params]);
 
   function addClient(): void {
@@ -70,11 +73,20 @@ export function ClientsScreen(): ReactElement {
             {selectedClientId ? (
               <ClientRecordView clientId={selectedClientId} hasBackButton={false} />
             ) : (
-              <EmptyState
-                icon={Users}
-                title={t('clients.selectTitle')}
-                message={t('clients.selectMessage')}
-              />
+              <Screen
+                header={
+                  <DetailHeader title={t('clients.today')} subtitle={formatter.formatDate(today)} />
+                }
+              >
+                <ScrollContent>
+                  <Slot name="clientListOverview" props={{}} />
+                  <EmptyState
+                    icon={Users}
+                    title={t('clients.selectTitle')}
+                    message={t('clients.selectMessage')}
+                  />
+                </ScrollContent>
+              </Screen>
             )}
           </Column>
         </>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { SafetyBanner } from '../../components/Chart/SafetyBanner';
 import { Card } from '../../components/common/Card';
 import { FormScrollView } from '../../components/common/FormScrollView';
 import { Column, Row } from '../../components/common/Layout';
@@ -15,10 +16,10 @@ import { useNow } from '../../hooks/useNow';
 import { useCanWrite } from '../../queries/practice';
 import type { ScreenProps } from '../../routes/types';
 import { SPACING } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
+import { BirthAddress } from './components/BirthAddress';
 import { LaborLoader } from './components/BirthLoader';
 import { LaborAlerts } from './components/LaborAlerts';
-import { LaborBanner } from './components/LaborBanner';
 import { LaborCharts } from './components/LaborCharts';
 import { LaborDetailsCard } from './components/LaborDetailsCard';
 import { LaborHeader } from './components/LaborHeader';
@@ -33,7 +34,8 @@ import { useStageActions } from './useStageActions';
 
 const VIEWS = ['labor', 'postpartum'] as const;
 const FOOTER_WIDTH = 1400;
-/** In a shorter window, or with large text, a fixed banner would leave no room for the timeline. */
+/** In a shorter window the address scrolls, and then the banner too, to leave room for the timers. */
+const MIN_FIXED_ADDRESS_HEIGHT = 700;
 const MIN_FIXED_BANNER_HEIGHT = 600;
 
 /** The labor flow. Once the last baby is born it becomes the immediate postpartum screen. */
@@ -44,10 +46,11 @@ export function LaborScreen({ route }: ScreenProps<'Labor'>): ReactElement {
 function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
   const { t } = useTranslation();
   const { labor } = birth;
-  const { height, fontScale } = useWindowDimensions();
-  const isBannerFixed = height / fontScale >= MIN_FIXED_BANNER_HEIGHT;
-  const isExpanded = useLayoutClass() === 'expanded';
+  const layoutClass = useLayoutClass();
+  const isExpanded = layoutClass === 'expanded';
+  const isBannerFixed = !useIsShortWindow(MIN_FIXED_BANNER_HEIGHT);
   const hasPanes = isExpanded && isBannerFixed;
+  const isAddressFixed = !useIsShortWindow(MIN_FIXED_ADDRESS_HEIGHT) || hasPanes;
   const isOngoing = isCareOngoing(birth, useNow());
   const canChart = useCanWrite('laborEntries') && !labor.signedOff;
   const stageActions = useStageActions(birth);
@@ -64,7 +67,15 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
       <TimersCard birth={birth} isOngoing={isOngoing} />
     </>
   );
-  const banner = <LaborBanner birth={birth} />;
+  const banner = <SafetyBanner chart={birth.chart} episode={birth.episode} />;
+  const address = <BirthAddress birth={birth} />;
+  const fixedBanner = (
+    <Row wrap justify="space-between">
+      <Column style={styles.shrinking}>{banner}</Column>
+      {isAddressFixed && address}
+    </Row>
+  );
+  const isTimelineFirst = view === 'labor' && layoutClass === 'compact';
   const alerts = <LaborAlerts birth={birth} isOngoing={isOngoing} />;
   const viewCards = (
     <>
@@ -105,13 +116,13 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
         <LaborHeader
           birth={birth}
           subtitle={t(`labor.views.${view}`)}
-          banner={isBannerFixed && banner}
+          banner={isBannerFixed && fixedBanner}
           canChart={canChart}
           onBloodLoss={() => sheets.openNew({ kind: 'bloodLoss' })}
         />
       }
       footer={footer}
-      footerWidth={FOOTER_WIDTH}
+      footerWidth={canChart ? FOOTER_WIDTH : undefined}
     >
       {hasPanes ? (
         <Column grow gap="md" paddingX="lg" style={styles.expanded}>
@@ -136,9 +147,14 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
           )}
           {alerts}
           {overview}
-          {view === 'labor' && timeline}
+          {!isAddressFixed && (
+            <Card padding="none" style={styles.bannerCard}>
+              {address}
+            </Card>
+          )}
+          {isTimelineFirst && timeline}
           {viewCards}
-          {view === 'postpartum' && timeline}
+          {!isTimelineFirst && timeline}
           {details}
         </ScrollContent>
       )}
@@ -150,6 +166,7 @@ function LaborFlow({ birth }: { birth: LaborChart }): ReactElement {
 const styles = StyleSheet.create({
   expanded: { paddingTop: SPACING.md },
   bannerCard: { paddingTop: SPACING.sm },
+  shrinking: { flexShrink: 1 },
   pane: { flex: 1 },
   paneContent: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafetyBanner } from '../../components/Chart/SafetyBanner';
-import { Row } from '../../components/common/Layout';
-import { Text } from '../../components/common/Text';
 import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
 import { useFormatter } from '../../contexts/RegionalContext';
 import type { Amended } from '../../domain/chart';
@@ -66,14 +64,11 @@ function NewbornForm({ birth, newborn, initialStep = 'birth' }: Props): ReactEle
         }),
       )}
       banner={
-        <>
-          <Row paddingX="lg">
-            <Text variant="labelStrong" color="textSecondary">
-              {t('newborn.motherBanner', { name: getFullName(birth.chart.client) })}
-            </Text>
-          </Row>
-          <SafetyBanner chart={birth.chart} episode={birth.episode} />
-        </>
+        <SafetyBanner
+          chart={birth.chart}
+          episode={birth.episode}
+          caption={t('newborn.motherBanner', { name: getFullName(birth.chart.client) })}
+        />
       }
       sections={NEWBORN_SECTIONS}
       renderFields={form => (

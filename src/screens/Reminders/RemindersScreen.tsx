@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -17,44 +16,24 @@ import { StatisticsCard } from '../../components/common/StatisticsCard';
 import { Text } from '../../components/common/Text';
 import { NotificationPermissionNotice } from '../../components/Messaging/NotificationPermissionNotice';
 import { SyncStrip } from '../../components/Shell/SyncStrip';
-import { DUE_GROUPS, isUrgent, type DueGroup } from '../../domain/reminders/items';
-import type { ReminderItem } from '../../domain/reminders/types';
-import { useDoneReminders, useOpenReminders, type ReminderGroups } from '../../queries/reminders';
+import { DUE_GROUPS } from '../../domain/reminders/items';
+import { useDoneReminders, useOpenReminders } from '../../queries/reminders';
 import { SIZE, SPACING } from '../../styles/theme';
+import { useIsShortWindow } from '../../styles/useLayoutClass';
 import { GROUP_TONES, ReminderRow } from './components/ReminderRow';
 import { useReminderActions, type ReminderActions } from './components/useReminderActions';
+import { listDueRows, type ReminderListRow } from './dueRows';
 
 const VIEWS = ['due', 'upcoming', 'done'] as const;
 
 type ListView = (typeof VIEWS)[number];
-
-interface ListRow {
-  item: ReminderItem;
-  group?: DueGroup;
-  /** Set on the first row of a section. */
-  heading?: string;
-}
-
-/** Urgent reminders come first, so that older overdue ones never push them out of view. */
-function listDueRows(t: TFunction, groups: ReminderGroups): ListRow[] {
-  const rows = (['overdue', 'today'] as const).flatMap(group =>
-    groups[group].map(item => ({ item, group })),
-  );
-  return (['urgent', 'overdue', 'today'] as const).flatMap(section =>
-    rows
-      .filter(({ item, group }) => (isUrgent(item) ? 'urgent' : group) === section)
-      .map((row, index) => ({
-        ...row,
-        heading: index === 0 ? t(`reminders.groups.${section}`) : undefined,
-      })),
-  );
-}
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useOpenReminders();
   const actions = useReminderActions();
   const [view, setView] = useState<ListView>('due');
+  const isShort = useIsShortWindow();
   const addButton = (
     <Button
       label={t('reminders.add')}
@@ -65,19 +44,21 @@ export function RemindersScreen(): ReactElement {
   );
   const header = (
     <BandHeader title={t('reminders.title')} actions={addButton}>
-      <BoundedColumn $maxWidth={SIZE.formWidth - 2 * SPACING.md}>
-        <StatisticsCard
-          statistics={DUE_GROUPS.map(group => {
-            const count = query.data?.[group].length ?? 0;
-            return {
-              label: t(`reminders.groups.${group}`),
-              value: count,
-              color: count > 0 ? GROUP_TONES[group] : 'primary',
-              onPress: () => setView(group === 'upcoming' ? 'upcoming' : 'due'),
-            };
-          })}
-        />
-      </BoundedColumn>
+      {!isShort && (
+        <BoundedColumn $maxWidth={SIZE.formWidth - 2 * SPACING.md}>
+          <StatisticsCard
+            statistics={DUE_GROUPS.map(group => {
+              const count = query.data?.[group].length ?? 0;
+              return {
+                label: t(`reminders.groups.${group}`),
+                value: count,
+                color: count > 0 ? GROUP_TONES[group] : 'primary',
+                onPress: () => setView(group === 'upcoming' ? 'upcoming' : 'due'),
+              };
+            })}
+          />
+        </BoundedColumn>
+      )}
     </BandHeader>
   );
   return (
@@ -104,7 +85,7 @@ export function RemindersScreen(): ReactElement {
                 actions={actions}
                 rows={
                   view === 'due'
-                    ? listDueRows(t, groups)
+                    ? listDueRows(groups)
                     : groups.upcoming.map(item => ({ item, group: 'upcoming' }))
                 }
               />
@@ -137,7 +118,7 @@ function DoneList({ actions }: { actions: ReminderActions }): ReactElement {
 
 interface ListProps {
   view: ListView;
-  rows: readonly ListRow[];
+  rows: readonly ReminderListRow[];
   actions: ReminderActions;
   /** Omit both when `rows` is the whole list. */
   limit?: number;
@@ -158,11 +139,11 @@ function ReminderList({
       getKey={row => row.item.id}
       limit={limit}
       onLimitChange={newLimit => onLimitChange?.(newLimit)}
-      renderItem={({ item, group, heading }) => (
+      renderItem={({ item, group, headingKey }) => (
         <Column gap="sm">
-          {heading !== undefined && (
+          {headingKey !== undefined && (
             <Text variant="heading" role="heading">
-              {heading}
+              {t(headingKey)}
             </Text>
           )}
           <Card paddingX="sm" paddingY="none">

@@ -157,3 +157,26 @@ test('refuses a postpartum visit dated before the birth', async () => {
 
   expect(await screen.findByText('Can’t be before the birth')).toBeOnTheScreen();
 });
+
+test('the first infant visit creates the baby’s missing chart', async () => {
+  const api = new FakeApi();
+  const clientId = api.store.save('clients', { type: 'prenatal', lastName: 'Castellan' });
+  const episodeId = api.store.save('episodes', {
+    clientId,
+    status: 'delivered',
+    outcome: 'delivered',
+  });
+  const birthAt = toInstant(Date.now() - 3 * DAY_MS);
+  api.store.save('newborns', { clientId, episodeId, birthAt, birthOrder: 1, firstName: 'Ada' });
+  await renderSignedInApp(api);
+  await press(/Castellan/);
+  await screen.findByRole('button', { name: 'Visit for Ada', busy: false });
+
+  await press('Visit for Ada');
+  await press('Save visit');
+
+  const visit = await readSavedVisit(api);
+  expect(api.store.listRecords('clients')).toContainEqual(
+    expect.objectContaining({ id: visit.clientId, firstName: 'Ada', motherClientId: clientId }),
+  );
+});

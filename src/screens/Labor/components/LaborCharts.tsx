@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
+import { Row } from '../../../components/common/Layout';
 import { Text } from '../../../components/common/Text';
 import { TrendChart, type ChartPoint, type ChartTick } from '../../../components/common/TrendChart';
 import { useFormatter } from '../../../contexts/RegionalContext';
@@ -15,6 +16,7 @@ import { joinParts, type Formatter } from '../../../services/formatting/formatte
 import { formatBabyLabel } from '../../../services/formatting/labor';
 
 const MAX_INTERVAL_COUNT = 5;
+const CARD_WIDTH = 320;
 const CHART_HEIGHT = 130;
 const HEART_RATE_TICKS = [FETAL.lowHeartRate, 135, FETAL.highHeartRate];
 const DILATION_TICKS = [4, 6, 8, 10];
@@ -51,10 +53,11 @@ export function LaborCharts({ birth }: { birth: LaborChart }): ReactElement {
   );
   const xTicks = buildHourTicks(formatter, [...heartRates.flat(), ...dilations]);
   return (
-    <>
+    <Row gap="md" wrap align="stretch">
       {babies.map((baby, index) => (
         <Card
           key={baby}
+          basis={CARD_WIDTH}
           gap="xs"
           paddingY="md"
           title={joinParts(
@@ -82,6 +85,7 @@ export function LaborCharts({ birth }: { birth: LaborChart }): ReactElement {
         </Card>
       ))}
       <Card
+        basis={CARD_WIDTH}
         gap="xs"
         paddingY="md"
         title={t('laborEntry.fields.dilationCm')}
@@ -99,6 +103,6 @@ export function LaborCharts({ birth }: { birth: LaborChart }): ReactElement {
           <Text color="textSecondary">{t('labor.charts.noDilation')}</Text>
         )}
       </Card>
-    </>
+    </Row>
   );
 }

@@ -28,6 +28,7 @@ import type { EntrySheets } from '../useEntrySheets';
 import type { StageActions } from '../useStageActions';
 
 const UNDO_TICK_MS = 5000;
+const BUTTONS_BASIS = { compact: '100%', medium: 200, expanded: undefined } as const;
 
 interface Props {
   birth: LaborChart;
@@ -92,7 +93,7 @@ export function StageCard({ birth, canChart, actions, sheets }: Props): ReactEle
   return (
     <Card paddingX={layoutClass === 'compact' ? 'xs' : 'lg'} paddingY="md">
       <Row gap="sm" wrap>
-        <Column basis={layoutClass === 'expanded' ? 480 : '100%'}>
+        <Column basis={layoutClass === 'compact' ? '100%' : 480}>
           <Stepper
             steps={steps}
             currentIndex={currentStage === 'placenta' ? STAGES.length : currentIndex}
@@ -101,7 +102,7 @@ export function StageCard({ birth, canChart, actions, sheets }: Props): ReactEle
           />
         </Column>
         {canChart && (
-          <Row gap="sm" paddingX="sm" wrap basis={layoutClass === 'expanded' ? undefined : '100%'}>
+          <Row gap="sm" paddingX="sm" wrap basis={BUTTONS_BASIS[layoutClass]}>
             {undoTarget && (
               <Button
                 label={t('labor.undo')}

@@ -4,18 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
-import { useFormatter } from '../../../contexts/RegionalContext';
-import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import type { BirthChart } from '../../../domain/labor/birthChart';
 import { deriveChildClientId } from '../../../domain/labor/ids';
-import { buildChildClient } from '../../../domain/labor/mutations';
-import { getBabyLetter, type Newborn } from '../../../domain/labor/types';
+import type { Newborn } from '../../../domain/labor/types';
 import { getFullName } from '../../../domain/names';
 import { useAction } from '../../../hooks/useAction';
 import { useCanWrite } from '../../../queries/practice';
 import { useRecord } from '../../../queries/records';
 import { ROUTES, useAppNavigation } from '../../../routes/types';
-import { formatBabyLabel } from '../../../services/formatting/labor';
+import { useChildClientCreation } from '../useChildClientCreation';
 
 /** Creates the baby's own client record, linked to the mother's, or opens it. */
 export function ChildClientCard({
@@ -27,18 +24,10 @@ export function ChildClientCard({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const workspace = useWorkspace();
-  const formatter = useFormatter();
   const canWrite = useCanWrite('newborns');
   const child = useRecord('clients', deriveChildClientId(newborn.id)).data;
-  const creation = useAction(() =>
-    workspace.write(
-      buildChildClient(birth.chart.client, newborn, {
-        defaultName: formatBabyLabel(formatter, birth, getBabyLetter(newborn)),
-        timezone: formatter.settings.timezone,
-      }),
-    ),
-  );
+  const createChildClient = useChildClientCreation(birth);
+  const creation = useAction(() => createChildClient(newborn));
   if (child === undefined || (!child && !canWrite)) {
     return null;
   }

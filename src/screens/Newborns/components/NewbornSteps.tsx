@@ -76,9 +76,10 @@ export function NewbornSteps({
     weightG: typeof weightG === 'number' ? formatter.formatBabyWeight(weightG) : undefined,
   });
 
+  const blankExamPaths = NEWBORN_EXAM_PATHS.filter(path => values[path] == null);
+
   function markRemainingNormal(): void {
-    const blankPaths = NEWBORN_EXAM_PATHS.filter(path => values[path] == null);
-    form.setValues(Object.fromEntries(blankPaths.map(path => [path, 'normal'])));
+    form.setValues(Object.fromEntries(blankExamPaths.map(path => [path, 'normal'])));
   }
 
   return (
@@ -115,6 +116,7 @@ export function NewbornSteps({
             <Button
               label={t(isBegun.exam ? 'newborn.markRestNormal' : 'newborn.markAllNormal')}
               variant="secondary"
+              isDisabled={blankExamPaths.length === 0}
               onPress={markRemainingNormal}
             />
           )}

@@ -94,7 +94,7 @@ export function ReminderSheet({ item, client: openedClient, onClose }: Props): R
       deleteLabel={isScheduled ? undefined : t('common.delete')}
       renderSectionFooter={(section, _, form) =>
         section === REMINDER_SECTIONS[0] && (
-          <Row wrap>
+          <Row wrap justify="space-between">
             {QUICK_DAY_COUNTS.map(dayCount => (
               <Button
                 key={dayCount}
