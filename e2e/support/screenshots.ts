@@ -33,11 +33,31 @@ export function defineScreenshots(title: string, walk: (fixtures: TestFixtures) 
   }
 }
 
+/** Runs in the page. Local queries fill in a screen over several renders. */
+function waitUntilRenderingStops() {
+  const IDLE_MS = 300;
+  const TIMEOUT_MS = 3000;
+  return new Promise<void>(resolve => {
+    let idleTimer = setTimeout(finishWaiting, IDLE_MS);
+    const observer = new MutationObserver(() => {
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(finishWaiting, IDLE_MS);
+    });
+    function finishWaiting() {
+      observer.disconnect();
+      resolve();
+    }
+    observer.observe(document.body, { childList: true, subtree: true });
+    setTimeout(finishWaiting, TIMEOUT_MS);
+  });
+}
+
 /** Saves `<name>-<width>-<theme>.png` and checks accessibility. `name` is `<screen>-<state>`. */
 export async function captureScreen({ page }: { page: Page }, name: string) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
     name.endsWith('loading') ? 1 : 0,
   );
+  await page.evaluate(waitUntilRenderingStops);
   for (const theme of THEMES) {
     await page.emulateMedia({ colorScheme: theme });
     await page.evaluate(async () => {

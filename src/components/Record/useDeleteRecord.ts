@@ -69,5 +69,5 @@ export function useFormDeletion(form: RecordForm, onDeleted: () => void): Action
       onDeleted();
     }
   });
-  return record && !isNew && !form.isReadOnly ? deletion : null;
+  return record !== null && !isNew && !form.isReadOnly ? deletion : null;
 }

@@ -1,13 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type DimensionValue } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { RADIUS, SIZE, SPACING } from '../../styles/theme';
+import { useLayoutClass } from '../../styles/useLayoutClass';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import type { Option } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Labels of this total length fit one line on a phone. */
+const MAX_SINGLE_LINE_LENGTH = 22;
+/** By option count. It breaks the options into even lines, so that the last one is not alone. */
+const BALANCED_MIN_WIDTHS: Record<number, DimensionValue | undefined> = { 4: '40%', 5: '28%' };
 
 interface Props {
   label: string;
@@ -31,6 +37,9 @@ export function OptionGroup({
   isDisabled,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const totalLength = options.reduce((sum, option) => sum + option.label.length, 0);
+  const isMultiline = useLayoutClass() === 'compact' && totalLength > MAX_SINGLE_LINE_LENGTH;
+  const minWidth = (isMultiline && BALANCED_MIN_WIDTHS[options.length]) || SIZE.control;
   const selectedColor = isDisabled ? colors.textSecondary : colors.primary;
   const idleBorderColor = isDisabled ? colors.divider : colors.inputBorder;
   return (
@@ -46,7 +55,7 @@ export function OptionGroup({
             onPress={() => onToggle(option.value)}
             style={[
               styles.option,
-              !allowsMultiple && options.length <= 5 && styles.filling,
+              !allowsMultiple && options.length <= 5 && [styles.filling, { minWidth }],
               hasEqualWidths && styles.equal,
               isSelected
                 ? { backgroundColor: selectedColor, borderColor: selectedColor }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { describeError } from '../../services/formatting/errors';
+import { useIsShortWindow } from '../../styles/useLayoutClass';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { BoundedColumn, Column } from './Layout';
@@ -19,13 +20,16 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const isShort = useIsShortWindow();
   return (
     <Column justify="center" padding="lg" style={styles.filling}>
       <BoundedColumn $maxWidth={380}>
         <Column align="center" gap="md">
-          <IconCircle>
-            <Icon icon={icon} size={44} />
-          </IconCircle>
+          {!isShort && (
+            <IconCircle>
+              <Icon icon={icon} size={44} />
+            </IconCircle>
+          )}
           <Text variant="heading" align="center">
             {title}
           </Text>

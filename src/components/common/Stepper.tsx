@@ -2,11 +2,16 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import type { ColorName } from '../../styles/theme';
+import { useFontScale } from '../../styles/fontScale';
+import { SPACING, type ColorName } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Above this, dense steps no longer fit one row and wrap three to a line. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
+const MAX_LABEL_FONT_SCALE = 1.6;
 
 interface Step {
   label: string;
@@ -24,6 +29,9 @@ interface Props {
 }
 
 export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): ReactElement {
+  const isWrapped = useFontScale() > MAX_SINGLE_ROW_FONT_SCALE && isDense;
+  const denseStyle = isWrapped ? styles.third : styles.contentSized;
+
   function getLineColor(index: number): ColorName {
     if (index === 0 || index === steps.length) {
       return 'transparent';
@@ -32,7 +40,7 @@ export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): Reac
   }
 
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" wrap={isWrapped} style={styles.steps}>
       {steps.map((step, index) => {
         const isCurrent = index === currentIndex;
         const isDone = index < currentIndex && !step.isSkipped;
@@ -57,18 +65,24 @@ export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): Reac
               variant={isDense ? 'caption' : labelVariant}
               color={isCurrent ? 'primary' : 'text'}
               align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
               {step.label}
             </Text>
             {step.caption !== undefined && (
-              <Text variant="caption" color="textSecondary" align="center">
+              <Text
+                variant="caption"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
                 {step.caption}
               </Text>
             )}
           </>
         );
         return (
-          <Column key={index} grow={!isDense} style={isDense && styles.contentSized}>
+          <Column key={index} grow={!isDense} style={isDense && denseStyle}>
             {onSelect ? <Touchable onPress={() => onSelect(index)}>{content}</Touchable> : content}
           </Column>
         );
@@ -98,6 +112,8 @@ const Marker = styled.View<{ $color: ColorName; $isFilled: boolean }>`
 `;
 
 const styles = StyleSheet.create({
+  steps: { rowGap: SPACING.sm },
+  third: { width: '33.3%' },
   contentSized: { flexGrow: 1, flexShrink: 1 },
   leftLine: { left: 0 },
   rightLine: { right: 0 },

@@ -6,6 +6,7 @@ import { SafetyBanner } from '../../components/Chart/SafetyBanner';
 import { Notice } from '../../components/common/Notice';
 import { RecordFormScreen } from '../../components/Record/RecordFormScreen';
 import { useFormatter } from '../../contexts/RegionalContext';
+import type { Chart } from '../../domain/chart';
 import {
   DATING_SECTION,
   EPISODE_SECTIONS,
@@ -24,6 +25,7 @@ import type { Client } from '../../domain/records';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
+import { findReportedLmp } from './reportedLmp';
 
 /** A new pregnancy puts a primary care or inactive client on the prenatal list. */
 function buildPrenatalEnrollment(client: Client): Mutation[] {
@@ -34,29 +36,44 @@ function buildPrenatalEnrollment(client: Client): Mutation[] {
 
 export function EpisodeFormScreen({ route }: ScreenProps<'EpisodeForm'>): ReactElement {
   const { clientId, episodeId } = route.params;
-  const { t } = useTranslation();
   return (
     <ChartLoader clientId={clientId} outlivesDeletion>
-      {chart => (
-        <RecordFormScreen
-          collection="episodes"
-          recordId={episodeId}
-          defaults={episodeId ? undefined : { clientId, status: 'active', datingMethod: 'lmp' }}
-          title={t(episodeId ? 'episode.editTitle' : 'episode.newTitle')}
-          subtitle={getFullName(chart.client)}
-          banner={<SafetyBanner chart={chart} />}
-          sections={EPISODE_SECTIONS}
-          getRules={baseValues => [createDatingReasonRule(baseValues)]}
-          deriveValues={deriveDatingValues}
-          getRelatedMutations={() => (episodeId ? [] : buildPrenatalEnrollment(chart.client))}
-          renderSectionFooter={(section, values) =>
-            section === DATING_SECTION && <DatingResult dating={values} />
-          }
-          saveLabel={t('episode.save')}
-          deleteLabel={t('episode.delete')}
-        />
-      )}
+      {chart => <EpisodeForm chart={chart} episodeId={episodeId} />}
     </ChartLoader>
+  );
+}
+
+function EpisodeForm({ chart, episodeId }: { chart: Chart; episodeId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { timezone } = useFormatter().settings;
+  const today = useToday();
+  const clientId = chart.client.id;
+  const reportedLmp = episodeId ? undefined : findReportedLmp(chart, today, timezone);
+  return (
+    <RecordFormScreen
+      collection="episodes"
+      recordId={episodeId}
+      defaults={
+        episodeId
+          ? undefined
+          : { clientId, status: 'active', datingMethod: 'lmp', lmp: reportedLmp }
+      }
+      title={t(episodeId ? 'episode.editTitle' : 'episode.newTitle')}
+      subtitle={getFullName(chart.client)}
+      banner={<SafetyBanner chart={chart} />}
+      sections={EPISODE_SECTIONS}
+      getRules={baseValues => [createDatingReasonRule(baseValues)]}
+      getHints={({ lmp }) => ({
+        lmp: reportedLmp && lmp === reportedLmp ? t('episode.reportedLmp') : undefined,
+      })}
+      deriveValues={deriveDatingValues}
+      getRelatedMutations={() => (episodeId ? [] : buildPrenatalEnrollment(chart.client))}
+      renderSectionFooter={(section, values) =>
+        section === DATING_SECTION && <DatingResult dating={values} />
+      }
+      saveLabel={t('episode.save')}
+      deleteLabel={t('episode.delete')}
+    />
   );
 }
 

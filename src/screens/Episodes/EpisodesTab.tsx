@@ -3,6 +3,7 @@ import Baby from 'lucide-react-native/icons/baby';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CriticalEventsCard } from '../../components/Chart/CriticalEventsCard';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EditButton } from '../../components/common/EditButton';
 import { Notice } from '../../components/common/Notice';
@@ -75,7 +76,22 @@ export function EpisodesTab({ chart }: { chart: Chart }): ReactElement {
       <EpisodeSummaryCard chart={chart} episode={episode} />
       {episode === activeEpisode &&
         ['needsReview', 'clientReported'].includes(getHistoryReviewStatus(chart)) && (
-          <Notice tone="warning" message={t('episode.historyNeedsReview')} />
+          <Notice
+            tone="warning"
+            message={t('episode.historyNeedsReview')}
+            action={
+              <Button
+                label={t('episode.openHistory')}
+                variant="text"
+                onPress={() =>
+                  navigation.push(ROUTES.clientRecord, {
+                    clientId: episode.clientId,
+                    tab: 'history',
+                  })
+                }
+              />
+            }
+          />
         )}
       <CriticalEventsCard events={listRecords(chart, 'criticalEvents').filter(isInEpisode)} />
       <Slot name="episodeSections" props={{ chart, episode }} />

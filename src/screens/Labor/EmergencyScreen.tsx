@@ -31,6 +31,7 @@ import {
   formatBloodLoss,
   formatEmergencyTitle,
 } from '../../services/formatting/labor';
+import { MAX_BAR_FONT_SCALE } from '../../styles/fontScale';
 import { SIZE } from '../../styles/theme';
 import { useTransferSheet } from '../Transfers/useTransferSheet';
 import { LaborLoader } from './components/BirthLoader';
@@ -40,6 +41,8 @@ import { OfflineCaveat } from './components/OfflineCaveat';
 import { useEntrySheets } from './useEntrySheets';
 import { useStageActions } from './useStageActions';
 import { useTimedAction } from './useTimedAction';
+
+const LOG_BUTTON_WIDTH = 200;
 
 export function EmergencyScreen({ route }: ScreenProps<'Emergency'>): ReactElement {
   return <LaborLoader {...route.params}>{birth => <EmergencyLogs birth={birth} />}</LaborLoader>;
@@ -119,7 +122,7 @@ function EmergencyLogs({ birth }: { birth: LaborChart }): ReactElement {
           <Row gap="md">
             <Icon icon={MapPin} color="danger" />
             <Column grow>
-              <Text variant="heading" selectable>
+              <Text variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} selectable>
                 {describeBirthAddress(formatter, birth, usePractice())}
               </Text>
               <Text variant="label" color="textSecondary">
@@ -141,16 +144,19 @@ function EmergencyLogs({ birth }: { birth: LaborChart }): ReactElement {
         </Card>
         {runningLogs.map(renderLog)}
         <Card title={t(runningLogs.length > 0 ? 'emergency.startAnother' : 'emergency.start')}>
-          {idleSubjects.map(subject => (
-            <Button
-              key={`${subject.type}:${subject.baby}`}
-              label={formatEmergencyTitle(formatter, subject)}
-              icon={ENTRY_ICONS.emergency}
-              variant={runningLogs.length > 0 ? 'danger' : 'dangerFilled'}
-              isLarge
-              onPress={() => recording.run(subject, 'started')}
-            />
-          ))}
+          <Row gap="md" wrap align="stretch">
+            {idleSubjects.map(subject => (
+              <Column key={`${subject.type}:${subject.baby}`} basis={LOG_BUTTON_WIDTH}>
+                <Button
+                  label={formatEmergencyTitle(formatter, subject)}
+                  icon={ENTRY_ICONS.emergency}
+                  variant={runningLogs.length > 0 ? 'danger' : 'dangerFilled'}
+                  isLarge
+                  onPress={() => recording.run(subject, 'started')}
+                />
+              </Column>
+            ))}
+          </Row>
         </Card>
         {logs.filter(log => log.isEnded).map(renderLog)}
       </ScrollContent>

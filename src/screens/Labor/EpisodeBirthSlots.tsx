@@ -8,6 +8,7 @@ import { RecordStatus } from '../../components/Record/RecordStatus';
 import type { SlotProps } from '../../contexts/AreasContext';
 import { useFormatter } from '../../contexts/RegionalContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { getEpisodeStatus } from '../../domain/chart';
 import {
   buildBirthChart,
   getLaborStatus,
@@ -57,7 +58,7 @@ export function EpisodeLaborButton({
   }
   // A client who was transferred before labor can still give birth before she leaves.
   const isPregnant =
-    birth.newborns.length === 0 && ['active', 'transferred'].includes(episode.status ?? 'active');
+    birth.newborns.length === 0 && ['active', 'transferred'].includes(getEpisodeStatus(episode));
   return canWrite && isPregnant && (!labor || labor.status === 'stopped') ? (
     <Button
       label={t('labor.start')}

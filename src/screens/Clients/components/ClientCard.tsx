@@ -59,9 +59,7 @@ export function ClientCard({
           <Avatar name={name} />
           <Row grow gap="xs" wrap>
             <Column basis={NAME_WIDTH}>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {name}
-              </Text>
+              <Text variant="bodyStrong">{name}</Text>
               <Text variant="label" color="textSecondary">
                 {joinParts(
                   isPostpartum

@@ -8,7 +8,7 @@ import { Column, Row } from '../../../components/common/Layout';
 import { Text } from '../../../components/common/Text';
 import { Slot } from '../../../contexts/AreasContext';
 import { useFormatter } from '../../../contexts/RegionalContext';
-import type { Chart } from '../../../domain/chart';
+import { getEpisodeStatus, type Chart } from '../../../domain/chart';
 import { TERM_DAYS, TRIMESTER_START_DAYS, calculateGestationalAge } from '../../../domain/dating';
 import type { Episode } from '../../../domain/records';
 import { getNextVisitKind } from '../../../domain/visits';
@@ -31,7 +31,7 @@ export function EpisodeSummaryCard({
   const canWrite = useCanWrite('visits');
   const isCompact = useLayoutClass() === 'compact';
   const today = useToday();
-  const status = episode.status ?? 'active';
+  const status = getEpisodeStatus(episode);
   const visitKind = getNextVisitKind(chart, episode);
   const statusLabel = episode.outcome
     ? t(`episode.fields.outcomeOptions.${episode.outcome}`)

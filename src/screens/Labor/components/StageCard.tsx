@@ -28,7 +28,7 @@ import type { EntrySheets } from '../useEntrySheets';
 import type { StageActions } from '../useStageActions';
 
 const UNDO_TICK_MS = 5000;
-const BUTTONS_BASIS = { compact: '100%', medium: 200, expanded: undefined } as const;
+const STEPPER_BASIS = { compact: '100%', medium: 380, expanded: 480 } as const;
 
 interface Props {
   birth: LaborChart;
@@ -93,16 +93,16 @@ export function StageCard({ birth, canChart, actions, sheets }: Props): ReactEle
   return (
     <Card paddingX={layoutClass === 'compact' ? 'xs' : 'lg'} paddingY="md">
       <Row gap="sm" wrap>
-        <Column basis={layoutClass === 'compact' ? '100%' : 480}>
+        <Column basis={STEPPER_BASIS[layoutClass]}>
           <Stepper
             steps={steps}
             currentIndex={currentStage === 'placenta' ? STAGES.length : currentIndex}
             onSelect={index => selectStage(STAGES[index])}
-            isDense={layoutClass === 'compact'}
+            isDense={layoutClass !== 'expanded'}
           />
         </Column>
         {canChart && (
-          <Row gap="sm" paddingX="sm" wrap basis={BUTTONS_BASIS[layoutClass]}>
+          <Row gap="sm" paddingX="sm" wrap basis={layoutClass === 'compact' ? '100%' : undefined}>
             {undoTarget && (
               <Button
                 label={t('labor.undo')}

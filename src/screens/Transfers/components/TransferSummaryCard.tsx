@@ -5,9 +5,14 @@ import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { Column, Divider, Row } from '../../../components/common/Layout';
 import { Text } from '../../../components/common/Text';
+import { useFontScale } from '../../../styles/fontScale';
 import type { TransferSummary } from '../../../services/formatting/transferSummary/sections';
 
+/** Above this, each value goes below its label. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
 export function TransferSummaryCard({ summary }: { summary: TransferSummary }): ReactElement {
+  const isStacked = useFontScale() > MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <Card title={summary.title}>
       {summary.sections.map(({ title, lines }) => (
@@ -17,8 +22,18 @@ export function TransferSummaryCard({ summary }: { summary: TransferSummary }): 
             {title}
           </Text>
           {lines.map(({ label, value, isFlagged }, index) => (
-            <Row key={index} gap="sm" align="baseline" accessible>
-              <Text variant="label" color="textSecondary" style={styles.label}>
+            <Row
+              key={index}
+              gap={isStacked ? 'none' : 'sm'}
+              align="baseline"
+              wrap={isStacked}
+              accessible
+            >
+              <Text
+                variant="label"
+                color="textSecondary"
+                style={isStacked ? styles.stackedLabel : styles.label}
+              >
                 {label}
               </Text>
               <Row grow gap="xs">
@@ -38,4 +53,4 @@ export function TransferSummaryCard({ summary }: { summary: TransferSummary }): 
   );
 }
 
-const styles = StyleSheet.create({ label: { width: '32%' } });
+const styles = StyleSheet.create({ label: { width: '32%' }, stackedLabel: { width: '100%' } });
