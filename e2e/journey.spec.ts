@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
 import {
   addAllergy,
+  advanceHistoryTo,
   buildBlankForm,
   drawSignature,
   finishHistory,
@@ -21,6 +22,19 @@ const FEES = [
   { kind: 'Birth', Code: '59409', Fee: '2500' },
   { kind: 'Postpartum visit', Code: '99214', Fee: '200' },
 ];
+const BLOOD_PRESSURE = { Systolic: '118', Diastolic: '72' };
+
+const DAY_MS = 86_400_000;
+const INTAKE_DAY = 9 * 7;
+const PRENATAL_WEEKS = [10, 20, 28, 36, 39];
+const BIRTH_DAY = 278;
+const POSTPARTUM_VISITS = [
+  { day: 2, pounds: '7' },
+  { day: 14, pounds: '8' },
+  { day: 42, pounds: '10' },
+];
+/** The server's clock cannot be moved, so the course ends before today. */
+const LMP_TIME = new Date().setUTCHours(18, 0, 0, 0) - (BIRTH_DAY + 44) * DAY_MS;
 
 async function returnToTabs(device: Device) {
   const backButton = device.getControl('Back');
@@ -80,6 +94,7 @@ async function configureBilling(device: Device) {
     Taxonomy: '176B00000X',
     'ZIP code': '98501-1234',
   });
+  await expect(device.getText('176B00000X')).toBeVisible();
   await device.press(/^Rosa Mendel.*No NPI/);
   await saveSheet(device, { NPI: '1999999984' });
   await device.press('Clearinghouse', 'tab');
@@ -104,6 +119,10 @@ async function completeIntake(device: Device) {
   });
   await device.press('Save client');
   await device.press('Hand to client');
+  await advanceHistoryTo(device, 'This pregnancy');
+  await device.fill({
+    'First day of the last period': new Date(LMP_TIME).toISOString().slice(0, 10),
+  });
   await addAllergy(device, 'Latex');
   await finishHistory(device);
   await openSigningFields(device);
@@ -120,15 +139,45 @@ async function completeIntake(device: Device) {
   await saveSheet(device, { 'Member ID': 'CHP300400' });
 }
 
-async function chartVisit(device: Device, kind: string) {
-  await device.press(kind);
-  await device.fill({ Systolic: '118', Diastolic: '72' });
+/** Moves the device's clock to late morning on a day of the pregnancy, counted from the LMP. */
+async function advanceToDay(device: Device, day: number) {
+  await device.page.clock.setSystemTime(LMP_TIME + day * DAY_MS);
+  await device.restart();
+}
+
+async function signVisit(device: Device, buttonName: string, textByLabel: Record<string, string>) {
+  await device.press(buttonName);
+  await device.fill(textByLabel);
   await device.press('Sign off');
   await device.enterPin();
-  await expect(device.getControl(kind)).toBeVisible();
+  await expect(device.getControl(buttonName)).toBeVisible();
+}
+
+async function openPregnancy(device: Device) {
+  await openChartTab(device, 'Pregnancy episodes');
+  await device.press('Open a pregnancy');
+  await expect(device.getText(/^Due .* 9w 0d today$/)).toBeVisible();
+  await device.press('Home', 'radio');
+  await device.press('Save pregnancy');
+  await device.press('Open history');
+  await device.press('Mark reviewed');
+  await expect(device.getText(/^Reviewed on/)).toBeVisible();
+}
+
+async function chartPrenatalVisits(device: Device) {
+  for (const week of PRENATAL_WEEKS) {
+    await advanceToDay(device, week * 7);
+    await openChartTab(device, 'Pregnancy episodes');
+    await signVisit(device, 'Prenatal visit', { ...BLOOD_PRESSURE, Weight: String(130 + week) });
+  }
+  for (const week of PRENATAL_WEEKS) {
+    await expect(device.getControl(new RegExp(`${week}w 0d.*${130 + week} lb`))).toBeVisible();
+  }
 }
 
 async function chartBirth(device: Device) {
+  await advanceToDay(device, BIRTH_DAY);
+  await device.openClient('Nadia Okafor');
   await device.press('Start labor');
   await device.press('Start active labor');
   await device.press('Heart tones');
@@ -143,8 +192,34 @@ async function chartBirth(device: Device) {
   await device.press('Save and continue');
   await device.press('Mark all normal');
   await device.press('Save and continue');
-  await device.press('Create baby’s chart');
-  await expect(device.getControl('Open baby’s chart')).toBeVisible();
+  await device.press('Sign off');
+  await device.enterPin();
+
+  await device.press('Placenta delivered');
+  await device.press('Record placenta and perineum');
+  await device.press('Intact', 'radio');
+  await device.press('Sign off');
+  await device.enterPin();
+  await device.press('Review and sign off');
+  await device.press('Sign off');
+  await device.enterPin();
+  await expect(device.getText(/^Signed off by Rosa Mendel/)).toBeVisible();
+}
+
+async function chartPostpartumVisits(device: Device) {
+  for (const { day, pounds } of POSTPARTUM_VISITS) {
+    await advanceToDay(device, BIRTH_DAY + day);
+    await openChartTab(device, 'Pregnancy episodes');
+    await signVisit(device, 'Postpartum visit', BLOOD_PRESSURE);
+    await signVisit(device, 'Visit for Baby', { 'Baby’s weight, pounds': pounds });
+  }
+  for (const { day } of POSTPARTUM_VISITS) {
+    await expect(device.getControl(new RegExp(`· ${day} days postpartum`))).toBeVisible();
+  }
+  await device.press('Close pregnancy');
+  await expect(device.getText('Close this pregnancy?')).toBeVisible();
+  await device.press('Close pregnancy');
+  await expect(device.getControl('Postpartum visit')).toBeHidden();
 }
 
 async function submitDraftClaim(device: Device) {
@@ -158,14 +233,15 @@ for (const [deviceType, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(`on a ${deviceType}`, () => {
     test.use({ viewport });
 
-    test('a new practice takes a client from intake to a paid claim and the report', async ({
+    test('a new practice takes a client from intake through six weeks postpartum to a paid claim', async ({
       createPractice,
       openDevice,
       request,
     }) => {
-      test.slow();
+      test.setTimeout(900_000);
       const practice = await createPractice();
       const device = await openDevice();
+      await device.page.clock.setSystemTime(LMP_TIME + INTAKE_DAY * DAY_MS);
       await device.signIn(practice);
 
       await test.step('set up the practice', async () => {
@@ -181,28 +257,22 @@ for (const [deviceType, viewport] of Object.entries(VIEWPORTS)) {
       });
 
       await test.step('complete the intake', () => completeIntake(device));
-
-      await test.step('chart prenatal care, birth and postpartum care', async () => {
-        await openChartTab(device, 'Pregnancy episodes');
-        await device.press('Open a pregnancy');
-        const lmp = new Date(Date.now() - 275 * 86_400_000).toISOString().slice(0, 10);
-        await device.fill({ 'Last menstrual period': lmp });
-        await device.press('Home', 'radio');
-        await device.press('Save pregnancy');
-        await chartVisit(device, 'Prenatal visit');
-        await chartBirth(device);
-        await openChartTab(device, 'Pregnancy episodes');
-        await chartVisit(device, 'Postpartum visit');
-      });
+      await test.step('open the pregnancy', () => openPregnancy(device));
+      await test.step('chart the prenatal visits', () => chartPrenatalVisits(device));
+      await test.step('chart the birth', () => chartBirth(device));
+      await test.step('chart six weeks postpartum', () => chartPostpartumVisits(device));
 
       await test.step('bill the insurer', async () => {
+        await device.page.clock.setSystemTime(Date.now());
+        await device.restart();
         await openChartTab(device, 'Billing');
-        // The visits go on one claim, and the labor and birth on another.
-        await device.press('Create 2 claims');
-        await submitDraftClaim(device);
-        await submitDraftClaim(device);
+        // One claim each for the prenatal visits, the labor and birth, and the postpartum visits.
+        await device.press('Create 3 claims');
+        for (let claimIndex = 0; claimIndex < 3; claimIndex++) {
+          await submitDraftClaim(device);
+        }
         await request.post(`${API_URL}/dev/practices/${practice.id}/claim-replies`);
-        await expect(device.page.getByRole('button', { name: /^Claim .*Paid$/ })).toHaveCount(2);
+        await expect(device.page.getByRole('button', { name: /^Claim .*Paid$/ })).toHaveCount(3);
         await expect(device.page.getByTestId('balance-insurer')).toHaveText('$0.00Insurer owes');
       });
 
