@@ -62,6 +62,7 @@ defineScreenshots('sign-in and first client', async ({ createPractice, openDevic
 defineScreenshots('prenatal chart', async ({ createPractice, openDevice }) => {
   const device = await openDevice();
   await device.signIn(await createPractice({ isPopulated: true }));
+  await expect(device.getControl(/^Reminders \d/, 'tab')).toBeVisible();
   await captureScreen(device, 'clients-default');
   await device.openClient('Lena Brandt');
   await captureScreen(device, 'record-default');

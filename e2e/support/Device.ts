@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { NETWORK_MODE_KEY } from '../../dev/preview/networkMode';
 import { getLayoutClass } from '../../src/styles/layoutClass';
 
-const PIN = '246810';
+export const PIN = '246810';
 
 export interface SeededPractice {
   id: string;

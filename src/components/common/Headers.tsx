@@ -35,6 +35,7 @@ export function DetailHeader({
       <Row
         gap="xs"
         paddingY={isShort ? 'none' : 'sm'}
+        justify="flex-end"
         wrap
         style={[styles.detailRow, onBack && styles.rowWithBack]}
       >

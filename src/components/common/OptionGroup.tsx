@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, type DimensionValue } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { useHasLargeText } from '../../styles/fontScale';
 import { RADIUS, SIZE, SPACING } from '../../styles/theme';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 import { Icon } from './Icon';
@@ -21,7 +22,7 @@ interface Props {
   selectedValues: readonly string[];
   onToggle(value: string): void;
   allowsMultiple?: boolean;
-  /** One row of equal cells, whose labels wrap. */
+  /** One row of equal cells, whose labels wrap. Ignored with large text. */
   hasEqualWidths?: boolean;
   isDisabled?: boolean;
 }
@@ -37,6 +38,7 @@ export function OptionGroup({
   isDisabled,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const totalLength = options.reduce((sum, option) => sum + option.label.length, 0);
   const isMultiline = useLayoutClass() === 'compact' && totalLength > MAX_SINGLE_LINE_LENGTH;
   const minWidth = (isMultiline && BALANCED_MIN_WIDTHS[options.length]) || SIZE.control;
@@ -56,7 +58,7 @@ export function OptionGroup({
             style={[
               styles.option,
               !allowsMultiple && options.length <= 5 && [styles.filling, { minWidth }],
-              hasEqualWidths && styles.equal,
+              hasEqualWidths && !hasLargeText && styles.equal,
               isSelected
                 ? { backgroundColor: selectedColor, borderColor: selectedColor }
                 : { borderColor: idleBorderColor },

@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { useFontScale } from '../../styles/fontScale';
 import { SPACING, type ColorName } from '../../styles/theme';
+import { useLayoutClass } from '../../styles/useLayoutClass';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Above this, dense steps no longer fit one row and wrap three to a line. */
+/** Above this, dense steps no longer fit one row on a phone and wrap three to a line. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
 const MAX_LABEL_FONT_SCALE = 1.6;
 
@@ -29,7 +30,8 @@ interface Props {
 }
 
 export function Stepper({ steps, currentIndex, isDense, onSelect }: Props): ReactElement {
-  const isWrapped = useFontScale() > MAX_SINGLE_ROW_FONT_SCALE && isDense;
+  const isCompact = useLayoutClass() === 'compact';
+  const isWrapped = useFontScale() > MAX_SINGLE_ROW_FONT_SCALE && isCompact && isDense;
   const denseStyle = isWrapped ? styles.third : styles.contentSized;
 
   function getLineColor(index: number): ColorName {

@@ -15,7 +15,7 @@ import { useFieldForm } from '../../components/Form/useFieldForm';
 import { StackHeader } from '../../components/Shell/StackHeader';
 import { useFormatter } from '../../contexts/RegionalContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
-import { getCollection } from '../../domain/collections/registry';
+import { canReadCollection, getCollection } from '../../domain/collections/registry';
 import { SPREADSHEET_GROUPS } from '../../domain/export/spreadsheetKinds';
 import type { CollectionName } from '../../domain/records';
 import {
@@ -24,11 +24,10 @@ import {
   getPresetRange,
   type DateRange,
 } from '../../domain/reports/range';
-import { CLINICAL_ROLES } from '../../domain/roles';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useNow';
 import { useRecordCounts } from '../../queries/files';
-import { useHasRole } from '../../queries/practice';
+import { useRoles } from '../../queries/practice';
 import { buildCsvFile } from '../../services/export/csv';
 import { buildRecordsCsv } from '../../services/export/recordsCsv';
 import { SIZE } from '../../styles/theme';
@@ -36,7 +35,7 @@ import { SIZE } from '../../styles/theme';
 export function SpreadsheetScreen(): ReactElement {
   const { t } = useTranslation();
   const counts = useRecordCounts();
-  const isClinical = useHasRole(CLINICAL_ROLES);
+  const roles = useRoles();
   return (
     <Screen header={<StackHeader title={t('spreadsheet.title')} />}>
       <ScrollContent maxWidth={SIZE.formWidth}>
@@ -46,7 +45,7 @@ export function SpreadsheetScreen(): ReactElement {
           {totals =>
             Object.entries(SPREADSHEET_GROUPS).map(([group, names]) => {
               const listedNames = names.filter(
-                name => totals[name] && (isClinical || name !== 'confidentialHistories'),
+                name => totals[name] && canReadCollection(name, roles),
               );
               return (
                 listedNames.length > 0 && (

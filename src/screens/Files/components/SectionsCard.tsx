@@ -7,22 +7,22 @@ import { Checkbox } from '../../../components/common/Checkbox';
 import { Column, Divider, Row } from '../../../components/common/Layout';
 import { Text } from '../../../components/common/Text';
 import type { Chart } from '../../../domain/chart';
+import { canReadCollection } from '../../../domain/collections/registry';
 import {
   CHART_SECTIONS,
   OPT_IN_SECTIONS,
   hasSectionContent,
   type ChartSection,
 } from '../../../domain/export/chartSections';
-import { CLINICAL_ROLES } from '../../../domain/roles';
-import { useHasRole } from '../../../queries/practice';
+import { useRoles } from '../../../queries/practice';
 import { useRecordCount } from '../../../queries/records';
 
 /** The sections in which the client has records and which the user's role may read. */
 export function useAvailableSections(chart: Chart): ChartSection[] {
   const filter = { clientId: chart.client.id };
-  const isClinical = useHasRole(CLINICAL_ROLES);
+  const canReadConfidential = canReadCollection('confidentialHistories', useRoles());
   const hasOutsideRecords: Partial<Record<ChartSection, boolean>> = {
-    confidential: useRecordCount('confidentialHistories', filter) > 0 && isClinical,
+    confidential: useRecordCount('confidentialHistories', filter) > 0 && canReadConfidential,
     messages: useRecordCount('messages', filter) > 0,
     reminders: useRecordCount('reminders', filter) > 0,
     births: chart.client.motherClientId != null,

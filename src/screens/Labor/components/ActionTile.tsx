@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import { Icon, type IconComponent } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
+import { useHasLargeText } from '../../../styles/fontScale';
 import { RADIUS, SIZE, SPACING } from '../../../styles/theme';
 
 interface Props {
@@ -24,6 +25,7 @@ export function ActionTile({
   onPress,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const hidesIcon = useHasLargeText() && isInline;
   return (
     <Touchable
       aria-label={label}
@@ -34,7 +36,7 @@ export function ActionTile({
         { borderColor: colors[color] },
       ]}
     >
-      <Icon icon={icon} color={color} size={isInline ? 18 : 22} />
+      {!hidesIcon && <Icon icon={icon} color={color} size={isInline ? 18 : 22} />}
       <Text variant={isInline ? 'labelMedium' : 'caption'} color={color} align="center">
         {label}
       </Text>

@@ -5,6 +5,7 @@ import { Row } from '../../../components/common/Layout';
 import { countBabies, hasUnbornBaby, type LaborChart } from '../../../domain/labor/birthChart';
 import { listUnbornBabies } from '../../../domain/labor/timers';
 import { getBabyLetter, type BabyLetter, type EntryKind } from '../../../domain/labor/types';
+import { useHasLargeText } from '../../../styles/fontScale';
 import { useLayoutClass } from '../../../styles/useLayoutClass';
 import type { EntrySheets } from '../useEntrySheets';
 import { ActionTile } from './ActionTile';
@@ -44,10 +45,11 @@ function listQuickEntries(birth: LaborChart, view: Props['view']): [QuickEntry[]
 export function QuickEntryBar({ birth, view, sheets, onBirth }: Props): ReactElement {
   const { t } = useTranslation();
   const layoutClass = useLayoutClass();
+  const hasLargeText = useHasLargeText();
   const [mainEntries, otherEntries] = listQuickEntries(birth, view);
   const isMultiple = countBabies(birth) > 1;
   const offersBirth = onBirth && hasUnbornBaby(birth) && birth.labor.status !== 'stopped';
-  const isCrowded = layoutClass === 'compact' && mainEntries.length > 1;
+  const isCrowded = layoutClass === 'compact' && (mainEntries.length > 1 || hasLargeText);
 
   function getProps({ kind, baby }: QuickEntry) {
     const labelKey =

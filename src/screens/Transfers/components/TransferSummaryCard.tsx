@@ -5,14 +5,11 @@ import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { Column, Divider, Row } from '../../../components/common/Layout';
 import { Text } from '../../../components/common/Text';
-import { useFontScale } from '../../../styles/fontScale';
+import { useHasLargeText } from '../../../styles/fontScale';
 import type { TransferSummary } from '../../../services/formatting/transferSummary/sections';
 
-/** Above this, each value goes below its label. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 export function TransferSummaryCard({ summary }: { summary: TransferSummary }): ReactElement {
-  const isStacked = useFontScale() > MAX_TWO_COLUMN_FONT_SCALE;
+  const isStacked = useHasLargeText();
   return (
     <Card title={summary.title}>
       {summary.sections.map(({ title, lines }) => (
@@ -36,7 +33,7 @@ export function TransferSummaryCard({ summary }: { summary: TransferSummary }): 
               >
                 {label}
               </Text>
-              <Row grow gap="xs">
+              <Row basis={isStacked ? '100%' : 0} gap="xs">
                 <Text
                   variant={isFlagged ? 'bodyStrong' : 'body'}
                   color={isFlagged ? 'danger' : 'text'}
