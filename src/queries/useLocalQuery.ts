@@ -47,7 +47,8 @@ export function subscribeQueriesToChanges(
   queryClient: QueryClient,
 ): Unsubscribe {
   return database.changes.subscribe(changedTopics => {
-    for (const query of queryClient.getQueryCache().getAll()) {
+    // Reads run one at a time. The newest queries go first, since theirs is the screen in front.
+    for (const query of [...queryClient.getQueryCache().getAll()].reverse()) {
       if (((query.meta?.topics ?? []) as string[]).some(topic => changedTopics.has(topic))) {
         const filters = { queryKey: query.queryKey, exact: true };
         // An invalidation alone joins a first read that is in flight, which can predate the commit.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { Row } from '../../../components/common/Layout';
@@ -36,8 +36,7 @@ function buildHourTicks(formatter: Formatter, points: readonly ChartPoint[]): Ch
   });
 }
 
-/** The heart rate of each baby and the dilation, on one time axis. */
-export function LaborCharts({ birth }: { birth: LaborChart }): ReactElement {
+function LaborChartCards({ birth }: { birth: LaborChart }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const babies = BABY_LETTERS.slice(0, countBabies(birth));
@@ -106,3 +105,6 @@ export function LaborCharts({ birth }: { birth: LaborChart }): ReactElement {
     </Row>
   );
 }
+
+/** The heart rate of each baby and the dilation, on one time axis. */
+export const LaborCharts = memo(LaborChartCards);
