@@ -79,7 +79,7 @@ export function RemindersScreen(): ReactElement {
         ) : (
           <QueryState query={query}>
             {groups => (
-              <ReminderList
+              <OpenList
                 key={view}
                 view={view}
                 actions={actions}
@@ -96,6 +96,13 @@ export function RemindersScreen(): ReactElement {
       </BoundedColumn>
       {actions.sheet}
     </Screen>
+  );
+}
+
+function OpenList({ rows, ...props }: Omit<ListProps, 'limit' | 'onLimitChange'>): ReactElement {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  return (
+    <ReminderList {...props} rows={rows.slice(0, limit)} limit={limit} onLimitChange={setLimit} />
   );
 }
 
@@ -120,25 +127,18 @@ interface ListProps {
   view: ListView;
   rows: readonly ReminderListRow[];
   actions: ReminderActions;
-  /** Omit both when `rows` is the whole list. */
-  limit?: number;
-  onLimitChange?(limit: number): void;
+  limit: number;
+  onLimitChange(limit: number): void;
 }
 
-function ReminderList({
-  view,
-  rows,
-  actions,
-  limit = Infinity,
-  onLimitChange,
-}: ListProps): ReactElement {
+function ReminderList({ view, rows, actions, limit, onLimitChange }: ListProps): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
       items={rows}
       getKey={row => row.item.id}
       limit={limit}
-      onLimitChange={newLimit => onLimitChange?.(newLimit)}
+      onLimitChange={onLimitChange}
       renderItem={({ item, group, headingKey }) => (
         <Column gap="sm">
           {headingKey !== undefined && (
