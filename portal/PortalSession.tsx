@@ -110,8 +110,8 @@ function PortalHome({ connection, overview, onStart, onEnd }: HomeProps): ReactE
   });
   const header = (
     <BandHeader
-      title={getFullName(overview.intake.client)}
-      subtitle={overview.intake.practiceName}
+      title={overview.intake.practiceName}
+      subtitle={getFullName(overview.intake.client)}
       actions={<Button label={t('portal.signOut')} variant="onBand" onPress={signOut.run} />}
     >
       <BoundedColumn $maxWidth={SIZE.formWidth - 2 * SPACING.lg}>

@@ -7,6 +7,8 @@ import { useAction } from '../../hooks/useAction';
 import { useConnection } from '../../queries/gateways';
 import { useHasRole } from '../../queries/practice';
 import { describeError } from '../../services/formatting/errors';
+import { useAppSelector } from '../../shared/redux/store';
+import { selectIsOffline } from '../../shared/redux/syncSlice';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EditButton } from '../common/EditButton';
@@ -50,6 +52,7 @@ function AdminCard<Options extends object>({
   const showAlert = useShowAlert();
   const { query, save, check, remove } = useConnection<Options>(path);
   const [isEditing, setIsEditing] = useState(false);
+  const isOffline = useAppSelector(selectIsOffline);
   const options = query.data?.options ?? null;
   const checking = useAction(check);
   const removal = useAction(async () => {
@@ -72,7 +75,7 @@ function AdminCard<Options extends object>({
       {query.isError && (
         <Notice
           tone="warning"
-          message={describeError(t, query.error)}
+          message={isOffline ? t('gateway.offline') : describeError(t, query.error)}
           action={<Button label={t('common.retry')} variant="text" onPress={query.refetch} />}
         />
       )}

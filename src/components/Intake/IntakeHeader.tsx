@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getGreetingName, type Intake } from '../../domain/paperwork/intake';
+import { joinParts } from '../../services/formatting/formatter';
 import { useLayoutClass } from '../../styles/useLayoutClass';
 import { Column, Divider, Row } from '../common/Layout';
 import { Stepper } from '../common/Stepper';
@@ -42,12 +43,14 @@ interface Props {
 export function IntakeHeader({ intake, steps, stepIndex, exitButton }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const hasStepper = useLayoutClass() === 'expanded' && steps.length <= MAX_STEPPER_STEPS;
+  const hasStepper =
+    useLayoutClass() === 'expanded' && steps.length > 1 && steps.length <= MAX_STEPPER_STEPS;
   const { client, practiceName } = intake;
   const greeting = t(client.type === 'newborn' ? 'intake.formsFor' : 'intake.welcome', {
     name: getGreetingName(client),
   });
-  const position = t('intake.position', { number: stepIndex + 1, total: steps.length });
+  const position =
+    steps.length > 1 && t('intake.position', { number: stepIndex + 1, total: steps.length });
   return (
     <Column background="surface" style={{ paddingTop: insets.top }}>
       <Row gap="md" paddingX="lg" paddingY="sm" justify="space-between">
@@ -56,7 +59,7 @@ export function IntakeHeader({ intake, steps, stepIndex, exitButton }: Props): R
             {hasStepper ? greeting : steps[stepIndex].label}
           </Text>
           <Text variant="label" color="textSecondary" numberOfLines={2}>
-            {hasStepper ? practiceName : `${greeting} · ${position}`}
+            {hasStepper ? practiceName : joinParts(greeting, position)}
           </Text>
         </Column>
         {hasStepper && (

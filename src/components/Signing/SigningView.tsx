@@ -5,6 +5,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import type { BoxAnswer } from '../../domain/paperwork/answers';
 import type { TemplateBox } from '../../domain/paperwork/boxes';
 import type { Action } from '../../hooks/useAction';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { TemplatePdf } from '../../services/pdf/templatePdf';
 import { SIZE, SPACING } from '../../styles/theme';
 import { Button } from '../common/Button';
@@ -38,6 +39,8 @@ export function SigningView({ header, pdf, form, finish, leaveButtons }: Props):
   const [fieldsStep, setFieldsStep] = useState<{ initialBoxId?: string } | null>(null);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const fieldsRef = useRef<SigningFieldsHandle>(null);
+
+  useBackButton(() => setFieldsStep(null), layout === 'stepped' && fieldsStep !== null);
 
   function changeAnswer(box: TemplateBox, answer: BoxAnswer): void {
     form.setAnswer(box, answer);

@@ -4,11 +4,10 @@ import FilePen from 'lucide-react-native/icons/file-pen-line';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
-import { Column, Row } from '../../components/common/Layout';
+import { Column, Row, VerticalDivider } from '../../components/common/Layout';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { EmptyState, QueryState } from '../../components/common/States';
@@ -24,7 +23,7 @@ import { useAction } from '../../hooks/useAction';
 import { useTemplates } from '../../queries/paperwork';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
-import { SIZE, SPACING } from '../../styles/theme';
+import { SIZE } from '../../styles/theme';
 
 export function TemplatesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -102,44 +101,50 @@ function TemplateCard({ template, onMoveUp, onMoveDown }: CardProps): ReactEleme
   const { id, name, purpose, active } = template;
   const audience = template.clientTypes.map(type => t(`client.fields.typeOptions.${type}`));
   return (
-    <Card paddingY="xs">
-      <Row wrap style={styles.card}>
-        <Column basis={400}>
+    <Card paddingY="xs" paddingX="md">
+      <Row gap="sm" align="stretch">
+        <Column grow justify="center">
           <ListRow
-            icon={FilePen}
             title={name}
             subtitle={joinParts(
               t(`template.fields.purposeOptions.${purpose}`),
               purpose === 'intake' && audience.join(', '),
               t('template.pageCount', { count: template.pageCount }),
             )}
+            trailing={
+              <Column gap="xs">
+                <Chip
+                  label={t(active ? 'template.fields.active' : 'template.inactive')}
+                  tone={active ? 'success' : 'warning'}
+                />
+                <SyncStateChip syncState={template.syncState} />
+              </Column>
+            }
             onPress={() => navigation.navigate(ROUTES.templateEditor, { templateId: id })}
           />
         </Column>
-        <Row gap="sm" basis={180} wrap style={styles.controls}>
-          <Chip
-            label={t(active ? 'template.fields.active' : 'template.inactive')}
-            tone={active ? 'success' : 'warning'}
-          />
-          <SyncStateChip syncState={template.syncState} />
-          <Column grow />
-          {onMoveUp && (
-            <IconButton icon={ArrowUp} label={t('template.moveUp', { name })} onPress={onMoveUp} />
-          )}
-          {onMoveDown && (
-            <IconButton
-              icon={ArrowDown}
-              label={t('template.moveDown', { name })}
-              onPress={onMoveDown}
-            />
-          )}
-        </Row>
+        {(onMoveUp || onMoveDown) && (
+          <>
+            <VerticalDivider />
+            <Column justify="center">
+              {onMoveUp && (
+                <IconButton
+                  icon={ArrowUp}
+                  label={t('template.moveUp', { name })}
+                  onPress={onMoveUp}
+                />
+              )}
+              {onMoveDown && (
+                <IconButton
+                  icon={ArrowDown}
+                  label={t('template.moveDown', { name })}
+                  onPress={onMoveDown}
+                />
+              )}
+            </Column>
+          </>
+        )}
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { columnGap: SPACING.lg },
-  controls: { minHeight: SIZE.minTarget },
-});

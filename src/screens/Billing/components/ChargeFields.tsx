@@ -12,7 +12,7 @@ import { listDiagnosisCodes } from '../../../domain/billing/claimContent';
 import { listPostedCharges } from '../../../domain/billing/services';
 import { getGestationCode } from '../../../domain/billing/suggestions';
 import type { BillingAccount, Fee, ServiceKind } from '../../../domain/billing/types';
-import { findRecord } from '../../../domain/chart';
+import { findRecord, isEpisodeActive } from '../../../domain/chart';
 import { calculateGestationalAge } from '../../../domain/dating';
 import type { FormSection } from '../../../domain/fields/definition';
 import type { PathValues } from '../../../domain/paths';
@@ -30,7 +30,7 @@ function suggestCodes({ chart }: BillingAccount, values: PathValues): string[] {
   const episode = findRecord(chart, 'episodes', values.episodeId as string | null);
   const isPregnant = values.serviceKind
     ? ['prenatal', 'labor', 'birth'].includes(String(values.serviceKind))
-    : (episode?.status ?? 'active') === 'active';
+    : episode !== undefined && isEpisodeActive(episode);
   const gestationDays =
     serviceDate && isPregnant ? calculateGestationalAge(episode?.edd, serviceDate) : null;
   return [

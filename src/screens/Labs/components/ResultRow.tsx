@@ -29,7 +29,7 @@ export function ResultRow({ result, title, earlierVersions }: Props): ReactEleme
   return (
     <Column paddingY="sm" gap="xs">
       <Row gap="sm" wrap>
-        <Column basis={110}>
+        <Column basis={title ? 150 : 110}>
           <Text variant="button">{title ?? result.test}</Text>
           {referenceRange ? (
             <Text variant="caption" color="textSecondary">
@@ -37,7 +37,7 @@ export function ResultRow({ result, title, earlierVersions }: Props): ReactEleme
             </Text>
           ) : null}
         </Column>
-        <Row gap="sm" basis={140} wrap>
+        <Row gap="sm" basis={title ? 120 : 140} wrap>
           <Text
             variant="bodyStrong"
             color={severity ? SEVERITY_TONES[severity] : 'text'}
