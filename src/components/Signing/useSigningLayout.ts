@@ -1,9 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 
 const SIDE_BY_SIDE_WIDTH = 900;
-/** A phone on its side is below this. */
-const MIN_SHARED_HEIGHT = 500;
 /** Of the window's height. On an upright tablet a whole page would hide the fields below it. */
 const STACKED_PAGE_SHARE = 0.5;
 
@@ -15,7 +13,8 @@ interface SigningLayout {
 
 export function useSigningLayout(): SigningLayout {
   const { width, height } = useWindowDimensions();
-  const isPhone = useLayoutClass() === 'compact' || height < MIN_SHARED_HEIGHT;
+  const isShort = useIsShortWindow();
+  const isPhone = useLayoutClass() === 'compact' || isShort;
   const tabletLayout = width >= SIDE_BY_SIDE_WIDTH ? 'sideBySide' : 'stacked';
   return {
     layout: isPhone ? 'stepped' : tabletLayout,

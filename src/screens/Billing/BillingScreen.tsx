@@ -16,7 +16,7 @@ import { ROUTES, useAppNavigation } from '../../routes/types';
 import { NOT_RECORDED } from '../../services/formatting/formatter';
 import { formatShortAmount } from '../../services/formatting/ledger';
 import { SPACING } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { BalanceList } from './components/BalanceList';
 import { BillingDetailPane, type BillingSelection } from './components/BillingDetailPane';
 import { ClaimList, type ClaimFilter } from './components/ClaimList';
@@ -29,6 +29,7 @@ export function BillingScreen(): ReactElement {
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const isExpanded = useLayoutClass() === 'expanded';
+  const isShort = useIsShortWindow();
   const [selection, setSelection] = useState<BillingSelection | null>(null);
   const [view, setView] = useState<(typeof VIEWS)[number]>('unbilled');
   const [claimFilter, setClaimFilter] = useState<ClaimFilter>();
@@ -87,7 +88,7 @@ export function BillingScreen(): ReactElement {
         />
       }
     >
-      <StatisticsCard statistics={statistics} />
+      {!isShort && <StatisticsCard statistics={statistics} />}
     </BandHeader>
   );
   const selectionProps = { selection: isExpanded ? selection : null, onSelect: openSelection };

@@ -20,7 +20,7 @@ import { useInboxCounts } from '../../queries/messages';
 import { useHasRole } from '../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { SPACING } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { ThreadView } from '../Messages/ThreadScreen';
 import { ReviewList } from './components/ReviewList';
 import { ThreadList } from './components/ThreadList';
@@ -35,6 +35,7 @@ export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isExpanded = useLayoutClass() === 'expanded';
+  const isShort = useIsShortWindow();
   const isClinical = useHasRole(CLINICAL_ROLES);
   const { urgentCount, unreadCount, reviewCount } = useInboxCounts();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('messages');
@@ -66,28 +67,30 @@ export function InboxScreen(): ReactElement {
         />
       }
     >
-      <StatisticsCard
-        statistics={[
-          {
-            label: t('inbox.urgent'),
-            value: urgentCount,
-            color: urgentCount > 0 ? 'danger' : 'textSecondary',
-            onPress: () => setSection('messages'),
-          },
-          {
-            label: t('inbox.unread'),
-            value: unreadCount,
-            color: unreadCount > 0 ? 'primary' : 'textSecondary',
-            onPress: () => setSection('messages'),
-          },
-          {
-            label: t('inbox.toReview'),
-            value: reviewCount,
-            color: reviewCount > 0 ? 'warning' : 'textSecondary',
-            onPress: () => setSection('open'),
-          },
-        ]}
-      />
+      {!isShort && (
+        <StatisticsCard
+          statistics={[
+            {
+              label: t('inbox.urgent'),
+              value: urgentCount,
+              color: urgentCount > 0 ? 'danger' : 'textSecondary',
+              onPress: () => setSection('messages'),
+            },
+            {
+              label: t('inbox.unread'),
+              value: unreadCount,
+              color: unreadCount > 0 ? 'primary' : 'textSecondary',
+              onPress: () => setSection('messages'),
+            },
+            {
+              label: t('inbox.toReview'),
+              value: reviewCount,
+              color: reviewCount > 0 ? 'warning' : 'textSecondary',
+              onPress: () => setSection('open'),
+            },
+          ]}
+        />
+      )}
     </BandHeader>
   );
   const alertControls = (

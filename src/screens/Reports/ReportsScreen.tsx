@@ -23,7 +23,7 @@ import { useToday } from '../../hooks/useNow';
 import { useReport } from '../../queries/reports';
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { SIZE, SPACING } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { BirthsChart } from './components/BirthsChart';
 import { BreakdownCard } from './components/BreakdownCard';
 import { RangeSheet } from './components/RangeSheet';
@@ -53,6 +53,7 @@ function ReportView({
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const today = useToday();
+  const isShort = useIsShortWindow();
   const isCompact = useLayoutClass() === 'compact';
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const range = typeof selection === 'string' ? getPresetRange(selection, today) : selection;
@@ -61,36 +62,40 @@ function ReportView({
   const openFigure = (figureKey: string): void =>
     navigation.navigate(ROUTES.reportEpisodes, { ...range, figureKey });
 
+  const totals = (
+    <StatisticsCard
+      statistics={[
+        ...(['clientsDelivered', 'births'] as const).map(key => ({
+          label: t(`reports.totals.${key}`),
+          value: report?.totals[key].count ?? NO_RATE,
+          color: 'primary' as const,
+          onPress: () => openFigure(key),
+        })),
+        {
+          label: t('reports.transferRate'),
+          value: formatShare(report?.transferRate ?? null, 1),
+          color: 'warning',
+          onPress: () => openFigure('transferred'),
+        },
+      ]}
+    />
+  );
   const header = (
     <BandHeader
       title={t('reports.title')}
       subtitle={formatRange(formatter, range)}
       actions={!isCompact && <EpisodeExportButton getRange={() => range} variant="onBand" />}
     >
-      <BoundedColumn $maxWidth={SIZE.contentWidth - 2 * SPACING.lg}>
-        <StatisticsCard
-          statistics={[
-            ...(['clientsDelivered', 'births'] as const).map(key => ({
-              label: t(`reports.totals.${key}`),
-              value: report?.totals[key].count ?? NO_RATE,
-              color: 'primary' as const,
-              onPress: () => openFigure(key),
-            })),
-            {
-              label: t('reports.transferRate'),
-              value: formatShare(report?.transferRate ?? null, 1),
-              color: 'warning',
-              onPress: () => openFigure('transferred'),
-            },
-          ]}
-        />
-      </BoundedColumn>
+      {!isShort && (
+        <BoundedColumn $maxWidth={SIZE.contentWidth - 2 * SPACING.lg}>{totals}</BoundedColumn>
+      )}
     </BandHeader>
   );
   return (
     <Screen header={header}>
       <ScrollContent>
         <SyncStrip />
+        {isShort && totals}
         <SegmentedControl
           label={t('reports.range.title')}
           options={[...RANGE_PRESETS, 'custom' as const].map(value => ({
