@@ -18,16 +18,18 @@ export function UrgentWaitNotice({ isSent, onCallPhone }: Props): ReactElement {
   return (
     <Column role="alert" background="dangerSubtle">
       <BoundedColumn $maxWidth={SIZE.formWidth}>
-        <Column paddingX="md" paddingY="sm" gap="xs">
-          <Text variant="bodyStrong" color="danger">
-            {t(isSent ? 'portalChat.unanswered' : 'portalChat.unsent')}
-          </Text>
-          <Text variant="label">{t('portalChat.callInstead')}</Text>
-          <Row gap="sm" wrap>
+        <Row paddingX="md" paddingY="sm" gap="sm" wrap>
+          <Column basis={260}>
+            <Text variant="bodyStrong" color="danger">
+              {t(isSent ? 'portalChat.unanswered' : 'portalChat.unsent')}
+            </Text>
+            <Text variant="label">{t('portalChat.callInstead')}</Text>
+          </Column>
+          <Row gap="sm" basis={340} wrap>
             {onCallPhone ? <CallButton phone={onCallPhone} variant="dangerFilled" grow /> : null}
             <CallButton phone={EMERGENCY_NUMBER} variant="danger" grow />
           </Row>
-        </Column>
+        </Row>
       </BoundedColumn>
     </Column>
   );

@@ -26,7 +26,7 @@ import { useRecord } from '../../queries/records';
 import type { ScreenProps } from '../../routes/types';
 import { joinParts } from '../../services/formatting/formatter';
 import { SIZE } from '../../styles/theme';
-import { useLayoutClass } from '../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { AddBoxButtons, BoxInspector } from './components/BoxInspector';
 import { EditableBox } from './components/EditableBox';
 import { TemplatePreview } from './components/TemplatePreview';
@@ -52,7 +52,10 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
 function Editor({ template }: { template: DocumentTemplate }): ReactElement {
   const { t } = useTranslation();
   const { readFile } = useWorkspace();
-  const hasPanel = useLayoutClass() === 'expanded';
+  const layoutClass = useLayoutClass();
+  // A phone on its side has no height to spare, so everything but the page goes in the panel.
+  const isSideways = useIsShortWindow() && layoutClass !== 'compact';
+  const hasPanel = layoutClass === 'expanded' || isSideways;
   const query = useTemplatePdf(template.id, () => readFile(template.fileId));
   const viewport = useRef<PageViewportHandle>(null);
   const [pageIndex, setPageIndex] = useState(0);
@@ -74,16 +77,21 @@ function Editor({ template }: { template: DocumentTemplate }): ReactElement {
     );
   }
 
-  function renderPage({ pdf }: LoadedTemplate): ReactElement {
+  function renderTools({ pdf }: LoadedTemplate): ReactElement {
     function addBox(type: BoxType): void {
       const center = viewport.current?.getVisibleCenter() ?? { x: 0.5, y: 0.5 };
       const box = createBox({ type, page: pageIndex, center }, pdf.pageSizes[pageIndex], boxes);
       editor.putBox(box);
       setSelectedId(box.id);
     }
+    return <AddBoxButtons isDisabled={boxes.length >= MAX_TEMPLATE_BOXES} onAdd={addBox} />;
+  }
+
+  function renderPage(loaded: LoadedTemplate): ReactElement {
+    const { pdf } = loaded;
     return (
       <>
-        <AddBoxButtons isDisabled={boxes.length >= MAX_TEMPLATE_BOXES} onAdd={addBox} />
+        {!isSideways && renderTools(loaded)}
         <PageViewport
           ref={viewport}
           pdf={pdf}
@@ -198,8 +206,9 @@ function Editor({ template }: { template: DocumentTemplate }): ReactElement {
           )}
         </Column>
         {hasPanel && (
-          <Column style={styles.panel}>
+          <Column style={isSideways ? styles.narrowPanel : styles.panel}>
             <ScrollContent>
+              {isSideways && query.data && renderTools(query.data)}
               <Card
                 title={t(selected ? `template.boxTitles.${selected.type}` : 'template.boxes')}
                 action={deleteBoxButton}
@@ -232,5 +241,6 @@ function Editor({ template }: { template: DocumentTemplate }): ReactElement {
 const styles = StyleSheet.create({
   pagePane: { paddingRight: 0 },
   panel: { width: 400 },
+  narrowPanel: { width: 330 },
   selectionBar: { minHeight: SIZE.minTarget },
 });

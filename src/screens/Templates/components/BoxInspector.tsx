@@ -13,7 +13,7 @@ import { TextBox } from '../../../components/common/TextBox';
 import { getBoxLabel } from '../../../components/Signing/describeBox';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/fields/validation';
 import type { BoxType, TemplateBox } from '../../../domain/paperwork/boxes';
-import { useLayoutClass } from '../../../styles/useLayoutClass';
+import { useIsShortWindow, useLayoutClass } from '../../../styles/useLayoutClass';
 
 const BOX_TOOLS = [
   { type: 'text', icon: TextCursorInput },
@@ -29,7 +29,8 @@ interface ButtonsProps {
 
 export function AddBoxButtons({ isDisabled, onAdd }: ButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useLayoutClass() === 'compact';
+  const isShort = useIsShortWindow();
+  const isCompact = useLayoutClass() === 'compact' || isShort;
   return (
     <Card padding="xs">
       <Row wrap>
