@@ -9,7 +9,7 @@ const MARISOL_ADDRESS = 'client2@example.com';
 
 /** Leaves a pushed screen; beside the list there is none. */
 async function returnToInbox(device: Device) {
-  if ((device.page.viewportSize()?.width ?? 0) < 1000) {
+  if (await device.getControl('Back').isVisible()) {
     await device.press('Back');
   }
 }

@@ -49,7 +49,7 @@ defineScreenshots('template editor', async ({ createPractice, openDevice }) => {
   await waitForPage(device);
   await device.press('Your full name box');
   await captureScreen(device, 'template-editor-selected');
-  if (device.page.viewportSize()!.width < 1000) {
+  if (await device.getControl('Edit box').isVisible()) {
     await device.press('Edit box');
     await captureScreen(device, 'template-editor-box');
     await device.press('Done');

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { ActivityContext } from '../../contexts/ActivityContext';
 import { MAX_CHAT_LENGTH } from '../../domain/messaging/thread';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '../../styles/fontScale';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../../styles/theme';
 import { Icon } from '../common/Icon';
 import { BoundedColumn, Column, Divider, Row } from '../common/Layout';
@@ -46,7 +47,7 @@ export function Composer({
       <Divider />
       <BoundedColumn $maxWidth={SIZE.formWidth}>
         <Column paddingX="md" paddingY="sm" gap="xs">
-          {children}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
           {isTooLong && (
             <Text role="alert" variant="label" color="danger">
               {t('validation.tooLong', { limit: MAX_CHAT_LENGTH })}

@@ -9,6 +9,7 @@ import { SIZE } from '../../styles/theme';
 import { BoundedColumn, Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { MessageBubble } from './MessageBubble';
+import { useBottomAnchor } from './useBottomAnchor';
 
 const BOTTOM_ANCHORING = {
   startRenderingFromBottom: true,
@@ -37,6 +38,8 @@ export function MessageList({ entries, onLoadEarlier, renderActions }: Props): R
     }
   }, [ownNewestId]);
 
+  const anchorProps = useBottomAnchor(() => listRef.current?.scrollToEnd({ animated: false }));
+
   function getDate(entry: ThreadEntry | undefined): string | undefined {
     return entry && toCalendarDate(entry.at, formatter.settings.timezone);
   }
@@ -44,6 +47,7 @@ export function MessageList({ entries, onLoadEarlier, renderActions }: Props): R
   return (
     <FlashList
       ref={listRef}
+      {...anchorProps}
       data={rows}
       keyExtractor={entry => entry.id}
       tabIndex={0}

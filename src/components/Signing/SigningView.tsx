@@ -7,6 +7,7 @@ import type { TemplateBox } from '../../domain/paperwork/boxes';
 import type { Action } from '../../hooks/useAction';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { TemplatePdf } from '../../services/pdf/templatePdf';
+import { useFontScale } from '../../styles/fontScale';
 import { SIZE, SPACING } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Layout';
@@ -34,6 +35,7 @@ interface Props {
 export function SigningView({ header, pdf, form, finish, leaveButtons }: Props): ReactElement {
   const { t } = useTranslation();
   const { layout, stackedPageHeight } = useSigningLayout();
+  const fontScale = useFontScale();
   const [pageIndex, setPageIndex] = useState(0);
   // On a phone: set while the fields are showing in place of the page.
   const [fieldsStep, setFieldsStep] = useState<{ initialBoxId?: string } | null>(null);
@@ -67,7 +69,7 @@ export function SigningView({ header, pdf, form, finish, leaveButtons }: Props):
       onPageChange={setPageIndex}
       grow={layout !== 'stacked'}
       maxHeight={stackedPageHeight}
-      minInitialScale={MIN_READING_SCALE}
+      minInitialScale={MIN_READING_SCALE * fontScale}
       isEdgeToEdge={layout === 'stepped'}
     >
       {displaySize =>

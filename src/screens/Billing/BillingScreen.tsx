@@ -15,6 +15,7 @@ import { useAgedBalances, useClaimCounts, useUnbilledClients } from '../../queri
 import { ROUTES, useAppNavigation } from '../../routes/types';
 import { NOT_RECORDED } from '../../services/formatting/formatter';
 import { formatShortAmount } from '../../services/formatting/ledger';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext, useFontScale } from '../../styles/fontScale';
 import { SPACING } from '../../styles/theme';
 import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { BalanceList } from './components/BalanceList';
@@ -23,12 +24,15 @@ import { ClaimList, type ClaimFilter } from './components/ClaimList';
 import { UnbilledList } from './components/UnbilledList';
 
 const VIEWS = ['unbilled', 'balances', 'claims'] as const;
+const THOUSAND_DOLLARS_CENTS = 100_000;
 
 export function BillingScreen(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const isExpanded = useLayoutClass() === 'expanded';
+  const layoutClass = useLayoutClass();
+  const isExpanded = layoutClass === 'expanded';
+  const hasNarrowStatistics = useFontScale() > 1 && layoutClass !== 'medium';
   const isShort = useIsShortWindow();
   const [selection, setSelection] = useState<BillingSelection | null>(null);
   const [view, setView] = useState<(typeof VIEWS)[number]>('unbilled');
@@ -43,6 +47,12 @@ export function BillingScreen(): ReactElement {
     (total, item) => total + Math.max(item.balanceCents, 0),
     0,
   );
+
+  function formatOwed(cents: number): string {
+    return hasNarrowStatistics && cents >= 10 * THOUSAND_DOLLARS_CENTS
+      ? t('billing.statistics.thousands', { amount: Math.round(cents / THOUSAND_DOLLARS_CENTS) })
+      : formatShortAmount(formatter, cents);
+  }
 
   function openSelection({ clientId, claimId }: BillingSelection): void {
     if (isExpanded) {
@@ -63,7 +73,7 @@ export function BillingScreen(): ReactElement {
     },
     {
       label: t('billing.statistics.owed'),
-      value: owedCents === undefined ? NOT_RECORDED : formatShortAmount(formatter, owedCents),
+      value: owedCents === undefined ? NOT_RECORDED : formatOwed(owedCents),
       onPress: () => setView('balances'),
     },
     {
@@ -98,12 +108,14 @@ export function BillingScreen(): ReactElement {
         <Screen header={header}>
           <Column paddingX="md" gap="sm" style={styles.controls}>
             {!selectionProps.selection && <SyncStrip />}
-            <SegmentedControl
-              label={t('billing.title')}
-              options={VIEWS.map(value => ({ value, label: t(`billing.views.${value}`) }))}
-              value={view}
-              onChange={setView}
-            />
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <SegmentedControl
+                label={t('billing.title')}
+                options={VIEWS.map(value => ({ value, label: t(`billing.views.${value}`) }))}
+                value={view}
+                onChange={setView}
+              />
+            </MaxFontScaleContext>
           </Column>
           {view === 'unbilled' && <UnbilledList query={unbilled} {...selectionProps} />}
           {view === 'balances' && <BalanceList query={balances} {...selectionProps} />}

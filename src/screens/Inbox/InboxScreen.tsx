@@ -19,6 +19,7 @@ import { CLINICAL_ROLES } from '../../domain/roles';
 import { useInboxCounts } from '../../queries/messages';
 import { useHasRole } from '../../queries/practice';
 import { ROUTES, useAppNavigation } from '../../routes/types';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '../../styles/fontScale';
 import { SPACING } from '../../styles/theme';
 import { useIsShortWindow, useLayoutClass } from '../../styles/useLayoutClass';
 import { ThreadView } from '../Messages/ThreadScreen';
@@ -108,12 +109,14 @@ export function InboxScreen(): ReactElement {
         <Screen header={header}>
           <Column paddingX="md" gap="sm" style={styles.controls}>
             {!selected && <SyncStrip />}
-            <SegmentedControl
-              label={t('inbox.section')}
-              options={SECTIONS.map(value => ({ value, label: t(`inbox.sections.${value}`) }))}
-              value={section}
-              onChange={setSection}
-            />
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <SegmentedControl
+                label={t('inbox.section')}
+                options={SECTIONS.map(value => ({ value, label: t(`inbox.sections.${value}`) }))}
+                value={section}
+                onChange={setSection}
+              />
+            </MaxFontScaleContext>
           </Column>
           {section === 'messages' ? (
             <ThreadList

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../../components/Billing/AmountRow';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
@@ -95,7 +96,7 @@ export function LedgerCard({ client, entries }: Props): ReactElement {
     );
   }
   const actions = (
-    <Row wrap>
+    <Row wrap style={styles.actions}>
       {(['statement', 'superbill'] as const).map(kind => (
         <Button
           key={kind}
@@ -126,3 +127,5 @@ export function LedgerCard({ client, entries }: Props): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexShrink: 1 } });

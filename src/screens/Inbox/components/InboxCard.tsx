@@ -53,8 +53,8 @@ export function InboxCard({
                 {date === today ? formatter.formatTime(at) : dateText}
               </Text>
             </Row>
-            <Row gap="sm">
-              <Column grow>
+            <Row gap="sm" wrap>
+              <Column basis={110}>
                 <Text
                   variant={isNew ? 'labelMedium' : 'label'}
                   color={isNew ? 'text' : 'textSecondary'}

@@ -11,6 +11,7 @@ import { PROVIDER_ROLES } from '../../../domain/roles';
 import { useAction } from '../../../hooks/useAction';
 import { useUnansweredMessages } from '../../../queries/messages';
 import { useHasRole } from '../../../queries/practice';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '../../../styles/fontScale';
 import { SIZE } from '../../../styles/theme';
 
 /** Stays until the server knows that a provider is responding to the client's urgent messages. */
@@ -31,24 +32,26 @@ export function UrgentResponseBar({ client }: { client: Client }): ReactElement 
   const unansweredKey = isProvider ? 'messaging.unanswered' : 'messaging.unansweredForAssistant';
   return (
     <Column role="alert" background={`${tone}Subtle`}>
-      <BoundedColumn $maxWidth={SIZE.formWidth}>
-        <Row paddingX="md" paddingY="sm" gap="sm" wrap>
-          <Column basis={240}>
-            <Text variant="labelStrong" color={tone}>
-              {t(isPending ? 'messaging.responsePending' : unansweredKey)}
-            </Text>
-          </Column>
-          {isProvider && !isPending && (
-            <Button
-              label={t('messaging.respond')}
-              variant="dangerFilled"
-              onPress={responding.run}
-              grow
-            />
-          )}
-          {client.phone ? <CallButton phone={client.phone} variant="danger" grow /> : null}
-        </Row>
-      </BoundedColumn>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <BoundedColumn $maxWidth={SIZE.formWidth}>
+          <Row paddingX="md" paddingY="sm" gap="sm" wrap>
+            <Column basis={240}>
+              <Text variant="labelStrong" color={tone}>
+                {t(isPending ? 'messaging.responsePending' : unansweredKey)}
+              </Text>
+            </Column>
+            {isProvider && !isPending && (
+              <Button
+                label={t('messaging.respond')}
+                variant="dangerFilled"
+                onPress={responding.run}
+                grow
+              />
+            )}
+            {client.phone ? <CallButton phone={client.phone} variant="danger" grow /> : null}
+          </Row>
+        </BoundedColumn>
+      </MaxFontScaleContext>
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { Column, Divider } from '../../../components/common/Layout';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Breakdown } from '../../../domain/reports/report';
-import { RADIUS } from '../../../styles/theme';
+import { RADIUS, SPACING } from '../../../styles/theme';
 import { formatPeriod } from '../labels';
 
 const MAX_BAR_HEIGHT = 110;
@@ -53,7 +53,7 @@ export function BirthsChart({ breakdown: { figures }, onSelect }: Props): ReactE
                 style={[styles.bar, { height: (count / maxCount) * MAX_BAR_HEIGHT }]}
               />
               <Divider />
-              <Text variant="caption" color="textSecondary" align="center">
+              <Text variant="caption" color="textSecondary" align="center" style={styles.period}>
                 {formatPeriod(period, 'MMM')}
                 {isMonthly && `\n${showsYear ? period.slice(0, 4) : '\u00a0'}`}
               </Text>
@@ -68,6 +68,7 @@ export function BirthsChart({ breakdown: { figures }, onSelect }: Props): ReactE
 const styles = StyleSheet.create({
   columns: { flexGrow: 1 },
   column: { flexGrow: 1, justifyContent: 'flex-end' },
+  period: { paddingHorizontal: SPACING.xs },
   bar: {
     alignSelf: 'center',
     width: 28,

@@ -7,8 +7,11 @@ import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { useFormatter } from '../../../contexts/RegionalContext';
 import { UNRECORDED, type Breakdown } from '../../../domain/reports/report';
+import { useFontScale } from '../../../styles/fontScale';
 import { RADIUS } from '../../../styles/theme';
 import { formatCategory, formatShare } from '../labels';
+
+const SHARE_WIDTH = 38;
 
 interface Props {
   breakdown: Breakdown;
@@ -25,6 +28,7 @@ export function BreakdownCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const fontScale = useFontScale();
   return (
     <Card title={t(`reports.breakdowns.${name}.title`)} gap="none" basis={basis}>
       <Text variant="label" color="textSecondary">
@@ -43,7 +47,12 @@ export function BreakdownCard({
             >
               {count}
             </Text>
-            <Text variant="label" color="textSecondary" align="right" style={styles.share}>
+            <Text
+              variant="label"
+              color="textSecondary"
+              align="right"
+              style={[styles.share, { minWidth: SHARE_WIDTH * fontScale }]}
+            >
               {formatShare(count / total)}
             </Text>
           </Row>
@@ -62,6 +71,6 @@ export function BreakdownCard({
 
 const styles = StyleSheet.create({
   count: { flexShrink: 0 },
-  share: { minWidth: 38, flexShrink: 0 },
+  share: { flexShrink: 0 },
   track: { height: 8, marginTop: 2, borderRadius: RADIUS.chip, overflow: 'hidden' },
 });
