@@ -18,6 +18,7 @@ import { useIsAppActive } from '../../src/hooks/useIsAppActive';
 import { useNow } from '../../src/hooks/useNow';
 import type { ApiClient } from '../../src/services/api/client';
 import { markRepliesSeen, type PortalThread } from '../../src/services/api/messages';
+import { useIsShortWindow } from '../../src/styles/useLayoutClass';
 import { UrgentWaitNotice } from './UrgentWaitNotice';
 import { useOutgoingMessages } from './useOutgoingMessages';
 import { usePortalThread, type PortalConnection } from './usePortalThread';
@@ -63,6 +64,8 @@ function LoadedChat({ connection, thread, onLoadEarlier }: LoadedChatProps): Rea
   const hasUnsentUrgent = entries.some(
     ({ isUrgent, status }) => isUrgent && (status === 'pending' || status === 'failed'),
   );
+  const isWaiting = hasUnsentUrgent || thread.hasUnansweredUrgent;
+  const isShort = useIsShortWindow();
   useMarkRepliesSeen(connection, thread);
   return (
     <>
@@ -79,10 +82,13 @@ function LoadedChat({ connection, thread, onLoadEarlier }: LoadedChatProps): Rea
           </ScrollContent>
         )}
       </Column>
-      {(hasUnsentUrgent || thread.hasUnansweredUrgent) && (
-        <UrgentWaitNotice isSent={!hasUnsentUrgent} onCallPhone={thread.onCallPhone} />
-      )}
-      <ClientComposer api={connection.api} thread={thread} onSend={outgoing.send} />
+      {isWaiting && <UrgentWaitNotice isSent={!hasUnsentUrgent} onCallPhone={thread.onCallPhone} />}
+      <ClientComposer
+        api={connection.api}
+        thread={thread}
+        showsHint={!(isWaiting && isShort)}
+        onSend={outgoing.send}
+      />
     </>
   );
 }
@@ -104,10 +110,12 @@ function useMarkRepliesSeen({ api }: PortalConnection, { messages }: PortalThrea
 interface ClientComposerProps {
   api: ApiClient;
   thread: PortalThread;
+  /** False when the notice above needs the room. */
+  showsHint: boolean;
   onSend(body: string, urgent: boolean): void;
 }
 
-function ClientComposer({ api, thread, onSend }: ClientComposerProps): ReactElement {
+function ClientComposer({ api, thread, showsHint, onSend }: ClientComposerProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(drafts.get(api) ?? '');
   const [isUrgent, setIsUrgent] = useState(false);
@@ -135,9 +143,11 @@ function ClientComposer({ api, thread, onSend }: ClientComposerProps): ReactElem
         />
         {thread.onCallPhone ? <CallButton phone={thread.onCallPhone} /> : null}
       </Row>
-      <Text variant="caption" color="textSecondary">
-        {t(`portalChat.${isUrgent ? 'urgentHint' : routineHint}`)}
-      </Text>
+      {showsHint && (
+        <Text variant="caption" color="textSecondary">
+          {t(`portalChat.${isUrgent ? 'urgentHint' : routineHint}`)}
+        </Text>
+      )}
     </Composer>
   );
 }

@@ -73,7 +73,7 @@ export function MessageBubble({ entry, actions }: Props): ReactElement {
           </Text>
         )}
       </Column>
-      <Row gap="sm" paddingX="xs" wrap>
+      <Row gap="sm" paddingX="xs" justify={isOwn ? 'flex-end' : 'flex-start'} wrap>
         <Text variant="caption" color="textSecondary">
           {joinParts(
             entry.authorName,

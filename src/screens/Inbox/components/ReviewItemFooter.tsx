@@ -36,7 +36,7 @@ export function ReviewItemFooter({ item }: { item: ReviewItem }): ReactElement {
           label={t(isOpen ? 'review.dismiss' : 'review.reopen')}
           variant="secondary"
           onPress={toggling.run}
-          grow={!isAssignable(item)}
+          grow
         />
       )}
       {isAssignable(item) && (
