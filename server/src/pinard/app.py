@@ -66,6 +66,7 @@ def create_app(settings: Settings) -> FastAPI:
         forwarding.cancel()
         with suppress(asyncio.CancelledError):
             await forwarding
+        await app.state.context.snapshot_engine.dispose()
         app.state.context.close()
 
     app = FastAPI(

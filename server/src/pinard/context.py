@@ -9,9 +9,10 @@ from redis import Redis
 from redis.backoff import NoBackoff
 from redis.retry import Retry
 from sqlalchemy import Engine
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlalchemy.orm import Session, sessionmaker
 
-from pinard.database import create_database_engine
+from pinard.database import create_database_engine, create_snapshot_engine
 from pinard.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 0.5
@@ -25,6 +26,9 @@ class AppContext:
     # commit after the response is sent, so a failed commit would return 200.
     sessions: sessionmaker[Session]
     redis: Redis
+    # For the token check and the pulls, which are most requests. On the event loop they take half
+    # the CPU time that they do in threads contending for the GIL. Only the API connects it.
+    snapshot_engine: AsyncEngine
 
     def close(self) -> None:
         self.engine.dispose()
@@ -39,7 +43,10 @@ def create_context(settings: Settings) -> AppContext:
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
         retry=Retry(NoBackoff(), 1),
     )
-    return AppContext(settings, engine, sessionmaker(engine, expire_on_commit=False), redis)
+    sessions = sessionmaker(engine, expire_on_commit=False)
+    return AppContext(
+        settings, engine, sessions, redis, create_snapshot_engine(settings.database_url)
+    )
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

@@ -6,6 +6,7 @@ from typing import Annotated, Any, ClassVar
 import orjson
 import psycopg
 from sqlalchemy import (
+    URL,
     DateTime,
     Double,
     Engine,
@@ -18,6 +19,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 UuidColumn = Annotated[str, mapped_column(Uuid(as_uuid=False))]
@@ -44,18 +46,35 @@ class Base(DeclarativeBase):
     }
 
 
+ENGINE_OPTIONS: dict[str, Any] = {
+    "pool_pre_ping": True,
+    "pool_size": 10,
+    "hide_parameters": True,
+    "json_serializer": orjson.dumps,
+    "json_deserializer": orjson.loads,
+    "connect_args": {"connect_timeout": 5},
+}
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
 def create_database_engine(database_url: str) -> Engine:
-    engine = create_engine(
-        make_url(database_url).set(drivername="postgresql+psycopg"),
-        pool_pre_ping=True,
-        pool_size=10,
-        max_overflow=10,
-        hide_parameters=True,
-        json_serializer=orjson.dumps,
-        json_deserializer=orjson.loads,
-        connect_args={"connect_timeout": 5},
-    )
+    engine = create_engine(build_driver_url(database_url), max_overflow=10, **ENGINE_OPTIONS)
     event.listen(engine, "handle_error", scrub_database_error)
+    return engine
+
+
+def create_snapshot_engine(database_url: str) -> AsyncEngine:
+    """Each transaction of this engine reads from one snapshot."""
+    engine = create_async_engine(
+        build_driver_url(database_url),
+        isolation_level="REPEATABLE READ",
+        max_overflow=0,
+        **ENGINE_OPTIONS,
+    )
+    event.listen(engine.sync_engine, "handle_error", scrub_database_error)
     return engine
 
 

@@ -66,16 +66,17 @@ def issue_token(settings: Settings, auth_session: AuthSession) -> str:
     return jwt.encode({"sid": auth_session.id}, load_signing_key(settings))
 
 
-def check_token(context: AppContext, token: str) -> Row[*tuple[Any, ...]]:
+async def check_token(context: AppContext, token: str) -> Row[*tuple[Any, ...]]:
     """Return the `SESSION_QUERY` row of the live session that `token` names, and record its use."""
     key = load_signing_key(context.settings)
     try:
         parameters = {"session_id": jwt.decode(token.encode(errors="replace"), key)["sid"]}
     except jwt.InvalidTokenError:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid") from None
-    # Every request runs this, and a transaction would add two round trips.
-    with context.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        row = connection.execute(SESSION_QUERY, parameters).one_or_none()
+    async with context.snapshot_engine.connect() as connection:
+        # A transaction would add two round trips, and concurrent updates would conflict.
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        row = (await connection.execute(SESSION_QUERY, parameters)).one_or_none()
         if row is None:
             raise ApiError(ErrorCode.UNAUTHENTICATED, "session is unknown")
         if row.revoked_at is not None:
@@ -87,14 +88,14 @@ def check_token(context: AppContext, token: str) -> Row[*tuple[Any, ...]]:
         if row.ended_at or now - row.last_used_at > timeout:
             raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
         if row.user_id and now - row.last_used_at > LAST_USED_RESOLUTION:
-            connection.execute(
+            await connection.execute(
                 update(AuthSession).where(AuthSession.id == row.id).values(last_used_at=now)
             )
     return row
 
 
-def authenticate_token(context: AppContext, token: str) -> Principal:
-    row = check_token(context, token)
+async def authenticate_token(context: AppContext, token: str) -> Principal:
+    row = await check_token(context, token)
     if row.user_id is None or row.device_id is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session has no selected practice")
     return Principal(

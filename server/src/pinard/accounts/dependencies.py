@@ -1,12 +1,12 @@
 """Request dependencies that authenticate the caller and check her roles."""
 
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from pinard.accounts.authentication import Principal, authenticate_token
+from pinard.accounts.authentication import Principal, authenticate_token, check_token
 from pinard.context import Context
 from pinard.errors import ApiError, ErrorCode
 from pinard.roles import ADMIN_ROLES, STAFF_ROLES, Role
@@ -25,9 +25,17 @@ async def get_bearer_token(
 BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
-def require_roles(allowed_roles: frozenset[Role]) -> Callable[..., Principal]:
-    def get_principal(token: BearerToken, context: Context) -> Principal:
-        principal = authenticate_token(context, token)
+async def get_session_id(token: BearerToken, context: Context) -> str:
+    return str((await check_token(context, token)).id)
+
+
+# A live session, which need not have selected a practice.
+SessionId = Annotated[str, Depends(get_session_id)]
+
+
+def require_roles(allowed_roles: frozenset[Role]) -> Callable[..., Awaitable[Principal]]:
+    async def get_principal(token: BearerToken, context: Context) -> Principal:
+        principal = await authenticate_token(context, token)
         if principal.roles.isdisjoint(allowed_roles):
             raise ApiError(
                 ErrorCode.FORBIDDEN, f"requires one of roles={sorted(map(str, allowed_roles))}"

@@ -3,8 +3,8 @@ from datetime import UTC, datetime
 from fastapi import APIRouter, Request
 
 from pinard.accounts import password_router, service
-from pinard.accounts.authentication import check_token, issue_token
-from pinard.accounts.dependencies import AnyPrincipal, BearerToken
+from pinard.accounts.authentication import issue_token
+from pinard.accounts.dependencies import AnyPrincipal, SessionId
 from pinard.accounts.models import AuthSession
 from pinard.accounts.passwords import hash_token, verify_password
 from pinard.accounts.rate_limit import (
@@ -62,9 +62,8 @@ def log_in(body: LoginRequest, request: Request, context: Context) -> LoginRespo
 
 @router.post("/practice")
 def select_practice(
-    body: SelectPracticeRequest, token: BearerToken, context: Context
+    body: SelectPracticeRequest, login_id: SessionId, context: Context
 ) -> SelectPracticeResponse:
-    login_id = check_token(context, token).id
     with context.sessions.begin() as session:
         login = session.get_one(AuthSession, login_id)
         user = session.get(User, (body.practice_id, login.account_id))

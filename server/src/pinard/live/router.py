@@ -32,10 +32,10 @@ class AuthenticationFrame(ApiModel):
     token: str
 
 
-def authenticate_listener(context: AppContext, token: str) -> Listener:
+async def authenticate_listener(context: AppContext, token: str) -> Listener:
     with suppress(ApiError):
-        return authenticate_portal_token(context, token)
-    principal = authenticate_token(context, token)
+        return await run_in_threadpool(authenticate_portal_token, context, token)
+    principal = await authenticate_token(context, token)
     if principal.roles.isdisjoint(STAFF_ROLES):
         raise ApiError(ErrorCode.FORBIDDEN, "requires a staff role or a portal session")
     return principal
@@ -61,7 +61,7 @@ async def send_versions(websocket: WebSocket, context: AppContext, hub: CommitHu
     async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
         message = await websocket.receive()
     token = AuthenticationFrame.model_validate_json(message.get("text") or "").token
-    listener = await run_in_threadpool(authenticate_listener, context, token)
+    listener = await authenticate_listener(context, token)
     with hub.subscribe(listener.practice_id) as queue:
         # Covers the commits between the device's last pull and this subscription.
         version = await run_in_threadpool(get_current_version, context, listener.practice_id)
@@ -89,7 +89,7 @@ async def forward_until_disconnect(
             with anyio.CancelScope(deadline=check_deadline):
                 event = await queue.get()
             if event is None or event.collections & ACCESS_COLLECTIONS:
-                await run_in_threadpool(authenticate_listener, context, token)
+                await authenticate_listener(context, token)
                 check_deadline = anyio.current_time() + SESSION_CHECK_SECONDS
             if event is not None and is_relevant(listener, event):
                 await websocket.send_json(build_frame(listener, event.version))

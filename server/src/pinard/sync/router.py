@@ -1,10 +1,12 @@
+from collections.abc import Callable
 from typing import Annotated, Any
 
 import orjson
 from fastapi import APIRouter, Query, Response
+from sqlalchemy import Connection
 
 from pinard.accounts.dependencies import StaffPrincipal
-from pinard.context import Context
+from pinard.context import AppContext, Context
 from pinard.errors import ApiError, ErrorCode
 from pinard.schemas import MAX_SAFE_INTEGER
 from pinard.sync.batch import open_write_batch
@@ -28,9 +30,13 @@ AuditSince = Annotated[int | None, Query(alias="auditSince", ge=0, le=MAX_SAFE_I
 PageSize = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
 
 
-def build_json_response(content: dict[str, Any]) -> Response:
+async def build_page_response(
+    context: AppContext, read_page: Callable[[Connection], dict[str, Any]]
+) -> Response:
+    async with context.snapshot_engine.begin() as connection:
+        page = await connection.run_sync(read_page)
     return Response(
-        orjson.dumps(content), media_type="application/json", headers={"Cache-Control": "no-store"}
+        orjson.dumps(page), media_type="application/json", headers={"Cache-Control": "no-store"}
     )
 
 
@@ -53,7 +59,7 @@ def push_changes(request: PushRequest, principal: StaffPrincipal, context: Conte
 
 
 @router.get("/pull", response_model=PullResponse)
-def pull_changes(
+async def pull_changes(
     principal: StaffPrincipal,
     context: Context,
     since: Since = 0,
@@ -62,8 +68,8 @@ def pull_changes(
     audit_since: AuditSince = None,
 ) -> Response:
     practice_id = principal.practice_id
-    connection = context.engine.connect().execution_options(isolation_level="REPEATABLE READ")
-    with connection, connection.begin():
+
+    def read_page(connection: Connection) -> dict[str, Any]:
         latest = read_checkpoint(connection, practice_id, checkpoint)
         page = read_changes(
             connection, practice_id=practice_id, since=since, limit=limit, latest=latest
@@ -72,16 +78,19 @@ def pull_changes(
             page["audit"] = read_audit_events(
                 connection, practice_id=practice_id, since=audit_since, limit=limit, latest=latest
             )
-    return build_json_response(page)
+        return page
+
+    return await build_page_response(context, read_page)
 
 
 @router.get("/audit", response_model=AuditResponse)
-def pull_audit_events(
+async def pull_audit_events(
     principal: StaffPrincipal, context: Context, since: Since = 0, limit: PageSize = MAX_PAGE_SIZE
 ) -> Response:
-    with context.engine.begin() as connection:
+    def read_page(connection: Connection) -> dict[str, Any]:
         latest = read_checkpoint(connection, principal.practice_id)
-        page = read_audit_events(
+        return read_audit_events(
             connection, practice_id=principal.practice_id, since=since, limit=limit, latest=latest
         )
-    return build_json_response(page)
+
+    return await build_page_response(context, read_page)
