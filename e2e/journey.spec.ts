@@ -184,7 +184,7 @@ async function chartBirth(device: Device) {
   await saveSheet(device, { 'Fetal heart rate': '142' });
   await device.press('Baby born');
   await device.press('APGAR');
-  for (const name of ['2 Pink', '2 100 or more', '1 Grimace', '1 Some flexion', '2 Strong cry']) {
+  for (const name of ['2 Pink', '2 At least 100', '1 Grimace', '1 Some flexion', '2 Strong cry']) {
     await device.press(name, 'radio');
   }
   await device.press('Save and continue');

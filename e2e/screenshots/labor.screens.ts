@@ -43,7 +43,7 @@ defineScreenshots('labor and birth', async ({ createPractice, openDevice }) => {
   await device.press('APGAR');
   for (const label of [
     '0 Blue or pale',
-    '2 100 or more',
+    '2 At least 100',
     '1 Grimace',
     '1 Some flexion',
     '2 Strong cry',

@@ -37,7 +37,7 @@ test('acceptance 8: APGAR subscores 2, 2, 1, 1, 0 save as a flagged total of 6',
   await press('Baby born');
   await press('APGAR');
 
-  for (const name of ['2 Pink', '2 100 or more', '1 Grimace', '1 Some flexion', '0 Absent']) {
+  for (const name of ['2 Pink', '2 At least 100', '1 Grimace', '1 Some flexion', '0 Absent']) {
     await press(name, 'radio');
   }
   await press('Save and continue');
