@@ -1,3 +1,4 @@
+import type { SqlRequest, SqlResponse } from '../../dev/preview/sqlWorker';
 import { Device } from '../support/Device';
 import { expect } from '../support/fixtures';
 import { waitForMail } from '../support/mail';
@@ -69,4 +70,35 @@ defineScreenshots('restricted roles', async ({ createPractice, openDevice }) => 
   await assistant.signIn(practice, 'assistant');
   await assistant.openDestination('Settings');
   await captureScreen(assistant, 'settings-assistant');
+});
+
+/** Leaves the next read of a chart unanswered. `settleRead` then sends the response. */
+function interceptChartRead() {
+  const { postMessage } = Worker.prototype;
+  let responsePort: MessagePort;
+  Worker.prototype.postMessage = function (this: Worker, request: SqlRequest, ports: never) {
+    if (!request.sql?.includes('WHERE client_id = ? AND is_deleted = 0 AND collection IN')) {
+      return postMessage.call(this, request, ports);
+    }
+    responsePort = ports[0];
+    Worker.prototype.postMessage = postMessage;
+  } as never;
+  return { settleRead: (response: SqlResponse) => responsePort.postMessage(response) };
+}
+
+defineScreenshots('unavailable record', async ({ createPractice, openDevice }) => {
+  const device = await openDevice();
+  await device.signIn(await createPractice({ isPopulated: true }));
+  await device.fill({ 'Search clients': 'Lena Brandt' });
+  const failingRead = await device.page.evaluateHandle(interceptChartRead);
+  await device.press(/^Lena Brandt/);
+  await captureScreen(device, 'record-loading');
+  await failingRead.evaluate(read => read.settleRead({ error: 'disk I/O error' }));
+  await expect(device.getControl('Retry')).toBeVisible();
+  await captureScreen(device, 'record-error');
+  const emptyRead = await device.page.evaluateHandle(interceptChartRead);
+  await device.press('Retry');
+  await emptyRead.evaluate(read => read.settleRead({ rows: [] }));
+  await expect(device.getText('This record isn’t here')).toBeVisible();
+  await captureScreen(device, 'record-missing');
 });
