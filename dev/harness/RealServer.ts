@@ -106,6 +106,11 @@ export class RealServer {
     ]);
   }
 
+  /** Gathers planner statistics, as autovacuum does where it is on. */
+  async analyzeDatabase(): Promise<void> {
+    await promisify(execFile)('psql', ['--command', 'ANALYZE', this.databaseUrl]);
+  }
+
   /** Follows the restore steps of docs/operators.md. */
   async restoreDatabase(dumpPath: string): Promise<void> {
     await this.kill();
