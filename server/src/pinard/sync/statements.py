@@ -25,8 +25,8 @@ from pinard.sync.models import AuditEvent, PracticeCounter
 def build_lookup(table: Table, *columns: ColumnElement[Any]) -> Select[Any, Any]:
     """Select `columns` of the rows of `practice_id` whose ids are in `ids`.
 
-    The lateral join forces one primary-key probe per id. With `id = ANY(...)` and outdated
-    statistics, PostgreSQL scans all of the practice's rows.
+    The lateral join makes one index probe per id. With `id = ANY(...)` and outdated statistics,
+    PostgreSQL scans all of the practice's rows. Before a table's first ANALYZE it can still do so.
     """
     ids = (
         func.jsonb_array_elements_text(bindparam("ids", type_=JSONB))
