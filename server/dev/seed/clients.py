@@ -93,11 +93,13 @@ def seed_pregnancy(
         "episodes", episode, at=writer.get_instant(days_ago=gestation_days - 56)
     )
     writer.episode_ids[name] = episode_id
+    # Just after midnight, today's visit must not fall on yesterday.
+    minutes_ago = min(10, writer.get_minutes_since_midnight())
     for week in VISIT_WEEKS:
         days_ago = gestation_days - week * 7
         if days_ago < 0 or week > last_visit_week:
             break
-        date = writer.get_instant(days_ago=days_ago, minutes_ago=10)
+        date = writer.get_instant(days_ago=days_ago, minutes_ago=minutes_ago)
         visit = build_visit(writer, week, weight_pounds)
         visit |= {"clientId": client_id, "episodeId": episode_id, "date": date}
         if name == "Lena Brandt" and week == 36:

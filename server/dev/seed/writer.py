@@ -32,6 +32,10 @@ class SeedWriter:
         today = self.now.astimezone(ZoneInfo(TIMEZONE)).date()
         return (today - timedelta(days=days_ago)).isoformat()
 
+    def get_minutes_since_midnight(self) -> int:
+        local_now = self.now.astimezone(ZoneInfo(TIMEZONE))
+        return local_now.hour * 60 + local_now.minute
+
     def get_instant(self, *, days_ago: int = 0, minutes_ago: int = 0) -> str:
         return format_instant(self.now - timedelta(days=days_ago, minutes=minutes_ago))
 
